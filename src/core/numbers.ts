@@ -1,0 +1,11 @@
+// Small numeric helpers that worklets may call.
+
+export function clampNumber(value: number, minimum: number, maximum: number): number {
+  'worklet';
+  return Math.min(maximum, Math.max(minimum, value));
+}
+
+export function interpolateLinear(start: number, end: number, ratio: number): number {
+  'worklet';
+  return start + (end - start) * ratio;
+}
