@@ -1,0 +1,20 @@
+// The definition of every effect type.
+import type { EffectType } from '../../project/schema';
+import { COMPRESSOR, GATE, LIMITER } from './dynamics';
+import type { EffectDefinition } from './effectDefinition';
+import { EQUALIZER } from './equalizer';
+import { CHORUS, DELAY, REVERB } from './timeEffects';
+import { BITCRUSHER, DISTORTION, FILTER } from './toneEffects';
+
+export const EFFECT_DEFINITIONS: Readonly<Partial<Record<EffectType, EffectDefinition>>> = {
+  eq: EQUALIZER,
+  comp: COMPRESSOR,
+  limiter: LIMITER,
+  gate: GATE,
+  reverb: REVERB,
+  delay: DELAY,
+  filter: FILTER,
+  distortion: DISTORTION,
+  chorus: CHORUS,
+  bitcrusher: BITCRUSHER,
+};
