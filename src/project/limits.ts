@@ -12,3 +12,4 @@ export const MAXIMUM_BAR_COUNT = 999;
 export const MAXIMUM_EFFECTS_PER_CHAIN = 8;
 export const MAXIMUM_QUICK_CONTROL_SLOTS = 8;
 export const MAXIMUM_NAME_LENGTH = 120;
+export const MAXIMUM_PAD_AUDIO_MEGABYTES = 256;

@@ -89,7 +89,7 @@ const effectSchema = z.object({
 });
 const effects = z.array(effectSchema).max(MAXIMUM_EFFECTS_PER_CHAIN);
 
-const stepSchema = z.object({
+export const stepSchema = z.object({
   index: z
     .int()
     .min(0)
@@ -182,13 +182,18 @@ const padSlotSchema = z.object({
   effects,
 });
 
-export const kitSchema = z.object({
+const kitSchema = z.object({
   id,
   name,
   /** The bus that carries the kit's effects. */
   busId: id,
   pads: z.array(padSlotSchema).length(PAD_COUNT),
 });
+
+/** A kit outside any project: a factory kit, or one saved in the library. `effects` are those of its bus. */
+export const kitTemplateSchema = kitSchema
+  .pick({ name: true, pads: true })
+  .extend({ samples: z.array(sampleSchema), effects });
 
 const arpSchema = z.object({
   on: z.boolean(),
@@ -290,7 +295,7 @@ const automationLaneSchema = parameterAddressSchema.extend({
   points: z.array(automationPointSchema),
 });
 
-const takeSchema = z.object({
+export const takeSchema = z.object({
   id,
   recordingSessionId: id,
   sampleId: id,
@@ -345,6 +350,7 @@ export type Step = z.infer<typeof stepSchema>;
 export type Note = z.infer<typeof noteSchema>;
 export type Sample = z.infer<typeof sampleSchema>;
 export type Kit = z.infer<typeof kitSchema>;
+export type KitTemplate = z.infer<typeof kitTemplateSchema>;
 export type PadSlot = z.infer<typeof padSlotSchema>;
 export type Arp = z.infer<typeof arpSchema>;
 export type Sound = z.infer<typeof soundSchema>;

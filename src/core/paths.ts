@@ -1,0 +1,13 @@
+// Paths relative to the storage root, which is the empty string.
+
+export function joinPath(directoryPath: string, name: string): string {
+  return directoryPath === '' ? name : `${directoryPath}/${name}`;
+}
+
+export function getParentPath(path: string): string {
+  return path.slice(0, Math.max(0, path.lastIndexOf('/')));
+}
+
+export function getFileName(path: string): string {
+  return path.slice(path.lastIndexOf('/') + 1);
+}

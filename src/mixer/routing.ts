@@ -1,0 +1,54 @@
+// Which strip may feed which. Routes, sends and sidechains all count as edges, and they may form no cycle.
+import { findById } from '../core/arrays';
+import { findSourceStripId, isReturnStrip, listPads } from '../project/lookups';
+import { DELAY_RETURN_ID, REVERB_RETURN_ID, type MixerStrip, type Project } from '../project/schema';
+
+/** By strip id, the ids of the strips that it feeds. */
+type Edges = ReadonlyMap<string, readonly string[]>;
+
+function listOutputs(strip: MixerStrip): string[] {
+  if (strip.routeTo === undefined) return [];
+  // A silent send is an edge too, because automation may raise it.
+  return isReturnStrip(strip.id) ? [strip.routeTo] : [strip.routeTo, REVERB_RETURN_ID, DELAY_RETURN_ID];
+}
+
+function collectEdges(project: Project): Edges {
+  const edges = new Map(project.strips.map((strip) => [strip.id, listOutputs(strip)]));
+  for (const owner of [...project.strips, ...listPads(project)]) {
+    for (const { sidechainStripId } of owner.effects) {
+      if (sidechainStripId === undefined) continue;
+      const stripId = edges.has(owner.id) ? owner.id : findSourceStripId(project, owner.id);
+      if (stripId !== undefined) edges.get(sidechainStripId)?.push(stripId);
+    }
+  }
+  return edges;
+}
+
+function isDownstream(edges: Edges, sourceId: string, targetId: string): boolean {
+  const reachedIds = new Set(edges.get(sourceId));
+  // Iteration also visits the ids that it adds.
+  reachedIds.forEach((id) => edges.get(id)?.forEach((nextId) => reachedIds.add(nextId)));
+  return reachedIds.has(targetId);
+}
+
+/** Tells whether a new route or sidechain from `sourceId` into `destinationId` would close a loop. */
+export function wouldCreateCycle(project: Project, sourceId: string, destinationId: string): boolean {
+  return sourceId === destinationId || isDownstream(collectEdges(project), destinationId, sourceId);
+}
+
+export function hasRoutingCycle(project: Project): boolean {
+  const edges = collectEdges(project);
+  return project.strips.some((strip) => isDownstream(edges, strip.id, strip.id));
+}
+
+/** The master and the buses, but not the returns, which only sends feed. */
+export function isRouteDestination(strip: MixerStrip): boolean {
+  return strip.type === 'master' || (strip.type === 'bus' && !isReturnStrip(strip.id));
+}
+
+export function canRouteStrip(project: Project, stripId: string, destinationId: string): boolean {
+  const destination = findById(project.strips, destinationId);
+  return (
+    !!destination && isRouteDestination(destination) && !wouldCreateCycle(project, stripId, destinationId)
+  );
+}

@@ -1,0 +1,50 @@
+// Edits of a project's name, tempo, time signature, key and scale.
+import { UserError } from '../../core/errors';
+import type { KeyName, ScaleId } from '../../core/scales';
+import { getStepsPerBar, type TimeSignature } from '../../core/ticks';
+import { MAXIMUM_TEMPO_BPM, MINIMUM_PATTERN_STEPS, MINIMUM_TEMPO_BPM } from '../limits';
+import { parseName } from '../names';
+import { projectSchema, type Project } from '../schema';
+
+/** Returns the message to show beside a tempo field, or undefined for a valid tempo. */
+export function getTempoError(tempoBpm: number): string | undefined {
+  const isValid = tempoBpm >= MINIMUM_TEMPO_BPM && tempoBpm <= MAXIMUM_TEMPO_BPM;
+  return isValid ? undefined : `Choose a tempo from ${MINIMUM_TEMPO_BPM} to ${MAXIMUM_TEMPO_BPM} BPM.`;
+}
+
+/** Returns the fewest whole bars, in steps, that make a valid pattern. */
+export function getDefaultPatternSteps(timeSig: TimeSignature): number {
+  const stepsPerBar = getStepsPerBar(timeSig);
+  return Math.ceil(MINIMUM_PATTERN_STEPS / stepsPerBar) * stepsPerBar;
+}
+
+export function setProjectName(project: Project, name: string): void {
+  project.name = parseName(name);
+}
+
+/** Rounds to 0.01 BPM. */
+export function setTempo(project: Project, tempoBpm: number): void {
+  const message = getTempoError(tempoBpm);
+  if (message) throw new UserError(message);
+  project.tempo = Math.round(tempoBpm * 100) / 100;
+}
+
+/** Patterns without any step or note take the default length of the new signature. */
+export function setTimeSignature(project: Project, timeSig: TimeSignature): void {
+  const result = projectSchema.shape.timeSig.safeParse(timeSig);
+  if (!result.success) throw new UserError('Choose 1 to 12 quarter or eighth notes a bar.');
+  if (project.timeSig.join() === timeSig.join()) return;
+  project.timeSig = result.data;
+  for (const pattern of project.patterns) {
+    const isUnused = pattern.tracks.every((track) => track.steps.length + track.notes.length === 0);
+    if (isUnused) pattern.lengthSteps = getDefaultPatternSteps(timeSig);
+  }
+}
+
+export function setKey(project: Project, key: KeyName): void {
+  project.key = key;
+}
+
+export function setScale(project: Project, scale: ScaleId): void {
+  project.scale = scale;
+}
