@@ -9,8 +9,3 @@ export class UserError extends Error {
 export class CancelledError extends Error {
   override readonly name = 'CancelledError';
 }
-
-/** Returns a UserError's message, and fallbackMessage for any other error, whose text is technical. */
-export function getUserMessage(error: unknown, fallbackMessage: string): string {
-  return error instanceof UserError ? error.message : fallbackMessage;
-}

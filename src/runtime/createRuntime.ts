@@ -1,0 +1,70 @@
+// Creates the app's stores and services from its ports.
+import { createTaskRunner } from '../core/slicing';
+import { createFactorySounds, type FactorySounds } from '../library/factorySounds';
+import type { Ports } from '../platform/Ports';
+import { createAudioSweeper, type AudioSweeper } from '../storage/audioSweeper';
+import { discardPath } from '../storage/files';
+import { TEMPORARY_DIRECTORY } from '../storage/layout';
+import { suggestBufferOnUnderrun } from './bufferSuggestion';
+import { createMessages, type Messages } from './messages';
+import { createProjects, type Projects } from './projects/createProjects';
+import { createSession, type Session } from './session/createSession';
+import { createSettings, type Settings } from './settings';
+
+export type Runtime = Readonly<{
+  ports: Ports;
+  messages: Messages;
+  settings: Settings;
+  session: Session;
+  projects: Projects;
+  factorySounds: FactorySounds;
+  sweeper: AudioSweeper;
+  /** Loads the settings, the projects and the library, and reopens the last project. Never rejects. */
+  start(): Promise<void>;
+  /** Writes every unsaved document. Never rejects; resolves with whether all were written. */
+  saveNow(): Promise<boolean>;
+  /** Ends timers and subscriptions without saving. */
+  dispose(): void;
+}>;
+
+export function createRuntime(ports: Ports): Runtime {
+  const { appLifecycle, audioEngine, fileSystem, haptics, keyValueStore } = ports;
+  const taskRunner = createTaskRunner();
+  const messages = createMessages();
+  const settings = createSettings(keyValueStore, messages);
+  const sweeper = createAudioSweeper({ ...ports, taskRunner });
+  const context = { ...ports, taskRunner, messages, settings, sweeper };
+
+  const session = createSession(messages, haptics);
+  const factorySounds = createFactorySounds(context);
+  const projects = createProjects(context, session, factorySounds);
+  const autosaves = [projects.autosave];
+
+  sweeper.addRoots(session.listAudioPaths);
+  sweeper.addRoots(factorySounds.listPaths);
+  const subscriptions = [
+    suggestBufferOnUnderrun(audioEngine, settings, messages),
+    appLifecycle.subscribe((state) => {
+      [taskRunner, ...autosaves].forEach((worker) => worker.setBackgrounded(state === 'background'));
+    }),
+  ];
+
+  return {
+    ports,
+    messages,
+    settings,
+    session,
+    projects,
+    factorySounds,
+    sweeper,
+    async start() {
+      await Promise.all([settings.load(), discardPath(fileSystem, TEMPORARY_DIRECTORY)]);
+      await messages.attempt(projects.load(), 'Your projects could not be read.');
+    },
+    saveNow: async () => (await Promise.all(autosaves.map((autosave) => autosave.flush()))).every(Boolean),
+    dispose() {
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      autosaves.forEach((autosave) => autosave.stopTimers());
+    },
+  };
+}

@@ -1,0 +1,65 @@
+// What the app tells the user: one toast at a time, and failures that stay until they are dismissed.
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { describeError, isCancellation } from './errorMessages';
+import { createId } from '../core/ids';
+
+export type MessageAction = Readonly<{ label: string; run(): void }>;
+
+/** The interface dismisses a toast after a few seconds. */
+export type Message = Readonly<{
+  id: string;
+  kind: 'toast' | 'failure';
+  text: string;
+  action?: MessageAction;
+}>;
+
+export type Messages = Readonly<{
+  /** Oldest first. */
+  store: StoreApi<Readonly<{ messages: readonly Message[] }>>;
+  showToast(text: string, action?: MessageAction): void;
+  /** Replaces the failure with the same id. */
+  showFailure(id: string, text: string, action?: MessageAction): void;
+  dismiss(id: string): void;
+  /** Shows a UserError's message, or fallbackText for any other error. A cancellation shows nothing. */
+  reportError(error: unknown, fallbackText?: string): void;
+  /** Awaits a service call. When it rejects, reports the error and resolves with undefined. */
+  attempt<Result>(call: Promise<Result>, fallbackText?: string): Promise<Result | undefined>;
+}>;
+
+export function createMessages(): Messages {
+  const store = createStore<{ messages: readonly Message[] }>(() => ({ messages: [] }));
+
+  function addMessage(message: Message): void {
+    const isReplaced = ({ id, kind }: Message): boolean =>
+      id === message.id || (kind === 'toast' && message.kind === 'toast');
+    store.setState(({ messages }) => ({
+      messages: [...messages.filter((other) => !isReplaced(other)), message],
+    }));
+  }
+
+  function showToast(text: string, action?: MessageAction): void {
+    addMessage({ id: createId(), kind: 'toast', text, action });
+  }
+
+  function reportError(error: unknown, fallbackText?: string): void {
+    if (!isCancellation(error)) showToast(describeError(error, fallbackText));
+  }
+
+  return {
+    store,
+    showToast,
+    reportError,
+    showFailure: (id, text, action) => addMessage({ id, kind: 'failure', text, action }),
+    dismiss(id) {
+      const { messages } = store.getState();
+      if (messages.some((message) => message.id === id)) {
+        store.setState({ messages: messages.filter((message) => message.id !== id) });
+      }
+    },
+    attempt: (call, fallbackText) =>
+      call.catch((error: unknown) => {
+        reportError(error, fallbackText);
+        return undefined;
+      }),
+  };
+}

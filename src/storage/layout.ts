@@ -1,0 +1,20 @@
+// The directories under the storage root. docs/storage.md describes their contents.
+
+export const AUDIO_DIRECTORY = 'audio';
+export const PROJECTS_DIRECTORY = 'projects';
+export const LIBRARY_DIRECTORY = 'library';
+export const DELETED_DIRECTORY = 'deleted';
+export const EXPORTS_DIRECTORY = 'exports';
+/** Peaks and stretched audio, which can be computed again. */
+export const CACHE_DIRECTORY = 'cache';
+/** Emptied at every start. */
+export const TEMPORARY_DIRECTORY = 'temporary';
+
+export function getProjectDirectory(projectId: string): string {
+  return `${PROJECTS_DIRECTORY}/${projectId}`;
+}
+
+/** `fileId` has only letters, digits, "-" and "_". */
+export function getAudioPath(fileId: string): string {
+  return `${AUDIO_DIRECTORY}/${fileId}.wav`;
+}

@@ -1,0 +1,48 @@
+// A started runtime over in-memory storage. It is disposed after the test that created it.
+import { createSilentAudioEngine } from '../../dev/standIns/createSilentAudioEngine';
+import { createStandInPorts } from '../../dev/standIns/createStandInPorts';
+import { createMemoryFileStore, type MemoryFileStore } from '../../dev/storage/createMemoryFileStore';
+import { createRuntime, type Runtime } from '../../src/runtime/createRuntime';
+
+export type TestRuntimeOptions = Readonly<{
+  /** The real WebAssembly engine by default. */
+  engine?: 'real' | 'silent';
+  fileStore?: MemoryFileStore;
+  storedItems?: Map<string, string>;
+}>;
+
+const runtimes: Runtime[] = [];
+
+afterEach(() => runtimes.splice(0).forEach((runtime) => runtime.dispose()));
+
+export async function createTestRuntime(options: TestRuntimeOptions = {}) {
+  const { fileStore = createMemoryFileStore(), storedItems = new Map<string, string>() } = options;
+  const host = { audioEngine: createSilentAudioEngine(fileStore) };
+  const ports = { ...createStandInPorts(fileStore, storedItems), audioEngine: host.audioEngine };
+  const runtime = createRuntime(ports);
+  runtimes.push(runtime);
+  await runtime.start();
+
+  return {
+    ...runtime,
+    ports,
+    host,
+    fileStore,
+    storedItems,
+    listMessageTexts: () => runtime.messages.store.getState().messages.map((message) => message.text),
+    /** Ends this runtime without saving, as when the process is killed, and starts another on the same storage. */
+    restart: () => {
+      runtime.dispose();
+      return createTestRuntime({ ...options, fileStore, storedItems });
+    },
+  };
+}
+
+export type TestRuntime = Awaited<ReturnType<typeof createTestRuntime>>;
+
+/** A test runtime with a new project open. */
+export async function createTestStudio(options: TestRuntimeOptions = {}) {
+  const runtime = await createTestRuntime(options);
+  await runtime.projects.createProject({ name: 'Night Ferry' });
+  return runtime;
+}
