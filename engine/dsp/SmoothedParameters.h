@@ -1,0 +1,72 @@
+// The named parameters of one processor, which glide to new values over a few blocks.
+#pragma once
+
+#include "dsp/AudioBlock.h"
+#include "dsp/Processor.h"
+
+namespace tactus {
+
+class SmoothedParameters {
+ public:
+  // Construction only. Indices continue from the names added before.
+  void addNames(ParameterNames names) {
+    for (int index = 0; index < names.count && count_ < kCapacity; ++index)
+      names_[count_++] = names.names[index];
+  }
+
+  ParameterNames getNames() const { return {names_, count_}; }
+
+  // Until the next advanceBlock, setTargets takes effect at once.
+  void skipSmoothing() { isSmoothing_ = false; }
+
+  void setTargets(const float* values) {
+    for (int index = 0; index < count_; ++index) {
+      targets_[index] = values[index];
+      if (!isSmoothing_) values_[index] = values[index];
+    }
+    remainingBlockCount_ = kSmoothingBlockCount;
+  }
+
+  // Call once before each block. Returns whether any value may have changed.
+  bool advanceBlock() {
+    isFirstBlock_ = !isSmoothing_;
+    isSmoothing_ = true;
+    if (isFirstBlock_) remainingBlockCount_ = 1;
+    if (remainingBlockCount_ < 0) return false;
+    stepRatio_ = remainingBlockCount_ > 1 ? 1.0f / static_cast<float>(remainingBlockCount_) : 1;
+    for (int index = 0; index < count_; ++index) {
+      previousValues_[index] = values_[index];
+      values_[index] = targets_[index] + (values_[index] - targets_[index]) * (1 - stepRatio_);
+    }
+    return remainingBlockCount_-- > 0;
+  }
+
+  // The value at the end of this block.
+  float operator[](int index) const { return values_[index]; }
+  float getPrevious(int index) const { return previousValues_[index]; }
+  float getTarget(int index) const { return targets_[index]; }
+  int getChoice(int index) const { return static_cast<int>(targets_[index] + 0.5f); }
+  Ramp4 getRamp(int index) const { return {previousValues_[index], values_[index], kBlockFrames}; }
+
+  // The share of the remaining distance to the targets that this block covers; 1 on the first block.
+  float getStepRatio() const { return stepRatio_; }
+  bool isFirstBlock() const { return isFirstBlock_; }
+
+ private:
+  static constexpr int kCapacity = 48;
+  // About 11 ms.
+  static constexpr int kSmoothingBlockCount = 8;
+
+  int count_ = 0;
+  // 0 on the block after arrival, which brings previousValues_ up to date; then -1.
+  int remainingBlockCount_ = 0;
+  float stepRatio_ = 1;
+  bool isSmoothing_ = false;
+  bool isFirstBlock_ = true;
+  float values_[kCapacity] = {};
+  float previousValues_[kCapacity] = {};
+  float targets_[kCapacity] = {};
+  const char* names_[kCapacity] = {};
+};
+
+}  // namespace tactus

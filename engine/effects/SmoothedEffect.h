@@ -1,0 +1,70 @@
+// What the effects share: smoothed parameters, a stable channel count and output without subnormals.
+#pragma once
+
+#include "dsp/FastMath.h"
+#include "dsp/SmoothedParameters.h"
+#include "effects/Effect.h"
+
+namespace tactus {
+
+class SmoothedEffect : public Effect {
+ public:
+  ParameterNames getParameterNames() const final { return parameters_.getNames(); }
+  void setParameters(const float* values) final { parameters_.setTargets(values); }
+
+  void prepareBuffers(float sampleRate, uint32_t /*seed*/) final {
+    sampleRate_ = sampleRate;
+    allocateBuffers();
+    resetState();
+  }
+
+  void resetState() final {
+    parameters_.skipSmoothing();
+    hasStereoState_ = false;
+    clearState();
+  }
+
+  void processBlock(AudioBlock& block, const EffectContext& context) final {
+    // Once the right channel has state, a mono block must not cut it off.
+    if (hasStereoState_) block.convertToStereo();
+    hasStereoState_ = block.channelCount == 2;
+    isChanging_ = parameters_.advanceBlock();
+    if (isChanging_) updateCoefficients();
+    renderBlock(block, context);
+    for (int channel = 0; channel < block.channelCount; ++channel) {
+      float* samples = block.channels[channel];
+      for (int frame = 0; frame < kBlockFrames; frame += kLaneCount)
+        store4(samples + frame, flushToZero4(load4(samples + frame)));
+    }
+  }
+
+ protected:
+  explicit SmoothedEffect(ParameterNames names) { parameters_.addNames(names); }
+
+  virtual void allocateBuffers() {}
+  virtual void clearState() = 0;
+  // Runs before the first block and before each block in which a parameter moves.
+  virtual void updateCoefficients() {}
+  virtual void renderBlock(AudioBlock& block, const EffectContext& context) = 0;
+
+  float convertMsToFrames(float milliseconds) const { return milliseconds * 0.001f * sampleRate_; }
+
+  // Crossfades `samples` toward `wetSamples` by the parameter at `mixIndex`.
+  void mixWetSignal(float* samples, const float* wetSamples, int mixIndex) const {
+    Ramp4 mix = parameters_.getRamp(mixIndex);
+    for (int frame = 0; frame < kBlockFrames; frame += kLaneCount) {
+      const Float4 wetGains = mix.getNextValues();
+      store4(samples + frame,
+             load4(samples + frame) * (1.0f - wetGains) + load4(wetSamples + frame) * wetGains);
+    }
+  }
+
+  SmoothedParameters parameters_;
+  float sampleRate_ = 48000;
+  bool isChanging_ = false;
+
+ private:
+  bool hasStereoState_ = false;
+};
+
+}  // namespace tactus
