@@ -1,0 +1,83 @@
+// Icon paths on a 24 x 24 grid. `stroke` is outlined and `fill` is filled.
+
+export const ICONS = {
+  projects: {
+    stroke: 'M3 12a9 9 0 1 0 18 0a9 9 0 1 0 -18 0M12 6.8a5.2 5.2 0 0 1 5.2 5.2M12 17.2A5.2 5.2 0 0 1 6.8 12',
+    fill: 'M10.3 12a1.7 1.7 0 1 0 3.4 0a1.7 1.7 0 1 0 -3.4 0',
+  },
+  beat: {
+    stroke: 'M3.5 3.5h7v7h-7zM13.5 3.5h7v7h-7zM3.5 13.5h7v7h-7zM13.5 13.5h7v7h-7z',
+    fill: 'M3.5 3.5h7v7h-7zM13.5 17h7v3.5h-7z',
+  },
+  keys: { stroke: 'M3 4h18v16H3zM9 13v7M15 13v7', fill: 'M7.3 4h3.4v9.5H7.3zM13.3 4h3.4v9.5h-3.4z' },
+  arrange: { stroke: 'M2.5 4h11v4h-11zM8.5 10h13v4h-13zM5.5 16h10v4h-10z', fill: 'M8.5 10h13v4h-13z' },
+  mix: { stroke: 'M5 3v18M12 3v18M19 3v18', fill: 'M2 13h6v3.5H2zM9 6h6v3.5H9zM16 11h6v3.5h-6z' },
+  play: { fill: 'M7 4.5L20 12L7 19.5z' },
+  stop: { fill: 'M6 6h12v12H6z' },
+  record: { fill: 'M5 12a7 7 0 1 0 14 0a7 7 0 1 0 -14 0' },
+  metronome: { stroke: 'M9.5 3.5h5L19 20.5H5zM12 16L19.5 5.5M6.2 16h11.6' },
+  undo: { stroke: 'M8.5 4.5L4 9l4.5 4.5M4 9h10.5a5.25 5.25 0 0 1 0 10.5H9' },
+  redo: { stroke: 'M15.5 4.5L20 9l-4.5 4.5M20 9H9.5a5.25 5.25 0 0 0 0 10.5H15' },
+  loop: { stroke: 'M4 13V7h15M16 4l3 3l-3 3M20 11v6H5M8 14l-3 3l3 3' },
+  song: { stroke: 'M3 12h14M13 8l4 4l-4 4M20.5 5v14' },
+  microphone: { stroke: 'M9 6a3 3 0 0 1 6 0v5a3 3 0 0 1-6 0zM5.5 11a6.5 6.5 0 0 0 13 0M12 17.5V21M8.5 21h7' },
+  library: { stroke: 'M3.5 4h4v16h-4zM7.5 7h4v13h-4zM13.5 6.5l3.8-1L21 19l-3.8 1z' },
+  settings: {
+    stroke:
+      'M3 7h10M18 7h3M3 17h3M11 17h10M13 7a2.5 2.5 0 1 0 5 0a2.5 2.5 0 1 0 -5 0M6 17a2.5 2.5 0 1 0 5 0a2.5 2.5 0 1 0 -5 0',
+  },
+  export: { stroke: 'M12 15V3.5M8 7.5l4-4l4 4M4.5 12v8.5h15V12' },
+  import: { stroke: 'M12 3.5V15M8 11l4 4l4-4M4.5 14v6.5h15V14' },
+  back: { stroke: 'M15 5l-7 7l7 7' },
+  next: { stroke: 'M9 5l7 7l-7 7' },
+  down: { stroke: 'M7 10l5 5l5-5' },
+  up: { stroke: 'M7 14l5-5l5 5' },
+  close: { stroke: 'M6 6l12 12M18 6L6 18' },
+  add: { stroke: 'M12 5v14M5 12h14' },
+  subtract: { stroke: 'M5 12h14' },
+  check: { stroke: 'M5 12.5l4.5 4.5L19 7.5' },
+  arrow: { stroke: 'M4 12h15M13 6l6 6l-6 6' },
+  more: {
+    fill: 'M4.1 12a1.4 1.4 0 1 0 2.8 0a1.4 1.4 0 1 0 -2.8 0M10.6 12a1.4 1.4 0 1 0 2.8 0a1.4 1.4 0 1 0 -2.8 0M17.1 12a1.4 1.4 0 1 0 2.8 0a1.4 1.4 0 1 0 -2.8 0',
+  },
+  search: { stroke: 'M4.5 10.5a6 6 0 1 0 12 0a6 6 0 1 0 -12 0M15 15l5.5 5.5' },
+  favorite: { stroke: 'M12 3.5l2.5 5.9l6.4.5l-4.9 4.2l1.5 6.2L12 17l-5.5 3.3L8 14.1L3.1 9.9l6.4-.5z' },
+  folder: { stroke: 'M3 5.5h6.5l2 2.5H21v11H3z' },
+  generate: {
+    stroke: 'M4 4h16v16H4z',
+    fill: 'M7.2 8.5a1.3 1.3 0 1 0 2.6 0a1.3 1.3 0 1 0 -2.6 0M10.7 12a1.3 1.3 0 1 0 2.6 0a1.3 1.3 0 1 0 -2.6 0M14.2 15.5a1.3 1.3 0 1 0 2.6 0a1.3 1.3 0 1 0 -2.6 0M14.2 8.5a1.3 1.3 0 1 0 2.6 0a1.3 1.3 0 1 0 -2.6 0M7.2 15.5a1.3 1.3 0 1 0 2.6 0a1.3 1.3 0 1 0 -2.6 0',
+  },
+  hum: { stroke: 'M2.5 15c3 0 2.5-9 5.5-9s2 12 5 12s2.5-8 5-8s1.5 3 3.5 3' },
+  crop: { stroke: 'M7 2.5V17h14.5M2.5 7H17v14.5' },
+  reverse: { stroke: 'M20.5 5v14L10 12zM8 8l-4 4l4 4' },
+  normalize: { stroke: 'M3 3.5h18M3 20.5h18M6 10v4M10 6.5v11M14 8.5v7M18 10.5v3' },
+  fadeIn: { stroke: 'M3 19C11 19 12 5 21 5v14z' },
+  fadeOut: { stroke: 'M21 19C13 19 12 5 3 5v14z' },
+  split: { stroke: 'M12 2.5v19M9 7H3v10h6M15 7h6v10h-6' },
+  duplicate: { stroke: 'M8.5 8.5h12v12h-12zM15.5 5.5v-2h-12v12h2' },
+  delete: { stroke: 'M4 6.5h16M9.5 6.5v-3h5v3M6.5 6.5l1 14h9l1-14' },
+  edit: { stroke: 'M4 20l1-4.5L16.5 4L20 7.5L8.5 19zM14 6.5l3.5 3.5' },
+  select: { stroke: 'M4 8V4h4M16 4h4v4M20 16v4h-4M8 20H4v-4M11 4h2M11 20h2M4 11v2M20 11v2' },
+  resample: {
+    stroke: 'M20 12a8 8 0 1 1-2.6-5.9M18 2.5v4h-4',
+    fill: 'M9.2 12a2.8 2.8 0 1 0 5.6 0a2.8 2.8 0 1 0 -5.6 0',
+  },
+  repeat: { stroke: 'M4 19V5M9.3 19V8M14.7 19v-8M20 19v-5' },
+  effects: { stroke: 'M2.5 9H11c2.5 0 2.5-4 4.5-4s2 9 5.5 15' },
+  automation: {
+    stroke: 'M4 17l6-10l5 7l5-5',
+    fill: 'M2.2 17a1.8 1.8 0 1 0 3.6 0a1.8 1.8 0 1 0 -3.6 0M8.2 7a1.8 1.8 0 1 0 3.6 0a1.8 1.8 0 1 0 -3.6 0M13.2 14a1.8 1.8 0 1 0 3.6 0a1.8 1.8 0 1 0 -3.6 0M18.2 9a1.8 1.8 0 1 0 3.6 0a1.8 1.8 0 1 0 -3.6 0',
+  },
+  notes: { stroke: 'M3 3v18', fill: 'M6 15h6v3H6zM10 10.5h6v3h-6zM14 6h7v3h-7z' },
+  power: { stroke: 'M12 3v8M7.5 6a7.5 7.5 0 1 0 9 0' },
+  usb: {
+    stroke: 'M12 18V3M9.5 5.5L12 3l2.5 2.5M12 15l-5-3V9M12 13l5-2.5V8',
+    fill: 'M10 19a2 2 0 1 0 4 0a2 2 0 1 0 -4 0M5.5 8.5a1.5 1.5 0 1 0 3 0a1.5 1.5 0 1 0 -3 0M15.5 6h3v3h-3z',
+  },
+  bluetooth: { stroke: 'M7 8l10 8.5l-5 4.5V3l5 4.5L7 16' },
+  warning: { stroke: 'M12 4l9 16H3zM12 10v5M12 16.5v1.5' },
+  carets: { stroke: 'M8 9.5l4-4l4 4M8 14.5l4 4l4-4' },
+  paste: { stroke: 'M8.5 5.5H5v15h14v-15h-3.5M8.5 3.5h7v4h-7z' },
+} as const;
+
+export type IconName = keyof typeof ICONS;
