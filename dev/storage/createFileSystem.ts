@@ -34,6 +34,7 @@ export function createFileSystem(fileStore: FileStore): FileSystem {
       const bytes = new Uint8Array(byteCount);
       return bytes.slice(0, fileStore.readBytes(path, byteOffset, bytes));
     },
+    writeBytes: async (path, bytes) => writeWholeFile(fileStore, path, bytes),
     async hashFile(path) {
       const digest = await crypto.subtle.digest('SHA-256', readWholeFile(fileStore, path));
       return [...new Uint8Array(digest)].map((byte) => byte.toString(16).padStart(2, '0')).join('');

@@ -63,7 +63,11 @@ export function createZipArchive(fileStore: FileStore): ZipArchive {
         if (isDirectory) return;
         const bytes = files[path];
         if (!bytes || computeChecksum(bytes) !== checksums[index]) throw new Error(`CRC mismatch in ${path}`);
-        writeFileWithParents(fileStore, `${directoryPath}/${path.replace(/^\.\//, '')}`, bytes);
+        writeFileWithParents(
+          fileStore,
+          `${directoryPath}/${path.replace(/\\/g, '/').replace(/^\.\//, '')}`,
+          bytes,
+        );
       });
     },
   };

@@ -9,3 +9,7 @@ export class UserError extends Error {
 export class CancelledError extends Error {
   override readonly name = 'CancelledError';
 }
+
+export function throwIfCancelled(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw new CancelledError('The operation was cancelled');
+}

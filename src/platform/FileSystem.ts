@@ -17,6 +17,8 @@ export type FileSystem = Readonly<{
   getFileSize(path: string): Promise<number>;
   /** Returns fewer than byteCount bytes at the end of the file. For headers, not for audio. */
   readBytes(path: string, byteOffset: number, byteCount: number): Promise<Uint8Array>;
+  /** Creates or replaces a small binary file. Not atomic. Rejects when the parent is missing. */
+  writeBytes(path: string, bytes: Uint8Array): Promise<void>;
   /** Returns the SHA-256 digest in lowercase hexadecimal. */
   hashFile(path: string): Promise<string>;
   getFreeBytes(): Promise<number>;

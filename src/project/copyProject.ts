@@ -10,15 +10,10 @@ function isIdField(key: string): boolean {
   return key === 'id' || key === 'routeTo' || (key.endsWith('Id') && key !== 'presetId');
 }
 
-/** `filePaths` maps the audio paths that change. */
-export function* copyProject(
-  project: Project,
-  filePaths: ReadonlyMap<string, string> = new Map(),
-): SlicedTask<Project> {
+export function* copyProject(project: Project): SlicedTask<Project> {
   const newIds = new Map(FIXED_IDS.map((id) => [id, id]));
 
   function copyText(key: string, text: string): string {
-    if (key === 'filePath') return filePaths.get(text) ?? text;
     if (!isIdField(key)) return text;
     const newId = newIds.get(text) ?? createId();
     newIds.set(text, newId);

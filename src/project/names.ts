@@ -1,5 +1,6 @@
 // Names that users give to projects, samples, kits and folders.
 import { UserError } from '../core/errors';
+import { removeLoneSurrogates } from '../core/text';
 import { MAXIMUM_NAME_LENGTH } from './limits';
 
 function collapseWhitespace(text: string): string {
@@ -24,7 +25,7 @@ export function parseName(text: string): string {
 /** Shortens a generated name to the limit, never inside a surrogate pair, and appends `suffix`. */
 export function fitName(text: string, suffix = ''): string {
   const shortened = collapseWhitespace(text).slice(0, MAXIMUM_NAME_LENGTH - suffix.length);
-  return (shortened.replace(/[\ud800-\udbff]$/, '') || 'Untitled') + suffix;
+  return (removeLoneSurrogates(shortened) || 'Untitled') + suffix;
 }
 
 /** Returns `name`, or the first of "name 2", "name 3", ... that is not in `usedNames`. */

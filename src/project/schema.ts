@@ -64,8 +64,10 @@ export const PLAY_MODES = ['oneShot', 'gate', 'loop'] as const;
 export const ARP_MODES = ['up', 'down', 'updown', 'random'] as const;
 export const LAUNCH_QUANTIZE_MODES = ['none', 'beat', 'bar'] as const;
 
-const id = z.string().regex(/^[\w-]{1,64}$/);
-const name = z.string().min(1).max(MAXIMUM_NAME_LENGTH);
+export const idSchema = z.string().regex(/^[\w-]{1,64}$/);
+export const nameSchema = z.string().min(1).max(MAXIMUM_NAME_LENGTH);
+const id = idSchema;
+const name = nameSchema;
 const timestamp = z.iso.datetime();
 const fraction = z.number().min(0).max(1);
 const pan = z.number().min(-1).max(1);
@@ -195,7 +197,7 @@ export const kitTemplateSchema = kitSchema
   .pick({ name: true, pads: true })
   .extend({ samples: z.array(sampleSchema), effects });
 
-const arpSchema = z.object({
+export const arpSchema = z.object({
   on: z.boolean(),
   mode: z.enum(ARP_MODES),
   rate: z.enum(NOTE_RATES),

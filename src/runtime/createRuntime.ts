@@ -1,15 +1,20 @@
 // Creates the app's stores and services from its ports.
 import { createTaskRunner } from '../core/slicing';
 import { createFactorySounds, type FactorySounds } from '../library/factorySounds';
+import { createPeaks, type Peaks } from '../library/peaks';
 import type { Ports } from '../platform/Ports';
 import { createAudioSweeper, type AudioSweeper } from '../storage/audioSweeper';
 import { discardPath } from '../storage/files';
 import { TEMPORARY_DIRECTORY } from '../storage/layout';
 import { suggestBufferOnUnderrun } from './bufferSuggestion';
+import { createPackages, type Packages } from './export/createPackages';
+import { createImporter, type Importer } from './library/createImporter';
+import { createLibrary, type LibraryService } from './library/createLibrary';
 import { createMessages, type Messages } from './messages';
 import { createProjects, type Projects } from './projects/createProjects';
 import { createSession, type Session } from './session/createSession';
 import { createSettings, type Settings } from './settings';
+import { createRecentlyDeleted, type RecentlyDeleted } from './storage/createRecentlyDeleted';
 
 export type Runtime = Readonly<{
   ports: Ports;
@@ -18,6 +23,11 @@ export type Runtime = Readonly<{
   session: Session;
   projects: Projects;
   factorySounds: FactorySounds;
+  library: LibraryService;
+  importer: Importer;
+  peaks: Peaks;
+  packages: Packages;
+  recentlyDeleted: RecentlyDeleted;
   sweeper: AudioSweeper;
   /** Loads the settings, the projects and the library, and reopens the last project. Never rejects. */
   start(): Promise<void>;
@@ -38,7 +48,9 @@ export function createRuntime(ports: Ports): Runtime {
   const session = createSession(messages, haptics);
   const factorySounds = createFactorySounds(context);
   const projects = createProjects(context, session, factorySounds);
-  const autosaves = [projects.autosave];
+  const library = createLibrary(context);
+  const recentlyDeleted = createRecentlyDeleted(context, { session, projects, library });
+  const autosaves = [projects.autosave, library.autosave];
 
   sweeper.addRoots(session.listAudioPaths);
   sweeper.addRoots(factorySounds.listPaths);
@@ -56,10 +68,22 @@ export function createRuntime(ports: Ports): Runtime {
     session,
     projects,
     factorySounds,
+    library,
+    importer: createImporter(context, library),
+    peaks: createPeaks(audioEngine),
+    packages: createPackages(context, projects, library),
+    recentlyDeleted,
     sweeper,
     async start() {
       await Promise.all([settings.load(), discardPath(fileSystem, TEMPORARY_DIRECTORY)]);
-      await messages.attempt(projects.load(), 'Your projects could not be read.');
+      await Promise.all([
+        messages.attempt(projects.load(), 'Your projects could not be read.'),
+        library.load(),
+      ]);
+      void messages.attempt(
+        recentlyDeleted.deleteExpiredItems(),
+        'Recently deleted could not be cleaned up.',
+      );
     },
     saveNow: async () => (await Promise.all(autosaves.map((autosave) => autosave.flush()))).every(Boolean),
     dispose() {

@@ -15,7 +15,7 @@ export type DocumentFormat<Document> = Readonly<{
   /** By the version that each one reads. */
   migrations: Readonly<Record<number, Migration>>;
   /** Changes the document in place and returns a sentence for each repair. Throws a UserError to refuse it. */
-  repairDocument(document: Document): SlicedTask<string[]>;
+  repairDocument?(document: Document): SlicedTask<string[]>;
 }>;
 
 export type DecodedDocument<Document> = Readonly<{
@@ -56,7 +56,11 @@ export function* decodeDocument<Document>(
   }
   try {
     const document = (yield* parseWithSchema(format.schema, fields)) as Document;
-    return { document, sourceVersion, repairs: yield* format.repairDocument(document) };
+    return {
+      document,
+      sourceVersion,
+      repairs: format.repairDocument ? yield* format.repairDocument(document) : [],
+    };
   } catch (error) {
     throw error instanceof SchemaError
       ? new DamagedDocumentError(format.label, describeSchemaError(error))

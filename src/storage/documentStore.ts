@@ -34,6 +34,8 @@ export type DocumentStore<Document> = Readonly<{
   readDocument(directory: string): Promise<LoadedDocument<Document> | undefined>;
   /** Call before saving over a document: it sets aside a damaged save and the source of a migration. */
   openDocument(directory: string): Promise<LoadedDocument<Document> | undefined>;
+  /** Renames every copy of a document that does not load, so that a new one can be saved there. */
+  setAsideDocument(directory: string): Promise<void>;
   /** Saves finish in the order of the calls. */
   saveDocument(directory: string, document: Document): Promise<void>;
 }>;
@@ -69,14 +71,17 @@ export function createDocumentStore<Document>(
     return undefined;
   }
 
+  async function setAsideFile(directory: string, fileName: string): Promise<void> {
+    const path = `${directory}/${fileName}`;
+    if (await fileSystem.exists(path))
+      await fileSystem.moveFile(path, `${directory}/damaged-${createId()}.json`);
+  }
+
   async function openDocument(directory: string): Promise<LoadedDocument<Document> | undefined> {
     const copy = await loadNewestCopy(directory);
     if (!copy) return undefined;
     const { loaded, text } = copy;
-    const currentPath = `${directory}/${CURRENT_FILE_NAME}`;
-    if (loaded.isRecovered && (await fileSystem.exists(currentPath))) {
-      await fileSystem.moveFile(currentPath, `${directory}/damaged-${createId()}.json`);
-    }
+    if (loaded.isRecovered) await setAsideFile(directory, CURRENT_FILE_NAME);
     if (loaded.sourceVersion < format.version) {
       await audioEngine.writeTextFileAtomically(`${directory}/version-${loaded.sourceVersion}.json`, text);
     }
@@ -103,6 +108,10 @@ export function createDocumentStore<Document>(
   return {
     readDocument: (directory) => enqueue(async () => (await loadNewestCopy(directory))?.loaded),
     openDocument: (directory) => enqueue(() => openDocument(directory)),
+    setAsideDocument: (directory) =>
+      enqueue(async () => {
+        for (const fileName of COPY_FILE_NAMES) await setAsideFile(directory, fileName);
+      }),
     saveDocument: (directory, document) =>
       enqueue(async () => {
         const text = await taskRunner.runTask(stringifyJson(document));

@@ -18,3 +18,6 @@ export function getProjectDirectory(projectId: string): string {
 export function getAudioPath(fileId: string): string {
   return `${AUDIO_DIRECTORY}/${fileId}.wav`;
 }
+
+/** Storage usage counts the audio files whose id has this prefix as recordings. */
+export const RECORDING_FILE_PREFIX = 'take-';

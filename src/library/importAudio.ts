@@ -1,0 +1,110 @@
+// Turns one file of any supported format into a WAV file in the audio directory.
+import { EngineError, type EngineErrorCode } from '../audio/EngineError';
+import type { AudioFileInfo, JobControls } from '../audio/engineJobs';
+import { throwIfCancelled, UserError } from '../core/errors';
+import type { PickedFile } from '../platform/FilePicker';
+import type { Ports } from '../platform/Ports';
+import { sampleSchema, type Sample } from '../project/schema';
+import { storeAudioFile } from '../storage/audioFiles';
+import { withTemporaryDirectory } from '../storage/files';
+import { assertFreeSpace } from '../storage/freeSpace';
+import { probeAudioFile, type AudioProbe } from './audioFormats';
+import { createSample } from './sampleRecords';
+
+const MAXIMUM_AUDIO_MINUTES = 30;
+/** Decoded size over compressed size, for a 128 kbit/s file. */
+const TYPICAL_COMPRESSION_RATIO = 11;
+
+const CAUSES: Readonly<Partial<Record<EngineErrorCode, string>>> = {
+  emptyFile: 'has no sound in it',
+  truncatedFile: 'is cut off before its end',
+  corruptFile: 'is damaged',
+  unsupportedFormat: 'is damaged, or in an encoding that this phone cannot read',
+  tooLong: `is longer than ${MAXIMUM_AUDIO_MINUTES} minutes. Shorten it and import it again`,
+  fileNotFound: 'could not be read',
+  readFailed: 'could not be read',
+};
+
+type ImportPorts = Pick<Ports, 'audioDecoder' | 'audioEngine' | 'fileSystem'>;
+type Conversion = Readonly<{
+  inputPath: string;
+  outputPath: string;
+  probe: AudioProbe;
+  controls: JobControls;
+}>;
+
+async function decodeAndConvert(
+  { audioDecoder, audioEngine, fileSystem }: ImportPorts,
+  { inputPath, outputPath, probe, controls }: Conversion,
+): Promise<AudioFileInfo> {
+  await assertFreeSpace(fileSystem, TYPICAL_COMPRESSION_RATIO * (await fileSystem.getFileSize(inputPath)));
+  const decodedPath = `${outputPath}.decoded.wav`;
+  // One second past the limit, so that the engine refuses a longer file.
+  const { leadingPaddingFrames, trailingPaddingFrames } = await audioDecoder
+    .decodeToWav(inputPath, decodedPath, MAXIMUM_AUDIO_MINUTES * 60 + 1)
+    .catch((error: unknown) => {
+      throw error instanceof UserError ? error : new EngineError('unsupportedFormat', String(error));
+    });
+  throwIfCancelled(controls.signal);
+  const decoded = await audioEngine.runJob('readAudioInfo', { path: decodedPath });
+  const maximumFrameCount = decoded.frameCount - leadingPaddingFrames - trailingPaddingFrames;
+  if (maximumFrameCount <= 0) throw new EngineError('emptyFile', `${inputPath} holds only padding`);
+  const request = {
+    inputPath: decodedPath,
+    outputPath,
+    skipFrameCount: leadingPaddingFrames,
+    maximumFrameCount,
+  };
+  const info = await audioEngine.runJob('convertAudio', request, controls);
+  if (info.frameCount < probe.declaredFrameCount) {
+    throw new EngineError(
+      'truncatedFile',
+      `Decoded ${info.frameCount} of ${probe.declaredFrameCount} frames`,
+    );
+  }
+  return info;
+}
+
+async function convertToWav(ports: ImportPorts, conversion: Conversion): Promise<AudioFileInfo> {
+  const { inputPath, outputPath, probe, controls } = conversion;
+  if (probe.isCutOff)
+    throw new EngineError('truncatedFile', `${inputPath} is shorter than its header declares`);
+  if (probe.format !== 'WAV' && probe.format !== 'AIFF') return decodeAndConvert(ports, conversion);
+  await assertFreeSpace(ports.fileSystem, await ports.fileSystem.getFileSize(inputPath));
+  return ports.audioEngine.runJob('convertAudio', { inputPath, outputPath }, controls);
+}
+
+/** Call it inside sweeper.protectAudio. Rejects with a UserError that names the file, and then leaves no file. */
+export async function importAudioFile(
+  ports: ImportPorts,
+  file: PickedFile,
+  controls: JobControls = {},
+): Promise<Sample> {
+  const { fileSystem } = ports;
+  const createRefusal = (cause: string): UserError => new UserError(`“${file.name}” ${cause}.`);
+  if ((await fileSystem.getFileSize(file.path)) === 0) throw createRefusal('is empty');
+  const probe = await probeAudioFile(fileSystem, file.path);
+  if (!probe)
+    throw createRefusal('is not an audio file that Tactus knows. Use WAV, AIFF, MP3, FLAC, OGG, Opus or M4A');
+
+  return withTemporaryDirectory(fileSystem, async (directory) => {
+    const outputPath = `${directory}/converted.wav`;
+    const info = await convertToWav(ports, { inputPath: file.path, outputPath, probe, controls }).catch(
+      (error: unknown) => {
+        const cause = error instanceof EngineError ? CAUSES[error.code] : undefined;
+        throw cause ? createRefusal(cause) : error;
+      },
+    );
+    if (info.frameCount === 0) throw createRefusal('has no sound in it');
+    if (!sampleSchema.shape.sampleRate.safeParse(info.sampleRate).success) {
+      throw createRefusal(`has a sample rate of ${info.sampleRate} Hz, which Tactus cannot play`);
+    }
+    // The estimates above may have been too low.
+    await assertFreeSpace(fileSystem, 0);
+    const { path } = await storeAudioFile(fileSystem, outputPath);
+    return {
+      ...createSample(file.name.replace(/(.)\.\w{1,5}$/, '$1'), path, info),
+      sourceFormat: probe.format,
+    };
+  });
+}

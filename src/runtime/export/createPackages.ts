@@ -1,0 +1,195 @@
+// Project packages and backups: out through the share sheet, in through the picker. An import overwrites nothing.
+import { format } from 'date-fns/format';
+import { findById } from '../../core/arrays';
+import { createSerialQueue } from '../../core/serialQueue';
+import { formatCount } from '../../core/text';
+import { LIBRARY_PATH } from '../../export/packages/manifest';
+import { withUnpackedPackage, type UnpackedPackage } from '../../export/packages/readPackage';
+import { writeBackupPackage, writeProjectPackage } from '../../export/packages/writePackage';
+import { mergeItems } from '../../library/edits';
+import { LIBRARY_FORMAT } from '../../library/libraryFormat';
+import { listLibrarySamples } from '../../library/queries';
+import type { ShareOutcome } from '../../platform/ShareSheet';
+import { copyProject } from '../../project/copyProject';
+import { PROJECT_FORMAT } from '../../project/projectFormat';
+import type { Project, Sample } from '../../project/schema';
+import { hasHash, storeAudioFile, type StoredAudio } from '../../storage/audioFiles';
+import type { DecodedDocument } from '../../storage/documentFormat';
+import { discardPath } from '../../storage/files';
+import type { LibraryService } from '../library/createLibrary';
+import type { Projects } from '../projects/createProjects';
+import type { ServiceContext } from '../ServiceContext';
+
+const PACKAGE_MIME_TYPE = 'application/octet-stream';
+
+/** `projectIds` are the projects added. `repairs` are sentences for the user. */
+export type PackageImport = Readonly<{
+  kind: 'project' | 'backup';
+  projectIds: readonly string[];
+  repairs: readonly string[];
+}>;
+
+/** The calls reject with a UserError that names the cause; pass them to messages.attempt. */
+export type Packages = Readonly<{
+  /** Both return the package's path. A backup leaves out the projects that cannot be opened, and says so. */
+  exportProject(projectId: string): Promise<string>;
+  exportBackup(): Promise<string>;
+  /** Hands an exported package to the share sheet or to the save dialog. */
+  sendPackage(path: string, destination: 'share' | 'save'): Promise<ShareOutcome>;
+  /** Takes a project package or a backup. */
+  importPackage(archivePath: string): Promise<PackageImport>;
+  /** Opens the picker, imports, and shows the result as a message. Resolves with undefined after a cancel. */
+  pickAndImportPackage(): Promise<PackageImport | undefined>;
+}>;
+
+/** By the path in the package. */
+type PlacedAudio = Map<string, StoredAudio>;
+
+function decodeProject(unpacked: UnpackedPackage, value: unknown): Promise<DecodedDocument<Project>> {
+  return unpacked.decodeContent(PROJECT_FORMAT, value, (project) => project.samples);
+}
+
+function relinkSamples(samples: readonly Sample[], placedAudio: PlacedAudio): void {
+  for (const sample of samples) sample.filePath = placedAudio.get(sample.filePath)?.path ?? sample.filePath;
+}
+
+function describeImport({ kind, projectIds, repairs }: PackageImport): string {
+  const outcome =
+    kind === 'project'
+      ? 'Project imported.'
+      : `Backup restored: ${formatCount(projectIds.length, 'project')} added.`;
+  return [outcome, ...new Set(repairs)].join(' ');
+}
+
+export function createPackages(
+  context: ServiceContext,
+  projects: Projects,
+  library: LibraryService,
+): Packages {
+  const { filePicker, fileSystem, messages, shareSheet, sweeper, taskRunner } = context;
+  const enqueue = createSerialQueue();
+
+  function runProtected<Result>(operation: () => Promise<Result>): Promise<Result> {
+    return sweeper.protectAudio(() => enqueue(operation));
+  }
+
+  async function placeAudio(
+    { directory, manifest }: UnpackedPackage,
+    placedAudio: PlacedAudio,
+  ): Promise<void> {
+    for (const { path, sha256 } of manifest.audio) {
+      if (placedAudio.has(path)) continue;
+      const isOnPhone = await hasHash(fileSystem, path, sha256);
+      placedAudio.set(
+        path,
+        isOnPhone ? { path, isNew: false } : await storeAudioFile(fileSystem, `${directory}/${path}`, sha256),
+      );
+    }
+  }
+
+  async function addProjectCopy(project: Project): Promise<string> {
+    const copy = await taskRunner.runTask(copyProject(project));
+    await projects.addProject(copy);
+    return copy.id;
+  }
+
+  async function importProject(unpacked: UnpackedPackage): Promise<PackageImport> {
+    const { document: project, repairs } = await decodeProject(unpacked, unpacked.manifest.project);
+    const placedAudio: PlacedAudio = new Map();
+    try {
+      await placeAudio(unpacked, placedAudio);
+      relinkSamples(project.samples, placedAudio);
+      const projectId = await addProjectCopy({ ...project, updatedAt: new Date().toISOString() });
+      return { kind: 'project', projectIds: [projectId], repairs };
+    } catch (error) {
+      for (const { path, isNew } of placedAudio.values()) if (isNew) await discardPath(fileSystem, path);
+      throw error;
+    }
+  }
+
+  /** Returns undefined when the phone has this state of the project already. Another state is added as a copy. */
+  async function restoreProject(project: Project): Promise<string | undefined> {
+    const existing = findById(projects.store.getState().summaries, project.id);
+    if (existing?.updatedAt === project.updatedAt && existing.problem === undefined) return undefined;
+    if (existing) return addProjectCopy(project);
+    await projects.addProject(project);
+    return project.id;
+  }
+
+  async function restoreBackup(unpacked: UnpackedPackage): Promise<PackageImport> {
+    const { projectPaths = [] } = unpacked.manifest;
+    const readProject = async (path: string): Promise<DecodedDocument<Project>> =>
+      decodeProject(unpacked, await unpacked.readJson(path));
+    const { document: items } = await unpacked.decodeContent(
+      LIBRARY_FORMAT,
+      await unpacked.readJson(LIBRARY_PATH),
+      listLibrarySamples,
+    );
+    // Every project is checked before any is added, and read again then, so that one at a time is in memory.
+    const repairs: string[] = [];
+    for (const path of projectPaths) repairs.push(...(await readProject(path)).repairs);
+    const { problem } = library.store.getState();
+    if (problem !== undefined) repairs.push(`The library was not restored. ${problem}`);
+
+    const placedAudio: PlacedAudio = new Map();
+    await placeAudio(unpacked, placedAudio);
+    relinkSamples(listLibrarySamples(items), placedAudio);
+    library.applyEdit((draft) => mergeItems(draft, items));
+    await library.autosave.flush();
+    const projectIds: string[] = [];
+    for (const path of projectPaths) {
+      const { document: project } = await readProject(path);
+      relinkSamples(project.samples, placedAudio);
+      const projectId = await restoreProject(project);
+      if (projectId !== undefined) projectIds.push(projectId);
+    }
+    return { kind: 'backup', projectIds, repairs };
+  }
+
+  function importPackage(archivePath: string): Promise<PackageImport> {
+    return runProtected(async () => {
+      await projects.autosave.flush();
+      return withUnpackedPackage(context, archivePath, (unpacked) =>
+        unpacked.manifest.kind === 'backup' ? restoreBackup(unpacked) : importProject(unpacked),
+      );
+    });
+  }
+
+  async function exportBackup(): Promise<string> {
+    const { summaries } = projects.store.getState();
+    const projectIds = summaries.filter((summary) => summary.problem === undefined).map(({ id }) => id);
+    const name = `Tactus backup ${format(new Date(), 'yyyy-MM-dd')}`;
+    const path = await writeBackupPackage(context, {
+      name,
+      library: library.getLibrary(),
+      projectIds,
+      readProject: projects.readProject,
+    });
+    const skippedCount = summaries.length - projectIds.length;
+    if (skippedCount > 0) {
+      messages.showFailure(
+        'backup',
+        `The backup leaves out ${formatCount(skippedCount, 'project')} that cannot be opened.`,
+      );
+    }
+    return path;
+  }
+
+  return {
+    importPackage,
+    exportBackup: () => runProtected(exportBackup),
+    exportProject: (projectId) =>
+      runProtected(async () => writeProjectPackage(context, await projects.readProject(projectId))),
+    sendPackage: (path, destination) =>
+      destination === 'share'
+        ? shareSheet.shareFiles([path], PACKAGE_MIME_TYPE)
+        : shareSheet.saveFile(path, PACKAGE_MIME_TYPE),
+    async pickAndImportPackage() {
+      const [file] = await filePicker.pickFiles({ kind: 'package', allowsMultiple: false });
+      if (!file) return undefined;
+      const result = await importPackage(file.path).finally(() => discardPath(fileSystem, file.path));
+      messages.showToast(describeImport(result));
+      return result;
+    },
+  };
+}
