@@ -7,6 +7,15 @@ namespace tactus {
 
 class OnePoleFilter {
  public:
+  // The pole of a low-pass that loses `lossDb` at `frequency` cycles per frame. Accurate for small losses; a
+  // large one comes out smaller, so that the loss at lower frequencies stays in proportion to `lossDb`.
+  static float findPole(float lossDb, float frequency) {
+    constexpr float kPowerNepersPerDb = 0.23026f;
+    const float radians = kTurnRadians * frequency;
+    const float curvature = lossDb * kPowerNepersPerDb / (radians * radians);
+    return 2 * curvature / (2 * curvature + 1 + std::sqrt(4 * curvature + 1));
+  }
+
   // `pole` is from 0 (no filtering) to below 1.
   void setPole(float pole) {
     const float square = pole * pole;

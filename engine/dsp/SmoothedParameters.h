@@ -46,7 +46,11 @@ class SmoothedParameters {
   float getPrevious(int index) const { return previousValues_[index]; }
   float getTarget(int index) const { return targets_[index]; }
   int getChoice(int index) const { return static_cast<int>(targets_[index] + 0.5f); }
-  Ramp4 getRamp(int index) const { return {previousValues_[index], values_[index], kBlockFrames}; }
+  Ramp4 getRamp(int index, float scale = 1) const {
+    return {previousValues_[index] * scale, values_[index] * scale, kBlockFrames};
+  }
+  // At any point of this block.
+  bool isAboveZero(int index) const { return previousValues_[index] > 0 || values_[index] > 0; }
 
   // The share of the remaining distance to the targets that this block covers; 1 on the first block.
   float getStepRatio() const { return stepRatio_; }

@@ -45,9 +45,10 @@ inline SvfCoefficients designLowPass(float cutoff, float q) { return {warpCutoff
 inline SvfCoefficients designHighPass(float cutoff, float q) {
   return {warpCutoff(cutoff), 1 / q, 1, -1 / q, -1};
 }
-// Unity gain at the centre.
-inline SvfCoefficients designBandPass(float cutoff, float q) {
-  return {warpCutoff(cutoff), 1 / q, 0, 1 / q, 0};
+
+inline SvfCoefficients designBell(float cutoff, float q, float gainDb) {
+  const float root = convertDbToAmplitude(gainDb / 2);
+  return {warpCutoff(cutoff), 1 / (q * root), 1, (root * root - 1) / (q * root), 0};
 }
 
 enum class FilterMode { lowPass12, lowPass24, bandPass, highPass, notch };

@@ -87,7 +87,8 @@ class Equalizer final : public SmoothedEffect {
     const int offset = bandIndex * kParametersPerBand;
     const float cutoff = parameters_.getTarget(offset + kFrequency) / sampleRate_;
     const float q = parameters_.getTarget(offset + kQ);
-    const float root = convertDbToAmplitude(parameters_.getTarget(offset + kGain) / 2);
+    const float gainDb = parameters_.getTarget(offset + kGain);
+    const float root = convertDbToAmplitude(gainDb / 2);
     const float gain = root * root;
     switch (static_cast<BandType>(parameters_.getChoice(offset + kType))) {
       case BandType::lowCut: return designHighPass(cutoff, q);
@@ -96,7 +97,7 @@ class Equalizer final : public SmoothedEffect {
         return {warpCutoff(cutoff) / std::sqrt(root), 1 / q, 1, (root - 1) / q, gain - 1};
       case BandType::highShelf:
         return {warpCutoff(cutoff) * std::sqrt(root), 1 / q, gain, (root - gain) / q, 1 - gain};
-      default: return {warpCutoff(cutoff), 1 / (q * root), 1, (gain - 1) / (q * root), 0};
+      default: return designBell(cutoff, q, gainDb);
     }
   }
 

@@ -86,14 +86,6 @@ class Reverb final : public SmoothedEffect {
     }
   }
 
-  // The pole of a one-pole low-pass that loses about `lossDb` at kDampingHz.
-  float getDampingPole(float lossDb) const {
-    constexpr float kPowerNepersPerDb = 0.23026f;
-    const float radians = kTurnRadians * kDampingHz / sampleRate_;
-    const float curvature = lossDb * kPowerNepersPerDb / (radians * radians);
-    return 2 * curvature / (2 * curvature + 1 + std::sqrt(4 * curvature + 1));
-  }
-
   void updateCoefficients() override {
     for (Input& input : inputs_) input.lowCut.setCutoff(parameters_[kLowCut] / sampleRate_);
     float meanPowerGain = 0;
@@ -103,7 +95,8 @@ class Reverb final : public SmoothedEffect {
           convertMsToFrames(kLineMs[index]) * mixLinear(kSmallestSizeRatio, 1, parameters_[kSize]);
       const float lossDb = 60 * line.lengthFrames / (parameters_[kDecay] * sampleRate_);
       line.gain = convertDbToAmplitude(-lossDb);
-      line.damping.setPole(getDampingPole(lossDb * kMaximumExtraDecay * parameters_[kDamping]));
+      line.damping.setPole(OnePoleFilter::findPole(lossDb * kMaximumExtraDecay * parameters_[kDamping],
+                                                   kDampingHz / sampleRate_));
       meanPowerGain += line.gain * line.gain / kLineCount;
       if (!parameters_.isFirstBlock()) continue;
       line.delayFrames = line.lengthFrames;

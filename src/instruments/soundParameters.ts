@@ -15,7 +15,7 @@ export const DEFAULT_HYBRID_SIDES: NonNullable<Sound['sides']> = {
 const hybridParametersByEngines = new Map<string, readonly ParameterDefinition[]>();
 
 function listSideParameters(side: 'a' | 'b', engine: SynthEngine): ParameterDefinition[] {
-  return (ENGINE_DEFINITIONS[engine]?.parameters ?? []).map((definition) => ({
+  return ENGINE_DEFINITIONS[engine].parameters.map((definition) => ({
     ...definition,
     id: `${side}.${definition.id}`,
     label: `${side.toUpperCase()} ${definition.label}`,
@@ -24,7 +24,7 @@ function listSideParameters(side: 'a' | 'b', engine: SynthEngine): ParameterDefi
 
 /** Returns the same array for the same engines. A hybrid has `morph`, then "a." and "b." parameters. */
 export function getSoundParameters(sound: Pick<Sound, 'engine' | 'sides'>): readonly ParameterDefinition[] {
-  if (sound.engine !== 'hybrid') return ENGINE_DEFINITIONS[sound.engine]?.parameters ?? [];
+  if (sound.engine !== 'hybrid') return ENGINE_DEFINITIONS[sound.engine].parameters;
   const { a, b } = sound.sides ?? DEFAULT_HYBRID_SIDES;
   const key = `${a.engine}/${b.engine}`;
   const parameters = hybridParametersByEngines.get(key) ?? [

@@ -1,0 +1,120 @@
+// The nonlinear loops of the bowed string and the flute.
+#include "instruments/DrivenModels.h"
+
+#include "dsp/StateVariableFilter.h"
+
+namespace tactus {
+namespace {
+
+constexpr float kDrivenDcCutoffHz = 25;
+
+constexpr float kBowVelocity = 0.2f;
+constexpr float kBridgeReflection = 0.95f;
+// The bridge absorbs harmonics above this one, and everything above the frequency.
+constexpr float kBridgeCutoffHarmonic = 45;
+constexpr float kBridgeCutoffHz = 9000;
+
+constexpr float kBoreReflection = 0.8f;
+constexpr float kBoreCutoffHarmonic = 7;
+// The jet responds most to the fundamental, which keeps the flute from overblowing.
+constexpr float kJetDamping = 0.6f;
+constexpr float kChiffSeconds = 0.25f;
+
+// 1 while the string sticks to the bow, falling as it slips faster.
+float getBowGrip(float slipVelocity, float slope) {
+  const float base = std::fabs(slipVelocity * slope) + 0.75f;
+  return minFloat(1, 1 / ((base * base) * (base * base)));
+}
+
+void removeDrivenDc(OnePoleFilter& dcBlocker, float* samples) {
+  for (int frame = 0; frame < kBlockFrames; frame += kLaneCount)
+    store4(samples + frame, dcBlocker.filterHighPass(load4(samples + frame)));
+}
+
+}  // namespace
+
+void BowedString::allocateFrames(float sampleRate) {
+  sampleRate_ = sampleRate;
+  bridgeSide_.allocateFrames(sampleRate);
+  nutSide_.allocateFrames(sampleRate);
+  dcBlocker_.setCutoff(kDrivenDcCutoffHz / sampleRate);
+}
+
+void BowedString::startNote(const Playing& playing) {
+  bridgeSide_.clearState();
+  nutSide_.clearState();
+  dcBlocker_.clearState();
+  position_ = mixLinear(0.135f, 0.105f, playing.character);
+  startPhase_ = 0;
+}
+
+void BowedString::renderBlock(const Playing& playing, NoiseSource& noise, float* output) {
+  const float increment = playing.increment;
+  const float pole =
+      std::exp(-kTurnRadians * minFloat(kBridgeCutoffHarmonic * increment, kBridgeCutoffHz / sampleRate_));
+  bridgeSide_.tuneDelay(position_ / increment, increment, pole);
+  nutSide_.tuneDelay((1 - position_) / increment, increment, 0);
+  const float slope = mixLinear(3.4f, 2.2f, playing.force);
+  for (int frame = 0; frame < kBlockFrames; ++frame) {
+    const float fromBridge = -kBridgeReflection * bridgeSide_.readDamped();
+    const float fromNut = -nutSide_.readDamped();
+    const float bowVelocity = kBowVelocity * (1 + 0.15f * playing.noiseLevel * noise.getNextSample());
+    const float slipVelocity = bowVelocity - fromBridge - fromNut;
+    float push = slipVelocity * getBowGrip(slipVelocity, slope);
+    // The first cycle is led through one stick and slip, as a good player's attack is. Left alone, a low
+    // string scratches for dozens of cycles before it finds that motion.
+    if (startPhase_ < 1) {
+      const float stringVelocity =
+          startPhase_ < 1 - position_ ? kBowVelocity : -kBowVelocity * (1 - position_) / position_;
+      push = stringVelocity - fromBridge - fromNut;
+      startPhase_ += increment;
+    }
+    nutSide_.writeSample(fromBridge + push);
+    bridgeSide_.writeSample(fromNut + push);
+    output[frame] = fromBridge;
+  }
+  removeDrivenDc(dcBlocker_, output);
+}
+
+void Flute::allocateFrames(float sampleRate) {
+  sampleRate_ = sampleRate;
+  bore_.allocateFrames(sampleRate);
+  dcBlocker_.setCutoff(kDrivenDcCutoffHz / sampleRate);
+}
+
+void Flute::startNote() {
+  bore_.clearState();
+  dcBlocker_.clearState();
+  // The tongue's release gives the jet its first deflection.
+  jetBand_ = 0.5f;
+  jetLow_ = 0;
+  chiff_ = 1;
+}
+
+void Flute::renderBlock(const Playing& playing, NoiseSource& noise, float* output) {
+  const float increment = playing.increment;
+  bore_.tuneDelay(1 / increment, increment, std::exp(-kTurnRadians * kBoreCutoffHarmonic * increment));
+  const SvfKernel4 jetFilter = SvfKernel4::create({warpCutoff(increment), kJetDamping, 0, kJetDamping, 0});
+  const float jetGain = mixLinear(2.2f, 6, playing.force);
+  const float jetOffset = 0.9f * playing.character;
+  const float restingFlow = saturateSample(jetOffset);
+  chiff_ = flushToZero(chiff_ * getDecayFactor(kChiffSeconds * sampleRate_ / kBlockFrames));
+  const float turbulence = playing.noiseLevel * (0.25f + 1.2f * chiff_);
+  Float4 band = broadcast4(jetBand_);
+  Float4 low = broadcast4(jetLow_);
+  for (int frame = 0; frame < kBlockFrames; ++frame) {
+    const float reflected = bore_.readDamped();
+    const float flow =
+        saturate4(jetFilter.filterFrame(broadcast4(reflected), band, low) * jetGain + jetOffset)[0] -
+        restingFlow;
+    // Turbulence pulses with the flow, which binds the breath to the tone.
+    const float breath = turbulence * noise.getNextSample() * (0.6f + 0.4f * flow);
+    bore_.writeSample(kBoreReflection * reflected + (1 - kBoreReflection) * (flow + breath));
+    output[frame] = 0.7f * reflected;
+  }
+  jetBand_ = band[0];
+  jetLow_ = low[0];
+  removeDrivenDc(dcBlocker_, output);
+}
+
+}  // namespace tactus

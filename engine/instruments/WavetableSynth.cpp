@@ -1,0 +1,91 @@
+// The wavetable engine: up to seven unison oscillators that scan a family of tables.
+#include "instruments/SubtractiveSynth.h"
+#include "instruments/SynthFactories.h"
+#include "instruments/WavetableBank.h"
+
+namespace tactus {
+namespace {
+
+class WavetableSynth final : public SubtractiveSynth {
+ public:
+  WavetableSynth() : SubtractiveSynth(VoiceLayout::stereo, listParameterNames(kNames)) {}
+
+ private:
+  enum Parameter {
+    kTable = kSubtractiveParameterCount,
+    kPosition,
+    kPositionEnvelope,
+    kLfoPosition,
+    kUnison,
+    kDetune,
+    kWidth
+  };
+  static constexpr const char* kNames[] = {"table",  "position", "positionEnvelope", "lfoPosition", "unison",
+                                           "detune", "width"};
+  static constexpr int kMaximumUnisonCount = 7;
+  static constexpr float kLastFrame = WavetableBank::kFrameCount - 1;
+
+  struct Oscillators {
+    WavetableFamily family = WavetableFamily::classic;
+    int unisonCount = 1;
+    // In frames of the table.
+    float position = 0;
+    uint32_t phases[kMaximumUnisonCount] = {};
+  };
+
+  void startOscillators(SynthVoice& voice) override {
+    Oscillators& state = oscillators_[voice.index];
+    state = {static_cast<WavetableFamily>(parameters_.getChoice(kTable)), parameters_.getChoice(kUnison)};
+    // Within a third of a cycle, so that the fundamentals never cancel at the start of a note.
+    for (int index = 1; index < state.unisonCount; ++index)
+      state.phases[index] = convertToPhase(0.33f * noise_.getNextSample());
+  }
+
+  float getTargetPosition(const SynthVoice& voice) const {
+    const float modulation = parameters_[kPositionEnvelope] * getFilterEnvelope(voice) +
+                             0.5f * parameters_[kLfoPosition] * getLfoValue();
+    return clampFloat(parameters_[kPosition] + modulation, 0, 1) * kLastFrame;
+  }
+
+  void renderOscillators(SynthVoice& voice) override {
+    Oscillators& state = oscillators_[voice.index];
+    const float target = getTargetPosition(voice);
+    const float start = voice.isFirstBlock ? target : state.position;
+    // A block blends one pair of frames, so the position pauses at a frame before it crosses it.
+    const float lowerFrame =
+        clampFloat(target < start ? std::ceil(start) - 1 : std::floor(start), 0, kLastFrame - 1);
+    state.position = clampFloat(target, lowerFrame, lowerFrame + 1);
+    const Wavetable& lower = bank_.getFrame(state.family, static_cast<int>(lowerFrame));
+    const Wavetable& upper = bank_.getFrame(state.family, static_cast<int>(lowerFrame) + 1);
+    const auto unisonCount = static_cast<float>(state.unisonCount);
+    const float gain = 1 / std::sqrt(unisonCount);
+    const float startBlend = (start - lowerFrame) * gain;
+    const float endBlend = (state.position - lowerFrame) * gain;
+
+    for (int index = 0; index < state.unisonCount; ++index) {
+      const float spread = state.unisonCount == 1 ? 0 : 2 * static_cast<float>(index) / (unisonCount - 1) - 1;
+      // Uneven spacing keeps the oscillators from beating in step.
+      const float cents = parameters_[kDetune] * spread * (0.6f + 0.4f * spread * spread);
+      const float increment = voice.increment * convertSemitonesToRatio(0.01f * cents);
+      const PhaseCursor cursor = PhaseCursor::takeBlock(state.phases[index], increment);
+      float samples[kBlockFrames] = {};
+      addCycle(lower.selectCycle(increment), cursor, {gain - startBlend, gain - endBlend, kBlockFrames},
+               samples);
+      addCycle(upper.selectCycle(increment), cursor, {startBlend, endBlend, kBlockFrames}, samples);
+      // Neighbours in pitch go to opposite sides, so that neither side is sharp or flat.
+      const int distanceFromEdge = index < state.unisonCount / 2 ? index : state.unisonCount - 1 - index;
+      addPannedBlock(samples, (distanceFromEdge % 2 == 0 ? spread : -spread) * parameters_[kWidth], voice);
+    }
+  }
+
+  const WavetableBank& bank_ = WavetableBank::getInstance();
+  Oscillators oscillators_[VoicePool::kCapacity];
+};
+
+}  // namespace
+
+std::unique_ptr<Instrument> createWavetableSynth() {
+  return std::unique_ptr<Instrument>(new WavetableSynth());
+}
+
+}  // namespace tactus
