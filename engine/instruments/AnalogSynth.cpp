@@ -48,6 +48,15 @@ class AnalogSynth final : public SubtractiveSynth {
                                  getPulseWidth()};
   }
 
+  // The oscillators are twice `detune` apart. In unison the louder one stays nearer the pitch, so an even
+  // balance gives minus and plus `detune`; at an interval the first one is exactly in tune.
+  void updateCoefficients() override {
+    const float spreadSemitones = 0.02f * parameters_[kDetune];
+    const float firstSemitones = parameters_[kInterval] == 0 ? -spreadSemitones * parameters_[kBalance] : 0;
+    pitchRatios_[0] = convertSemitonesToRatio(firstSemitones);
+    pitchRatios_[1] = convertSemitonesToRatio(firstSemitones + spreadSemitones + parameters_[kInterval]);
+  }
+
   float getPulseWidth() const {
     const float sweep = parameters_[kLfoWidth] > 0 ? 0.4f * parameters_[kLfoWidth] * getLfoValue() : 0;
     return clampFloat(parameters_[kPulseWidth] + sweep, kNarrowestPulse, 1 - kNarrowestPulse);
@@ -64,9 +73,7 @@ class AnalogSynth final : public SubtractiveSynth {
       const float endGain = index == 0 ? 1 - parameters_[kBalance] : parameters_[kBalance];
       if (startGain == 0 && endGain == 0) continue;
       Oscillator& oscillator = state.main[index];
-      const float semitones =
-          index == 0 ? -0.01f * parameters_[kDetune] : 0.01f * parameters_[kDetune] + parameters_[kInterval];
-      const float increment = voice.increment * convertSemitonesToRatio(semitones);
+      const float increment = voice.increment * pitchRatios_[index];
       const float* cycle = tables_[static_cast<int>(oscillator.wave)]->selectCycle(increment);
       const PhaseCursor cursor = PhaseCursor::takeBlock(oscillator.phase, increment);
       addCycle(cycle, cursor, {startGain, endGain, kBlockFrames}, samples);
@@ -85,6 +92,7 @@ class AnalogSynth final : public SubtractiveSynth {
   const Wavetable* tables_[4] = {&getSawWavetable(), &getSawWavetable(), &getTriangleWavetable(),
                                  &getSineWavetable()};
   Oscillators oscillators_[VoicePool::kCapacity];
+  float pitchRatios_[2] = {1, 1};
 };
 
 }  // namespace

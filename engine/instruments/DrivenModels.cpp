@@ -19,6 +19,10 @@ constexpr float kBoreCutoffHarmonic = 7;
 // The jet responds most to the fundamental, which keeps the flute from overblowing.
 constexpr float kJetDamping = 0.6f;
 constexpr float kChiffSeconds = 0.25f;
+// Some turbulence is heard straight from the mouth hole.
+constexpr float kEscapingBreathGain = 0.12f;
+// The jet's harmonics pull the pitch 3 cents flat.
+constexpr float kBoreLengthRatio = 0.9975f;
 
 // 1 while the string sticks to the bow, falling as it slips faster.
 float getBowGrip(float slipVelocity, float slope) {
@@ -93,7 +97,8 @@ void Flute::startNote() {
 
 void Flute::renderBlock(const Playing& playing, NoiseSource& noise, float* output) {
   const float increment = playing.increment;
-  bore_.tuneDelay(1 / increment, increment, std::exp(-kTurnRadians * kBoreCutoffHarmonic * increment));
+  bore_.tuneDelay(kBoreLengthRatio / increment, increment,
+                  std::exp(-kTurnRadians * kBoreCutoffHarmonic * increment));
   const SvfKernel4 jetFilter = SvfKernel4::create({warpCutoff(increment), kJetDamping, 0, kJetDamping, 0});
   const float jetGain = mixLinear(2.2f, 6, playing.force);
   const float jetOffset = 0.9f * playing.character;
@@ -110,7 +115,7 @@ void Flute::renderBlock(const Playing& playing, NoiseSource& noise, float* outpu
     // Turbulence pulses with the flow, which binds the breath to the tone.
     const float breath = turbulence * noise.getNextSample() * (0.6f + 0.4f * flow);
     bore_.writeSample(kBoreReflection * reflected + (1 - kBoreReflection) * (flow + breath));
-    output[frame] = 0.7f * reflected;
+    output[frame] = 0.7f * reflected + kEscapingBreathGain * breath;
   }
   jetBand_ = band[0];
   jetLow_ = low[0];

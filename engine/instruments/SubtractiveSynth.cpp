@@ -10,6 +10,8 @@ constexpr const char* kSubtractiveParameterNames[] = {
 constexpr float kKeyTrackingCentrePitch = 60;
 constexpr float kWheelCutoffOctaves = 1;
 constexpr float kMaximumVoiceDriveGain = 12;
+// Saturating detuned oscillators makes rumble at their beat rate.
+constexpr float kDriveDcCutoffHz = 16;
 
 }  // namespace
 
@@ -22,6 +24,8 @@ SubtractiveSynth::SubtractiveSynth(VoiceLayout layout, ParameterNames oscillator
 void SubtractiveSynth::startVoice(SynthVoice& voice) {
   filters_[voice.index] = {};
   filters_[voice.index].mode = static_cast<FilterMode>(parameters_.getChoice(kFilterMode));
+  for (OnePoleFilter& dcBlocker : filters_[voice.index].driveDcBlockers)
+    dcBlocker.setCutoff(kDriveDcCutoffHz / sampleRate_);
   startOscillators(voice);
 }
 
@@ -65,7 +69,7 @@ void SubtractiveSynth::filterVoices() {
 }
 
 // After the filter, where there is least treble to alias.
-void SubtractiveSynth::applyDrive(float* samples) const {
+void SubtractiveSynth::applyDrive(float* samples, OnePoleFilter& dcBlocker) const {
   Ramp4 drives = parameters_.getRamp(kDrive);
   for (int frame = 0; frame < kBlockFrames; frame += kLaneCount) {
     const Float4 drive = drives.getNextValues();
@@ -73,8 +77,10 @@ void SubtractiveSynth::applyDrive(float* samples) const {
     const Float4 saturated =
         saturate4(clean * (1.0f + kMaximumVoiceDriveGain * drive * drive + drive)) * (1.0f - 0.4f * drive);
     // The first tenth of the range fades the saturator in.
-    store4(samples + frame, clean + (saturated - clean) * min4(drive * 10.0f, broadcast4(1)));
+    store4(samples + frame,
+           clean + (dcBlocker.filterHighPass(saturated) - clean) * min4(drive * 10.0f, broadcast4(1)));
   }
+  dcBlocker.flushState();
 }
 
 void SubtractiveSynth::renderVoices() {
@@ -87,8 +93,9 @@ void SubtractiveSynth::renderVoices() {
   }
   filterVoices();
   for (SynthVoice* voice : voices_) {
-    for (int channel = 0; channel < getVoiceChannelCount() && parameters_.isAboveZero(kDrive); ++channel)
-      applyDrive(voice->samples[channel]);
+    for (int channel = 0; channel < getVoiceChannelCount() && parameters_.isAboveZero(kDrive); ++channel) {
+      applyDrive(voice->samples[channel], filters_[voice->index].driveDcBlockers[channel]);
+    }
     addUnfilteredSignal(*voice);
   }
 }

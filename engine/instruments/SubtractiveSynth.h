@@ -2,6 +2,7 @@
 // drive.
 #pragma once
 
+#include "dsp/OnePoleFilter.h"
 #include "dsp/StateVariableFilter.h"
 #include "instruments/Synth.h"
 
@@ -46,6 +47,7 @@ class SubtractiveSynth : public Synth {
     SvfCoefficients coefficients;
     SvfState resonantStates[2];
     SvfState secondStates[2];
+    OnePoleFilter driveDcBlockers[2];
   };
 
   void clearState() final { lfoPhase_ = 0; }
@@ -53,7 +55,7 @@ class SubtractiveSynth : public Synth {
   void renderVoices() final;
   void updateFilter(const SynthVoice& voice, float sharedOctaves);
   void filterVoices();
-  void applyDrive(float* samples) const;
+  void applyDrive(float* samples, OnePoleFilter& dcBlocker) const;
 
   VoiceFilter filters_[VoicePool::kCapacity];
   SvfJob resonantJobs_[2 * VoicePool::kCapacity] = {};

@@ -62,6 +62,7 @@ void Synth::updateControls() {
     levelGain_ = kSynthVoiceGain * convertDbToAmplitude(parameters_[kLevel]);
     // A glide covers 95% of its interval in the set time.
     glideRetention_ = parameters_[kGlide] > 0 ? std::exp(-3000 * getBlockSeconds() / parameters_[kGlide]) : 0;
+    updateCoefficients();
   }
   if (parameters_.isFirstBlock()) {
     expression_ = targetExpression_;
@@ -82,6 +83,8 @@ void Synth::updateVoicePitch(SynthVoice& voice) const {
       parameters_[kVibrato] * minFloat(1, voice.ageSeconds * (1 / kVibratoOnsetSeconds)) +
       kWheelVibratoCents * expression_.modulation;
   const float pitch = voice.pitch + expression_.pitchBendSemitones + vibratoCents * vibratoSemitones_;
+  if (pitch == voice.soundingPitch && !voice.isFirstBlock) return;
+  voice.soundingPitch = pitch;
   voice.increment = convertSemitonesToRatio(pitch - kConcertPitch) * (kConcertPitchHz / sampleRate_);
 }
 

@@ -46,6 +46,8 @@ class Synth : public Instrument {
   virtual void allocateBuffers() {}
   // Before a block in which the first voice starts after silence.
   virtual void clearState() {}
+  // Before the first block and before each block in which a parameter moves.
+  virtual void updateCoefficients() {}
   // Before a voice's first block. Choices are read here, so that changing one never clicks.
   virtual void startVoice(SynthVoice& voice) = 0;
   // Adds to the cleared samples of every voice in voices_, with peaks near 1.

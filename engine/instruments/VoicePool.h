@@ -17,7 +17,9 @@ struct SynthVoice {
   bool isFirstBlock = true;
   // Glides toward note.pitch.
   float pitch = 60;
-  // With bend and vibrato, in cycles per frame.
+  // With bend and vibrato.
+  float soundingPitch = 60;
+  // The sounding pitch in cycles per frame.
   float increment = 0;
   float ageSeconds = 0;
   // From -1 to 1.

@@ -16,8 +16,6 @@ const RELEASE_RANGE_MS = [8, 10000] as const;
 
 /** Values of `voiceMode`. Mono restarts the envelopes on every note; legato only after a gap. */
 export const VOICE_MODE = { mono: 0, legato: 1, poly: 2 } as const;
-/** Values of `filterMode`. */
-export const FILTER_MODE = { lowPass12: 0, lowPass24: 1, bandPass: 2, highPass: 3, notch: 4 } as const;
 
 type EnvelopeDefaults = readonly [attackMs: number, decayMs: number, sustain: number, releaseMs: number];
 

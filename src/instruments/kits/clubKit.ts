@@ -89,7 +89,7 @@ export const CLUB_KIT: FactoryKit = {
       ],
       { drive: 1.8, roomLevel: 0.15, roomMs: 350 },
     ),
-    definePad('Hat', 'closedHat', -10, createHatLayers(130, 2), { drive: 1.3 }),
+    definePad('Hat', 'closedHat', -10, createHatLayers(170, 4), { drive: 1.3 }),
     definePad('Open hat', 'openHat', -11, createHatLayers(620, 70), { drive: 1.3 }),
     definePad(
       'Rim',

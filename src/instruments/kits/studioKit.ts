@@ -1,7 +1,7 @@
 // An acoustic-style kit: membrane modes, snare wires and cymbals with hundreds of modes, in a small room.
 import { definePad, MEMBRANE_RATIOS, type DrumLayer, type FactoryKit } from './drumRecipe';
 
-const ROOM = { roomLevel: 0.2, roomMs: 420 };
+const ROOM = { roomLevel: 0.2, roomMs: 750 };
 const MEMBRANE = { source: 'modes', ratios: MEMBRANE_RATIOS } as const;
 const HAT_PLATE = { source: 'plate', frequencyHz: 380, topHz: 16000, modeCount: 260 } as const;
 
@@ -92,9 +92,9 @@ export const STUDIO_KIT: FactoryKit = {
           sweepOctaves: 2,
           sweepMs: 12,
         },
-        { source: 'noise', level: 0.2, decayMs: 32, highPassHz: 1800, lowPassHz: 5000 },
+        { source: 'noise', level: 0.3, decayMs: 55, highPassHz: 1500, lowPassHz: 5000 },
       ],
-      { drive: 1.5, roomLevel: 0.08, roomMs: 320 },
+      { drive: 1.5, roomLevel: 0.14, roomMs: 700 },
     ),
     definePad('Snare', 'snare', -3, createSnareLayers(192, 0.18), { drive: 1.7, ...ROOM }),
     definePad(
@@ -129,11 +129,11 @@ export const STUDIO_KIT: FactoryKit = {
       'closedHat',
       -10,
       [
-        { ...HAT_PLATE, level: 1, decayMs: 160, highPassHz: 3600, q: 0.5 },
+        { ...HAT_PLATE, level: 1, decayMs: 240, highPassHz: 3600, q: 0.5 },
         { ...HAT_PLATE, level: 0.2, decayMs: 110, lowPassHz: 2000 },
         { source: 'noise', level: 0.7, decayMs: 110, highPassHz: 5500, lowPassHz: 13000 },
       ],
-      { roomLevel: 0.1, roomMs: 300 },
+      { roomLevel: 0.16, roomMs: 600 },
     ),
     definePad('Open hat', 'openHat', -10, [
       { ...HAT_PLATE, level: 1, holdMs: 30, decayMs: 1200, damping: 0.08, highPassHz: 3000, q: 0.5 },
@@ -215,10 +215,11 @@ export const STUDIO_KIT: FactoryKit = {
         source: 'plate',
         level: 0.6,
         frequencyHz: 310,
-        topHz: 12000,
-        modeCount: 280,
+        topHz: 17000,
+        modeCount: 300,
         damping: 0.2,
         decayMs: 3600,
+        lowPassHz: 8000,
       },
       {
         source: 'plate',

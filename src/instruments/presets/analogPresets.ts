@@ -1,5 +1,6 @@
 // Factory presets of the virtual analog engine.
-import { FILTER_MODE, VOICE_MODE } from '../engines/sharedSections';
+import { FILTER_MODE } from '../../mixer/effects/toneEffects';
+import { VOICE_MODE } from '../engines/sharedSections';
 import { ANALOG_WAVE } from '../engines/subtractiveEngines';
 import { definePresets, setAmplifier, setFilter, setFilterEnvelope } from './factoryPreset';
 
@@ -23,7 +24,7 @@ export const ANALOG_PRESETS = definePresets('va', [
     levelDb: 0,
     params: {
       wave2: ANALOG_WAVE.pulse,
-      detune: 10,
+      detune: 7,
       lfoWidth: 0.6,
       lfoRate: 1.1,
       ...setFilter(FILTER_MODE.lowPass12, 3400, 0.08),
@@ -55,7 +56,7 @@ export const ANALOG_PRESETS = definePresets('va', [
     tags: ['Short', 'Bright'],
     levelDb: 7,
     params: {
-      detune: 12,
+      detune: 5,
       interval: 12,
       balance: 0.4,
       noise: 0.08,

@@ -1,5 +1,6 @@
 // Factory presets of the bass engine.
-import { FILTER_MODE, VOICE_MODE } from '../engines/sharedSections';
+import { FILTER_MODE } from '../../mixer/effects/toneEffects';
+import { VOICE_MODE } from '../engines/sharedSections';
 import { definePresets, setAmplifier, setFilter, setFilterEnvelope } from './factoryPreset';
 
 export const BASS_PRESETS = definePresets('bass', [
@@ -107,10 +108,10 @@ export const BASS_PRESETS = definePresets('bass', [
     params: {
       reese: 42,
       sub: 0.3,
-      ...setFilter(FILTER_MODE.notch, 1400, 0.05),
-      lfoCutoff: 1.3,
+      ...setFilter(FILTER_MODE.lowPass12, 2800, 0.35),
+      lfoCutoff: 0.9,
       lfoRate: 0.7,
-      drive: 0.6,
+      drive: 0.65,
       ...setAmplifier(3, 1000, 1, 90),
       glide: 110,
     },

@@ -1,5 +1,6 @@
 // Factory presets of the experimental engine.
-import { FILTER_MODE, VOICE_MODE } from '../engines/sharedSections';
+import { FILTER_MODE } from '../../mixer/effects/toneEffects';
+import { VOICE_MODE } from '../engines/sharedSections';
 import { EXPERIMENTAL_METHOD } from '../engines/subtractiveEngines';
 import { definePresets, setAmplifier, setFilter, setFilterEnvelope } from './factoryPreset';
 

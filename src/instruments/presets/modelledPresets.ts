@@ -8,14 +8,14 @@ export const MODELLED_PRESETS = definePresets('modelled', [
     name: 'Concert Grand',
     tags: ['Piano', 'Clear'],
     levelDb: 6,
-    params: { hardness: 0.58, ring: 0.55, noise: 0.2, velocity: 0.85 },
+    params: { hardness: 0.68, ring: 0.55, noise: 0.2, velocity: 0.85 },
   },
   {
     name: 'Felt Upright',
     tags: ['Piano', 'Soft'],
     levelDb: 6,
     params: {
-      hardness: 0.22,
+      hardness: 0.12,
       character: 0.2,
       ring: 0.42,
       noise: 0.4,

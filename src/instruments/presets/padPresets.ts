@@ -1,5 +1,5 @@
 // Factory presets of the pad engine.
-import { FILTER_MODE } from '../engines/sharedSections';
+import { FILTER_MODE } from '../../mixer/effects/toneEffects';
 import { PAD_TIMBRE } from '../engines/subtractiveEngines';
 import { definePresets, setAmplifier, setFilter, setFilterEnvelope } from './factoryPreset';
 

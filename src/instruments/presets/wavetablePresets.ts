@@ -1,5 +1,6 @@
 // Factory presets of the wavetable engine.
-import { FILTER_MODE, VOICE_MODE } from '../engines/sharedSections';
+import { FILTER_MODE } from '../../mixer/effects/toneEffects';
+import { VOICE_MODE } from '../engines/sharedSections';
 import { WAVETABLE } from '../engines/subtractiveEngines';
 import { definePresets, setAmplifier, setFilter, setFilterEnvelope } from './factoryPreset';
 
@@ -41,9 +42,9 @@ export const WAVETABLE_PRESETS = definePresets('wavetable', [
       position: 0.45,
       unison: 5,
       detune: 14,
-      ...setFilter(FILTER_MODE.lowPass24, 520, 0.18, 5),
-      ...setFilterEnvelope(1, 380, 0, 300),
-      ...setAmplifier(1, 1100, 0, 480),
+      ...setFilter(FILTER_MODE.lowPass24, 700, 0.18, 4.8),
+      ...setFilterEnvelope(1, 650, 0, 400),
+      ...setAmplifier(1, 1700, 0, 650),
     },
   },
   {
@@ -71,7 +72,7 @@ export const WAVETABLE_PRESETS = definePresets('wavetable', [
       unison: 2,
       detune: 5,
       width: 0.3,
-      drive: 0.2,
+      cutoff: 6500,
       ...setFilterEnvelope(1, 1300, 0.15, 300),
       ...setAmplifier(2, 600, 0.9, 120),
       voiceMode: VOICE_MODE.legato,
@@ -85,10 +86,10 @@ export const WAVETABLE_PRESETS = definePresets('wavetable', [
     levelDb: 1,
     params: {
       table: WAVETABLE.organ,
-      position: 0.2,
-      positionEnvelope: 0.35,
+      position: 0.27,
+      positionEnvelope: 0.5,
       unison: 1,
-      ...setFilterEnvelope(1, 160, 0, 100),
+      ...setFilterEnvelope(1, 320, 0, 100),
       ...setAmplifier(1, 700, 0.45, 60),
       velocity: 0.25,
     },
@@ -175,12 +176,11 @@ export const WAVETABLE_PRESETS = definePresets('wavetable', [
     levelDb: 4,
     params: {
       table: WAVETABLE.resonant,
-      position: 0,
+      position: 0.15,
       positionEnvelope: 0.85,
-      unison: 2,
-      detune: 7,
-      ...setFilterEnvelope(1, 330, 0, 200),
-      ...setAmplifier(1, 620, 0, 160),
+      unison: 1,
+      ...setFilterEnvelope(45, 700, 0, 200),
+      ...setAmplifier(1, 1100, 0.12, 160),
     },
   },
 ]);

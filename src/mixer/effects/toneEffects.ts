@@ -4,17 +4,20 @@ import { defineChoice } from '../../core/parameters';
 import type { EffectDefinition } from './effectDefinition';
 
 /** In the order of FilterMode in engine/dsp/StateVariableFilter.h, which the synths use too. */
+export const FILTER_MODE = { lowPass12: 0, lowPass24: 1, bandPass: 2, highPass: 3, notch: 4 } as const;
 export const FILTER_MODE_LABELS = ['LP 12', 'LP 24', 'Band', 'High', 'Notch'];
 
 /** Choices of the filter's `lfoRate`, in the order of kLfoQuarters in engine/effects/Filter.cpp. */
 const LFO_RATE_LABELS = ['8 bars', '4 bars', '2 bars', '1 bar', '1/2', '1/4', '1/8', '1/8T', '1/16'];
+
+export const DISTORTION_SHAPE = { soft: 0, tube: 1, hard: 2, fold: 3 } as const;
 
 export const FILTER: EffectDefinition = {
   label: 'Filter',
   shortLabel: 'Filter',
   hasSidechain: false,
   parameters: [
-    defineChoice('mode', 'Mode', FILTER_MODE_LABELS, 1),
+    defineChoice('mode', 'Mode', FILTER_MODE_LABELS, FILTER_MODE.lowPass24),
     defineFrequency('cutoff', 'Cutoff', 2400),
     definePercent('resonance', 'Resonance', 0.25),
     defineLinear('lfoDepth', 'LFO depth', 'octaves', [0, 4], 0),
@@ -24,7 +27,7 @@ export const FILTER: EffectDefinition = {
   ],
   presets: [
     { id: 'next-door', label: 'Next door', params: { cutoff: 380, resonance: 0.15 } },
-    { id: 'thin', label: 'Thin out', params: { mode: 3, cutoff: 700, resonance: 0.3 } },
+    { id: 'thin', label: 'Thin out', params: { mode: FILTER_MODE.highPass, cutoff: 700, resonance: 0.3 } },
     {
       id: 'slow-sweep',
       label: 'Slow sweep',
@@ -38,7 +41,7 @@ export const FILTER: EffectDefinition = {
     {
       id: 'phase',
       label: 'Moving notch',
-      params: { mode: 4, cutoff: 1100, resonance: 0, lfoDepth: 2, lfoShape: 1 },
+      params: { mode: FILTER_MODE.notch, cutoff: 1100, resonance: 0, lfoDepth: 2, lfoShape: 1 },
     },
   ],
 };
@@ -56,10 +59,22 @@ export const DISTORTION: EffectDefinition = {
   ],
   presets: [
     { id: 'tape', label: 'Warm tape', params: { drive: 7, tone: 11000, output: -1 } },
-    { id: 'tube', label: 'Tube amp', params: { shape: 1, drive: 20, tone: 5500, output: -3 } },
-    { id: 'clipper', label: 'Drum clipper', params: { shape: 2, drive: 8, tone: 20000, output: -2 } },
-    { id: 'fuzz', label: 'Fuzz', params: { shape: 2, drive: 36, tone: 3800 } },
-    { id: 'fold', label: 'Folded', params: { shape: 3, drive: 18, tone: 8000, output: -4, mix: 0.7 } },
+    {
+      id: 'tube',
+      label: 'Tube amp',
+      params: { shape: DISTORTION_SHAPE.tube, drive: 20, tone: 5500, output: -3 },
+    },
+    {
+      id: 'clipper',
+      label: 'Drum clipper',
+      params: { shape: DISTORTION_SHAPE.hard, drive: 8, tone: 20000, output: -2 },
+    },
+    { id: 'fuzz', label: 'Fuzz', params: { shape: DISTORTION_SHAPE.hard, drive: 36, tone: 3800 } },
+    {
+      id: 'fold',
+      label: 'Folded',
+      params: { shape: DISTORTION_SHAPE.fold, drive: 18, tone: 8000, output: -4, mix: 0.7 },
+    },
   ],
 };
 
