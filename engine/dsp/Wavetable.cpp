@@ -51,12 +51,6 @@ const float* Wavetable::selectCycle(float increment) const {
   return cycles_.data() + cycleIndex * kCycleStride;
 }
 
-const Wavetable& getSawWavetable() {
-  static const Wavetable table = createBasicWavetable(
-      [](int harmonic) { return 2 / (kHalfTurnRadians * static_cast<float>(harmonic)); });
-  return table;
-}
-
 const Wavetable& getTriangleWavetable() {
   static const Wavetable table = createBasicWavetable([](int harmonic) {
     constexpr float kSigns[] = {0, 1, 0, -1};

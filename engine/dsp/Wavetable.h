@@ -27,9 +27,8 @@ class Wavetable {
   std::vector<float> cycles_;
 };
 
-// Saw and triangle peak at 1 before band limiting. The first call builds the table, so make it off the audio
-// thread.
-const Wavetable& getSawWavetable();
+// Both peak at 1. The first call builds the table, so make it off the audio thread.
+
 const Wavetable& getTriangleWavetable();
 const Wavetable& getSineWavetable();
 
@@ -64,6 +63,14 @@ class PhaseCursor {
   void advanceFrames() {
     phases_ += increment_ * kLaneCount;
     phase_ += increment_ * kLaneCount;
+  }
+
+  uint32_t getPhase() const { return phase_; }
+  uint32_t getIncrement() const { return increment_; }
+
+  // From 1 down to -1 over a cycle.
+  Float4 getFallingRamp() const {
+    return convertToFloat4((Int4)(phases_ ^ 0x7fffffffu)) * (1.0f / 2147483648.0f);
   }
 
   // From -0.5 to 0.5.

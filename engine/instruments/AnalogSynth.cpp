@@ -1,5 +1,5 @@
 // The virtual analog engine: two detuned oscillators, a sub oscillator and noise.
-#include "dsp/Wavetable.h"
+#include "dsp/SawOscillator.h"
 #include "instruments/SubtractiveSynth.h"
 #include "instruments/SynthFactories.h"
 
@@ -74,23 +74,26 @@ class AnalogSynth final : public SubtractiveSynth {
       if (startGain == 0 && endGain == 0) continue;
       Oscillator& oscillator = state.main[index];
       const float increment = voice.increment * pitchRatios_[index];
-      const float* cycle = tables_[static_cast<int>(oscillator.wave)]->selectCycle(increment);
       const PhaseCursor cursor = PhaseCursor::takeBlock(oscillator.phase, increment);
-      addCycle(cycle, cursor, {startGain, endGain, kBlockFrames}, samples);
+      if (oscillator.wave == Wave::triangle || oscillator.wave == Wave::sine) {
+        const Wavetable& table = oscillator.wave == Wave::sine ? sine_ : triangle_;
+        addCycle(table.selectCycle(increment), cursor, {startGain, endGain, kBlockFrames}, samples);
+        continue;
+      }
+      saw_.addBlock(cursor, startGain, endGain, samples);
       // A pulse is the difference of two saws.
-      if (oscillator.wave == Wave::pulse)
-        addCycle(cycle, cursor.createOffsetCursor(startWidth, state.pulseWidth),
-                 {-startGain, -endGain, kBlockFrames}, samples);
+      if (oscillator.wave == Wave::pulse) {
+        saw_.addBlock(cursor.createOffsetCursor(startWidth, state.pulseWidth), -startGain, -endGain, samples);
+      }
     }
     if (parameters_.isAboveZero(kSub))
-      addOscillator(*tables_[static_cast<int>(Wave::triangle)], state.subPhase, voice.increment / 2,
-                    parameters_.getRamp(kSub), samples);
+      addOscillator(triangle_, state.subPhase, voice.increment / 2, parameters_.getRamp(kSub), samples);
     if (parameters_.isAboveZero(kNoise)) addNoiseBlock(noise_, parameters_.getRamp(kNoise), samples);
   }
 
-  // In the order of Wave.
-  const Wavetable* tables_[4] = {&getSawWavetable(), &getSawWavetable(), &getTriangleWavetable(),
-                                 &getSineWavetable()};
+  const SawOscillator& saw_ = SawOscillator::getInstance();
+  const Wavetable& triangle_ = getTriangleWavetable();
+  const Wavetable& sine_ = getSineWavetable();
   Oscillators oscillators_[VoicePool::kCapacity];
   float pitchRatios_[2] = {1, 1};
 };

@@ -1,6 +1,6 @@
 // The bass engine: one oscillator that morphs from sine through saw to square, a pitch drop for punch, a
 // detuned copy for reese basses, and a sine sub that bypasses the filter and the drive.
-#include "dsp/Wavetable.h"
+#include "dsp/SawOscillator.h"
 #include "instruments/SubtractiveSynth.h"
 #include "instruments/SynthFactories.h"
 
@@ -53,11 +53,9 @@ class BassSynth final : public SubtractiveSynth {
       const float increment =
           centreIncrement * convertSemitonesToRatio((index == 0 ? -0.01f : 0.01f) * parameters_[kReese]);
       const PhaseCursor cursor = PhaseCursor::takeBlock(oscillators_[voice.index].phases[index], increment);
-      const float* sawCycle = saw_.selectCycle(increment);
       addCycle(sine_.selectCycle(increment), cursor, {start.sine, end.sine, kBlockFrames}, samples);
-      addCycle(sawCycle, cursor, {start.saw, end.saw, kBlockFrames}, samples);
-      addCycle(sawCycle, cursor.createOffsetCursor(0.5f, 0.5f),
-               {start.opposedSaw, end.opposedSaw, kBlockFrames}, samples);
+      saw_.addBlock(cursor, start.saw, end.saw, samples);
+      saw_.addBlock(cursor.createOffsetCursor(0.5f, 0.5f), start.opposedSaw, end.opposedSaw, samples);
     }
   }
 
@@ -67,7 +65,7 @@ class BassSynth final : public SubtractiveSynth {
                   parameters_.getRamp(kSub), voice.samples[0]);
   }
 
-  const Wavetable& saw_ = getSawWavetable();
+  const SawOscillator& saw_ = SawOscillator::getInstance();
   const Wavetable& sine_ = getSineWavetable();
   Oscillators oscillators_[VoicePool::kCapacity];
 };

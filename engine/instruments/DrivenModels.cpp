@@ -9,10 +9,12 @@ namespace {
 constexpr float kDrivenDcCutoffHz = 25;
 
 constexpr float kBowVelocity = 0.2f;
-constexpr float kBridgeReflection = 0.95f;
+constexpr float kLightestBowSlope = 85;
+constexpr float kHeaviestBowSlope = 55;
+constexpr float kBridgeReflection = 0.96f;
 // The bridge absorbs harmonics above this one, and everything above the frequency.
 constexpr float kBridgeCutoffHarmonic = 45;
-constexpr float kBridgeCutoffHz = 9000;
+constexpr float kBridgeCutoffHz = 14000;
 
 constexpr float kBoreReflection = 0.8f;
 constexpr float kBoreCutoffHarmonic = 7;
@@ -48,7 +50,7 @@ void BowedString::startNote(const Playing& playing) {
   bridgeSide_.clearState();
   nutSide_.clearState();
   dcBlocker_.clearState();
-  position_ = mixLinear(0.135f, 0.105f, playing.character);
+  position_ = mixLinear(0.155f, 0.115f, playing.character);
   startPhase_ = 0;
 }
 
@@ -58,7 +60,9 @@ void BowedString::renderBlock(const Playing& playing, NoiseSource& noise, float*
       std::exp(-kTurnRadians * minFloat(kBridgeCutoffHarmonic * increment, kBridgeCutoffHz / sampleRate_));
   bridgeSide_.tuneDelay(position_ / increment, increment, pole);
   nutSide_.tuneDelay((1 - position_) / increment, increment, 0);
-  const float slope = mixLinear(3.4f, 2.2f, playing.force);
+  // Below a force that grows with 1 / position squared, the string slips twice a cycle and sounds an octave
+  // up.
+  const float slope = mixLinear(kLightestBowSlope, kHeaviestBowSlope, playing.force) * position_ * position_;
   for (int frame = 0; frame < kBlockFrames; ++frame) {
     const float fromBridge = -kBridgeReflection * bridgeSide_.readDamped();
     const float fromNut = -nutSide_.readDamped();
@@ -90,7 +94,7 @@ void Flute::startNote() {
   bore_.clearState();
   dcBlocker_.clearState();
   // The tongue's release gives the jet its first deflection.
-  jetBand_ = 0.5f;
+  jetBand_ = 1.5f;
   jetLow_ = 0;
   chiff_ = 1;
 }
@@ -100,18 +104,17 @@ void Flute::renderBlock(const Playing& playing, NoiseSource& noise, float* outpu
   bore_.tuneDelay(kBoreLengthRatio / increment, increment,
                   std::exp(-kTurnRadians * kBoreCutoffHarmonic * increment));
   const SvfKernel4 jetFilter = SvfKernel4::create({warpCutoff(increment), kJetDamping, 0, kJetDamping, 0});
-  const float jetGain = mixLinear(2.2f, 6, playing.force);
-  const float jetOffset = 0.9f * playing.character;
-  const float restingFlow = saturateSample(jetOffset);
+  const float jetGain = mixLinear(1.6f, 3.2f, playing.force);
+  const float asymmetry = 1.2f * kJetDamping * playing.character;
   chiff_ = flushToZero(chiff_ * getDecayFactor(kChiffSeconds * sampleRate_ / kBlockFrames));
   const float turbulence = playing.noiseLevel * (0.25f + 1.2f * chiff_);
   Float4 band = broadcast4(jetBand_);
   Float4 low = broadcast4(jetLow_);
   for (int frame = 0; frame < kBlockFrames; ++frame) {
     const float reflected = bore_.readDamped();
-    const float flow =
-        saturate4(jetFilter.filterFrame(broadcast4(reflected), band, low) * jetGain + jetOffset)[0] -
-        restingFlow;
+    const Float4 deflection = jetFilter.filterFrame(broadcast4(reflected), band, low);
+    // A jet aimed off the edge adds even harmonics. `low` lags by a quarter cycle, so the product has no DC.
+    const float flow = saturate4(deflection * jetGain)[0] * (1 + asymmetry * low[0]);
     // Turbulence pulses with the flow, which binds the breath to the tone.
     const float breath = turbulence * noise.getNextSample() * (0.6f + 0.4f * flow);
     bore_.writeSample(kBoreReflection * reflected + (1 - kBoreReflection) * (flow + breath));

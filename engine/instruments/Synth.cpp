@@ -73,6 +73,7 @@ void Synth::updateControls() {
                                                   targetExpression_.pitchBendSemitones, kExpressionRetention);
   expression_.modulation =
       approachTarget(expression_.modulation, targetExpression_.modulation, kExpressionRetention);
+  if (parameters_[kVibrato] == 0 && expression_.modulation == 0) return;
   vibratoPhase_ = getFraction(vibratoPhase_ + parameters_[kVibratoRate] * getBlockSeconds());
   vibratoSemitones_ = 0.01f * getSine(vibratoPhase_);
 }

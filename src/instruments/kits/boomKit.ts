@@ -14,6 +14,7 @@ function createTomLayers(frequencyHz: number, decayMs: number): DrumLayer[] {
 export const BOOM_KIT: FactoryKit = {
   id: 'boom',
   name: 'Boom Kit',
+  description: '808 style',
   pads: [
     definePad(
       'Kick',

@@ -30,6 +30,7 @@ function createHatLayers(decayMs: number, holdMs: number): DrumLayer[] {
 export const CLUB_KIT: FactoryKit = {
   id: 'club',
   name: 'Club Kit',
+  description: '909 style',
   pads: [
     definePad(
       'Kick',

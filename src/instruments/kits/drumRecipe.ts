@@ -59,7 +59,12 @@ export type FactoryPad = Readonly<{
   gainDb: number;
   recipe: DrumRecipe;
 }>;
-export type FactoryKit = Readonly<{ id: string; name: string; pads: readonly FactoryPad[] }>;
+export type FactoryKit = Readonly<{
+  id: string;
+  name: string;
+  description: string;
+  pads: readonly FactoryPad[];
+}>;
 
 const HAT_CHOKE_GROUP = 1;
 

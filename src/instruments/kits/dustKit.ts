@@ -33,6 +33,7 @@ function createDrumLayers(frequencyHz: number, decayMs: number): DrumLayer[] {
 export const DUST_KIT: FactoryKit = {
   id: 'dust',
   name: 'Dust Kit',
+  description: 'Lo-fi',
   pads: [
     definePad(
       'Kick',

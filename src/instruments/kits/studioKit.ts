@@ -67,6 +67,7 @@ function createSnareLayers(frequencyHz: number, ringLevel: number): DrumLayer[] 
 export const STUDIO_KIT: FactoryKit = {
   id: 'studio',
   name: 'Studio Kit',
+  description: 'Acoustic',
   pads: [
     definePad(
       'Kick',
