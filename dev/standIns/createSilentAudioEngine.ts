@@ -45,6 +45,7 @@ export function createSilentAudioEngine(fileStore: FileStore): SilentAudioEngine
       positionTick,
       latencySeconds: 0,
       sampleRate: SILENT_FILE.sampleRate,
+      activeVoiceCount: 0,
       previewSeconds: undefined,
       meters: new Map(),
       effectReadouts: new Map(),

@@ -10,7 +10,13 @@ constexpr int kBlockFrames = 64;
 constexpr float kMonoToStereoGain = 0.70710678f;
 
 struct AudioBlock {
-  alignas(16) float channels[2][kBlockFrames] = {};
+  struct Uninitialized {};
+
+  AudioBlock() { clearSamples(); }
+  // For a scratch block that is about to be overwritten.
+  explicit AudioBlock(Uninitialized /*tag*/) {}
+
+  alignas(16) float channels[2][kBlockFrames];
   // 1 or 2. A mono block uses channels[0] only; channels[1] then holds stale data.
   int channelCount = 1;
 

@@ -52,13 +52,14 @@ export type EngineStatus = Readonly<{
   /** The graph's latency plus the output device's. */
   latencySeconds: number;
   sampleRate: number;
+  activeVoiceCount: number;
   /** Seconds into the file that playPreview plays; undefined when none plays. */
   previewSeconds: number | undefined;
   /** By strip id. A silent strip that has never clipped is absent. */
   meters: ReadonlyMap<string, MeterReading>;
   /** By effect id, such as gain reduction in dB. Absent when 0. */
   effectReadouts: ReadonlyMap<string, number>;
-  /** Notes since the previous poll. */
+  /** The latest notes since the previous poll, for drawing. `notes` events miss none. */
   notes: readonly PlayedNote[];
   /** dBFS of evenly spaced logarithmic bands from 20 Hz to 20 kHz; empty without setSpectrumTap. */
   spectrumDb: readonly number[];
@@ -67,9 +68,12 @@ export type EngineStatus = Readonly<{
 export type EngineEvent = Readonly<
   | { type: 'status'; status: EngineStatus }
   | { type: 'transport'; phase: TransportPhase; patternId: string | undefined; positionTick: number }
+  | { type: 'notes'; notes: readonly PlayedNote[] }
   | { type: 'previewEnded' }
   | { type: 'fileError'; path: string; code: EngineErrorCode }
   | { type: 'underrun' }
+  /** The device's sample rate changed. The graph has been loaded again and the transport is stopped. */
+  | { type: 'reset' }
 >;
 
 export type PreviewOptions = Readonly<{ path: string; startSeconds?: number; endSeconds?: number }>;

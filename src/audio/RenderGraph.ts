@@ -72,21 +72,18 @@ export type NodeParameters = Readonly<{
 /** Sums its source, its audio clips and the nodes that feed it; then effects, fader and pan. */
 export type GraphNode = Readonly<{
   id: string;
-  /** The strip whose meter shows this node. */
-  meterId?: string;
+  /** The strip whose meter shows this node, or whose clip indicator alone does. */
+  meter?: Readonly<{ stripId: string; isClipOnly?: boolean }>;
   source?: GraphSource;
   effects: readonly GraphEffect[];
   parameters: NodeParameters;
   /** A centred mono signal leaves the node as mono. */
   keepsMono: boolean;
-  /** Absent on the master, which is the last node. The master's fader comes before a final limiter. */
+  /** Absent on the master, which is the last node. */
   routeTo?: string;
   reverbSendTo?: string;
   delaySendTo?: string;
 }>;
-
-/** Numbers in one event of GraphSequence.events. */
-export const SEQUENCE_EVENT_SIZE = 6;
 
 /** The notes of one track, with swing, nudge and repeats applied. */
 export type GraphSequence = Readonly<{
@@ -112,6 +109,8 @@ export type GraphPatternClip = Readonly<{
   startTick: number;
   endTick: number;
   offsetTicks: number;
+  /** Orders clips that start on the same tick. */
+  order: number;
 }>;
 
 /** Source times count from the end of the file when `reversed`. */

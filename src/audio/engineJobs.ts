@@ -51,6 +51,11 @@ export type EngineJobs = {
     request: { path: string; startFrame: number; endFrame: number; binCount: number; cachePath?: string };
     result: AudioFileInfo;
   };
+  /** `ratio` is output length divided by input length. The output has exactly that many frames, rounded. */
+  stretchAudio: {
+    request: { inputPath: string; outputPath: string; ratio: number; semitones: number };
+    result: AudioFileInfo;
+  };
   synthesizeDrum: { request: { recipe: object; outputPath: string }; result: AudioFileInfo };
 };
 

@@ -11,6 +11,7 @@ import { createPackages, type Packages } from './export/createPackages';
 import { createImporter, type Importer } from './library/createImporter';
 import { createLibrary, type LibraryService } from './library/createLibrary';
 import { createMessages, type Messages } from './messages';
+import { createPlayback, type Playback } from './playback/createPlayback';
 import { createProjects, type Projects } from './projects/createProjects';
 import { createSession, type Session } from './session/createSession';
 import { createSettings, type Settings } from './settings';
@@ -21,6 +22,7 @@ export type Runtime = Readonly<{
   messages: Messages;
   settings: Settings;
   session: Session;
+  playback: Playback;
   projects: Projects;
   factorySounds: FactorySounds;
   library: LibraryService;
@@ -46,6 +48,7 @@ export function createRuntime(ports: Ports): Runtime {
   const context = { ...ports, taskRunner, messages, settings, sweeper };
 
   const session = createSession(messages, haptics);
+  const playback = createPlayback(context, session);
   const factorySounds = createFactorySounds(context);
   const projects = createProjects(context, session, factorySounds);
   const library = createLibrary(context);
@@ -55,6 +58,7 @@ export function createRuntime(ports: Ports): Runtime {
   sweeper.addRoots(session.listAudioPaths);
   sweeper.addRoots(factorySounds.listPaths);
   const subscriptions = [
+    playback.dispose,
     suggestBufferOnUnderrun(audioEngine, settings, messages),
     appLifecycle.subscribe((state) => {
       [taskRunner, ...autosaves].forEach((worker) => worker.setBackgrounded(state === 'background'));
@@ -66,6 +70,7 @@ export function createRuntime(ports: Ports): Runtime {
     messages,
     settings,
     session,
+    playback,
     projects,
     factorySounds,
     library,

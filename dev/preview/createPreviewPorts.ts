@@ -1,0 +1,53 @@
+// The ports that the preview hands to App: the real engine, and the browser in place of the phone.
+import { createAudioEngine } from '../../src/audio/client/createAudioEngine';
+import type { AppLifecycle } from '../../src/platform/AppLifecycle';
+import type { KeyValueStore } from '../../src/platform/KeyValueStore';
+import type { Ports } from '../../src/platform/Ports';
+import { createRecordingHaptics } from '../standIns/createRecordingHaptics';
+import { createBrowserAudioDecoder, createBrowserFilePicker, createBrowserShareSheet } from './browserFiles';
+import { createPreviewEngine, type PreviewEngine } from './createPreviewEngine';
+
+declare global {
+  interface Window {
+    /** For end-to-end tests and screenshots, which listen to the output and prepare files. */
+    previewEngine?: PreviewEngine;
+  }
+}
+
+const BROWSER_LIFECYCLE: AppLifecycle = {
+  subscribe(listener) {
+    const reportState = (): void => listener(document.hidden ? 'background' : 'foreground');
+    document.addEventListener('visibilitychange', reportState);
+    return () => document.removeEventListener('visibilitychange', reportState);
+  },
+};
+
+const BROWSER_KEY_VALUE_STORE: KeyValueStore = {
+  getItem: async (key) => localStorage.getItem(key),
+  setItem: async (key, value) => localStorage.setItem(key, value),
+};
+
+/** A plain object of the remote's methods. A Comlink proxy answers every property name, which React's dev tools trip over. */
+function unwrapRemote<Port extends object>(remote: object, methodNames: readonly string[]): Port {
+  const methods = remote as Record<string, (...args: unknown[]) => unknown>;
+  return Object.fromEntries(
+    methodNames.map((name) => [name, (...args: unknown[]) => methods[name]?.(...args)]),
+  ) as Port;
+}
+
+export async function createPreviewPorts(): Promise<Ports> {
+  const engine = await createPreviewEngine();
+  const { binding, worker } = engine;
+  window.previewEngine = engine;
+  return {
+    appLifecycle: BROWSER_LIFECYCLE,
+    audioDecoder: createBrowserAudioDecoder(worker),
+    audioEngine: createAudioEngine(binding),
+    filePicker: createBrowserFilePicker(worker),
+    fileSystem: unwrapRemote(worker.fileSystem, await worker.listMethodNames('fileSystem')),
+    haptics: createRecordingHaptics(),
+    keyValueStore: BROWSER_KEY_VALUE_STORE,
+    shareSheet: createBrowserShareSheet(worker),
+    zipArchive: unwrapRemote(worker.zipArchive, await worker.listMethodNames('zipArchive')),
+  };
+}

@@ -1,0 +1,145 @@
+// Renders a scope of a graph to WAV files, one for each requested node, in one pass.
+#include "jobs/Job.h"
+#include "jobs/OfflineEngine.h"
+#include "jobs/RenderOutput.h"
+
+namespace tactus {
+namespace {
+
+constexpr int kRenderBlocksPerStep = 64;
+// A tail that is still sounding after this long is faded out.
+constexpr double kMaximumTailSeconds = 30;
+constexpr double kTailFadeSeconds = 1;
+// Covers a last step that is nudged and swung past the end at the slowest tempo.
+constexpr double kMinimumQuietSeconds = 0.8;
+// A wrapped loop is held in memory.
+constexpr double kMaximumWrapSeconds = 120;
+
+class RenderJob : public Job {
+ public:
+  ErrorCode startJob(const Json& request, FileSystem& files) override {
+    files_ = &files;
+    sampleRate_ = request["sampleRate"].getInt();
+    const int bitDepth = request["bitDepth"].getInt();
+    if (sampleRate_ < 8000 || sampleRate_ > 192000 || (bitDepth != 16 && bitDepth != 24 && bitDepth != 32))
+      return ErrorCode::invalidRequest;
+    engine_ = std::make_unique<OfflineEngine>(static_cast<float>(sampleRate_));
+    TACTUS_RETURN_ON_ERROR(engine_->loadRequest(request));
+
+    const Timing& timing = engine_->getGraph().song.timing;
+    scopeFrames_ = convertToFrames((engine_->playRequest.endTick - engine_->playRequest.startTick) * 60 /
+                                   (timing.tempoBpm * kTicksPerQuarter));
+    hasTail_ = request["tailMode"].getString() != "cut";
+    isWrapped_ = request["tailMode"].getString() == "wrap";
+    if (isWrapped_ && scopeFrames_ > convertToFrames(kMaximumWrapSeconds)) return ErrorCode::tooLong;
+    return createOutputs(request["outputs"], {2, sampleRate_, bitDepth, bitDepth == 16, timing.seed});
+  }
+
+  ErrorCode runStep() override {
+    TACTUS_RETURN_ON_ERROR(engine_->serviceStreams(*files_));
+    for (int block = 0; block < kRenderBlocksPerStep; ++block) {
+      engine_->renderer.prepareBlock();
+      if (engine_->isWaitingForAudio()) return ErrorCode::pending;
+      engine_->renderer.renderNodes(0, engine_->getGraph().nodes.size());
+      for (const auto& output : outputs_) output->file.addBlock(output->node->getOutput());
+      renderedFrames_ += kBlockFrames;
+    }
+
+    const int64_t availableFrames = renderedFrames_ - engine_->getGraph().getLatencyFrames();
+    const int64_t capFrame = scopeFrames_ + convertToFrames(kMaximumTailSeconds);
+    const int64_t endFrame = hasTail_ ? std::max(scopeFrames_, getAudibleEndFrame()) : scopeFrames_;
+    if (availableFrames >= endFrame + (hasTail_ ? getQuietFrames() : 0) && (!hasTail_ || !hasActiveVoices()))
+      return finishFiles(endFrame, 0);
+    const int64_t fadeFrames = convertToFrames(kTailFadeSeconds);
+    if (availableFrames >= capFrame)
+      return finishFiles(std::min(endFrame, capFrame), endFrame > capFrame - fadeFrames ? fadeFrames : 0);
+
+    for (const auto& output : outputs_)
+      TACTUS_RETURN_ON_ERROR(output->file.writeFramesUpTo(std::min(endFrame, capFrame - fadeFrames)));
+    progress = std::min(0.99, static_cast<double>(availableFrames) / static_cast<double>(scopeFrames_));
+    return ErrorCode::pending;
+  }
+
+ private:
+  struct NodeOutputFile {
+    const Node* node = nullptr;
+    std::string path;
+    RenderOutput file;
+  };
+
+  int64_t convertToFrames(double seconds) const { return std::llround(seconds * sampleRate_); }
+  bool hasActiveVoices() const { return engine_->renderer.getStatus().activeVoiceCount > 0; }
+
+  ErrorCode createOutputs(const Json& descriptions, WavSettings settings) {
+    for (const Json& description : descriptions.getItems()) {
+      const auto model = engine_->model.getNodes().find(description["nodeId"].getString());
+      if (model == engine_->model.getNodes().end()) return ErrorCode::invalidRequest;
+      const NodeWiring& wiring = model->second.wiring;
+      NodeOutputFile& output = *outputs_.emplace_back(std::make_unique<NodeOutputFile>());
+      output.node = wiring.node.get();
+      output.path = description["path"].getString();
+      // Stems that shared one dither would add it up coherently.
+      ++settings.ditherSeed;
+      TACTUS_RETURN_ON_ERROR(output.file.createFile(*files_, output.path, settings, wiring.latencyFrames,
+                                                    isWrapped_ ? scopeFrames_ : 0));
+    }
+    return outputs_.empty() ? ErrorCode::invalidRequest : ErrorCode::none;
+  }
+
+  int64_t getAudibleEndFrame() const {
+    int64_t frame = 0;
+    for (const auto& output : outputs_) frame = std::max(frame, output->file.getAudibleEndFrame());
+    return frame;
+  }
+
+  // The longest gap between two echoes.
+  int64_t getQuietFrames() const {
+    int64_t frames = convertToFrames(kMinimumQuietSeconds);
+    for (const NodeWiring& wiring : engine_->getGraph().nodes) {
+      if (wiring.node->isAwake()) frames = std::max<int64_t>(frames, wiring.getMemoryFrames());
+    }
+    return frames;
+  }
+
+  ErrorCode finishFiles(int64_t endFrame, int64_t fadeFrames) {
+    Json levels = Json::createArray();
+    for (const auto& output : outputs_) {
+      TACTUS_RETURN_ON_ERROR(output->file.finishFile(endFrame, fadeFrames));
+      const WavWriter& writer = output->file.getWriter();
+      levels.addItem(
+          Json::createObject()
+              .addMember("peak", static_cast<double>(writer.getPeak()))
+              .addMember("clippedSampleCount", static_cast<double>(writer.getClippedSampleCount())));
+    }
+    result.addMember("frameCount", static_cast<double>(outputs_[0]->file.getWriter().getFrameCount()))
+        .addMember("outputs", levels);
+    return commitFiles();
+  }
+
+  // All of the files, or none.
+  ErrorCode commitFiles() {
+    for (size_t index = 0; index < outputs_.size(); ++index) {
+      const ErrorCode error = outputs_[index]->file.commitFile();
+      if (error == ErrorCode::none) continue;
+      for (size_t committed = 0; committed < index; ++committed)
+        files_->removeFile(outputs_[committed]->path);
+      return error;
+    }
+    return ErrorCode::none;
+  }
+
+  FileSystem* files_ = nullptr;
+  std::unique_ptr<OfflineEngine> engine_;
+  std::vector<std::unique_ptr<NodeOutputFile>> outputs_;
+  int sampleRate_ = 0;
+  int64_t scopeFrames_ = 0;
+  int64_t renderedFrames_ = 0;
+  bool hasTail_ = false;
+  bool isWrapped_ = false;
+};
+
+}  // namespace
+
+std::unique_ptr<Job> createRenderJob() { return std::make_unique<RenderJob>(); }
+
+}  // namespace tactus
