@@ -33,7 +33,7 @@ module.exports = {
     ),
     forbid(
       'logic-imports-no-react',
-      { path: '^src/', pathNot: [INTERFACE_LAYERS, '^src/adapters/'] },
+      { path: '^src/', pathNot: [INTERFACE_LAYERS, '^src/adapters/', '^src/runtime/RuntimeContext'] },
       { path: '^node_modules/(react|react-native)/' },
     ),
     forbid('features-import-no-screen', { path: '^src/features/' }, { path: '^src/screens/' }),

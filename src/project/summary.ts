@@ -62,8 +62,7 @@ function listVelocities(tracks: readonly Track[], stepCount: number): number[] {
 }
 
 /** Without drums, the first three tracks stand for the three voices. */
-export function getThumbnailVoices(project: Project): ThumbnailVoices {
-  const pattern = getLeadingPattern(project);
+export function getThumbnailVoices(project: Project, pattern = getLeadingPattern(project)): ThumbnailVoices {
   const tracks = pattern.tracks.filter((track) => hasTrackEvents(pattern, track));
   if (tracks.length === 0) return EMPTY_THUMBNAIL;
   const drums = THUMBNAIL_ROLES.map((roles) =>

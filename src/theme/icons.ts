@@ -78,6 +78,7 @@ export const ICONS = {
   warning: { stroke: 'M12 4l9 16H3zM12 10v5M12 16.5v1.5' },
   carets: { stroke: 'M8 9.5l4-4l4 4M8 14.5l4 4l4-4' },
   paste: { stroke: 'M8.5 5.5H5v15h14v-15h-3.5M8.5 3.5h7v4h-7z' },
+  nudge: { stroke: 'M3 5v14M3 12h17M14 6l6 6l-6 6' },
 } as const;
 
 export type IconName = keyof typeof ICONS;

@@ -1,0 +1,35 @@
+// Steps that many end-to-end tests and screenshot scenes begin with.
+import type { Phone } from './openPhone';
+
+/** Starts on any tab and ends on Beat. */
+export async function createProject(phone: Phone, name: string, tempoBpm?: number): Promise<void> {
+  await phone.tap('Projects', 'tab');
+  await phone.tap('New project');
+  await phone.find('textbox', 'Name').fill(name);
+  if (tempoBpm !== undefined) {
+    await phone.tap(/^Type tempo/);
+    await phone.find('textbox', 'Value').fill(String(tempoBpm));
+    await phone.tap('Set');
+    await phone.find('button', `Type tempo, ${tempoBpm} BPM`).waitFor();
+  }
+  await phone.tap('Create project');
+  await phone.find('button', /, step 1, /).waitFor();
+}
+
+/** `trackIndex` counts the overview's rows from 0; `stepNumbers` count from 1. */
+export async function toggleSteps(
+  phone: Phone,
+  trackIndex: number,
+  stepNumbers: readonly number[],
+): Promise<void> {
+  await phone.page.getByRole('radiogroup', { name: 'Tracks' }).getByRole('radio').nth(trackIndex).tap();
+  for (const stepNumber of stepNumbers) await phone.tap(new RegExp(`, step ${stepNumber}, `));
+}
+
+/** Programs a backbeat on the first four tracks of the selected pattern. */
+export async function programBeat(phone: Phone): Promise<void> {
+  await toggleSteps(phone, 0, [1, 4, 8, 11]);
+  await toggleSteps(phone, 1, [5, 13]);
+  await toggleSteps(phone, 2, [13]);
+  await toggleSteps(phone, 3, [1, 3, 5, 7, 9, 11, 13, 16]);
+}

@@ -1,0 +1,72 @@
+// Beat's Steps view and its sheets, and the project settings.
+import { createProject, programBeat } from '../../browser/flows';
+import type { Phone } from '../../browser/openPhone';
+import type { Scene } from '../Scene';
+
+async function openBeat(phone: Phone): Promise<void> {
+  await createProject(phone, 'Night Ferry', 92);
+  await programBeat(phone);
+  await phone.touch.drag(phone.find('button', /, step 3, /), { x: 0, y: 50 });
+  await phone.touch.drag(phone.find('button', /, step 11, /), { x: 0, y: 30 });
+}
+
+async function editLastStep(phone: Phone): Promise<void> {
+  await phone.touch.longPress(phone.find('button', /, step 16, /));
+  await phone.tap('Repeat 3', 'radio');
+  await phone.touch.drag(phone.find('slider', 'Pitch'), { x: 20, y: 0 });
+}
+
+export const SCENES: Scene[] = [
+  {
+    names: [
+      'beat',
+      'step-editor',
+      'track-list',
+      'beat-menu',
+      'factory-kits',
+      'pattern-actions',
+      'project-settings',
+    ],
+    async run(phone, capture) {
+      await openBeat(phone);
+      await editLastStep(phone);
+      await capture('step-editor');
+      await phone.tap('Done');
+      await phone.tap('Play');
+      await phone.tap(/^Pattern 2,/, 'radio');
+      await capture('beat');
+      await phone.tap('Stop');
+      await phone.tap('Pattern 1', 'radio');
+      await phone.tap(/^Tracks, /);
+      await capture('track-list');
+      await phone.tap('Done');
+      await phone.tap('More');
+      await capture('beat-menu');
+      await phone.tap('Change kit');
+      await phone.waitForText('Factory kits');
+      await capture('factory-kits');
+      await phone.tap('Done');
+      await phone.tap('Tempo', 'slider');
+      await capture('project-settings');
+      await phone.tap('Done');
+      await phone.tap('More');
+      await phone.tap('Edit pattern');
+      await phone.waitForText('Copy a pattern first');
+      await capture('pattern-actions');
+    },
+  },
+  ...(['landscape', 'small'] as const).map((viewport): Scene => ({
+    names: [`beat-${viewport}`, `step-editor-${viewport}`],
+    options: { viewport },
+    async run(phone, capture) {
+      await openBeat(phone);
+      await phone.tap('Length', 'slider');
+      await phone.tap('32 steps', 'radio');
+      await phone.tap('Play');
+      await capture(`beat-${viewport}`);
+      await phone.tap('Stop');
+      await editLastStep(phone);
+      await capture(`step-editor-${viewport}`);
+    },
+  })),
+];

@@ -1,0 +1,58 @@
+// The project's pads and instruments that the selected pattern has no track for yet.
+import type { ReactElement } from 'react';
+import { addTrack } from '../../project/edits/tracks';
+import { getPadName, getPattern } from '../../project/lookups';
+import type { Project } from '../../project/schema';
+import { useRuntime } from '../../runtime/RuntimeContext';
+import { ChoiceSheet } from '../controls/ChoiceSheet';
+import { useDerivedProjectData } from '../studio/useOpenProject';
+import { useAudition } from './useAudition';
+import { usePatternSlot } from './useBeatData';
+
+type SourceChoice = Readonly<{ value: string; label: string; note: string }>;
+
+function listUnusedSources(project: Project, slot: number): SourceChoice[] {
+  const usedIds = new Set(getPattern(project, slot).tracks.map((track) => track.sourceId));
+  const pads = project.kits.flatMap((kit) =>
+    kit.pads
+      .filter((pad) => pad.sampleId !== undefined)
+      .map((pad) => ({
+        value: pad.id,
+        label: getPadName(project, pad),
+        note: `${kit.name} · Pad ${pad.index + 1}`,
+      })),
+  );
+  const instruments = project.instruments.map(({ id, name }) => ({
+    value: id,
+    label: name,
+    note: 'Instrument',
+  }));
+  return [...instruments, ...pads].filter(({ value }) => !usedIds.has(value));
+}
+
+export function AddTrackSheet({ onClose }: Readonly<{ onClose: () => void }>): ReactElement {
+  const { session } = useRuntime();
+  const { playSoundIfStopped } = useAudition();
+  const slot = usePatternSlot();
+  const choices = useDerivedProjectData((project) => listUnusedSources(project, slot));
+
+  function addSelectedTrack(sourceId: string): void {
+    const result = session.applyEdit((project) => addTrack(project, slot, sourceId));
+    if (!result.isApplied) return;
+    session.select({ trackId: result.value });
+    playSoundIfStopped(sourceId);
+  }
+
+  const status = choices.length > 0 ? 'Choose its sound' : 'Every sound has a track. Add a kit for more.';
+  return (
+    <ChoiceSheet
+      overline={`Pattern ${slot}`}
+      title="Add track"
+      status={status}
+      choices={choices}
+      value={undefined}
+      onChange={addSelectedTrack}
+      onClose={onClose}
+    />
+  );
+}

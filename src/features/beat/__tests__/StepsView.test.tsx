@@ -1,0 +1,70 @@
+import { screen } from '@testing-library/react-native';
+import { createTestStudio } from '../../../../test/support/createTestRuntime';
+import { advanceTime, performAction, press, renderApp } from '../../../../test/support/renderApp';
+
+async function renderBeat() {
+  const runtime = await createTestStudio({ engine: 'silent' });
+  const view = await renderApp(runtime);
+  await press('Beat');
+  return { ...view, runtime, getPattern: (slot = 1) => runtime.session.getProject().patterns[slot - 1] };
+}
+
+test('playback moves the position and causes no React commit', async () => {
+  const { getCommitCount } = await renderBeat();
+  await performAction(/, step 1, /, 'activate');
+  await advanceTime(5000);
+  await press('Play');
+  const readPosition = () =>
+    screen.getByTestId('transport-position', { includeHiddenElements: true }).props.jestAnimatedProps.value
+      .text;
+  const countBefore = getCommitCount();
+  const positionBefore = readPosition();
+  await advanceTime(3000);
+  expect(readPosition()).not.toBe(positionBefore);
+  expect(getCommitCount()).toBe(countBefore);
+});
+
+test('a step toggle renders only what shows that step', async () => {
+  await renderBeat();
+  await performAction(/, step 1, /, 'activate');
+  // A component that renders again gives its host element a new props object.
+  const listLabelled = () => screen.getAllByLabelText(/./);
+  const propsBefore = new Set(listLabelled().map((element) => element.props));
+  await performAction(/, step 5, /, 'activate');
+  const renderedLabels = listLabelled()
+    .filter(({ props }) => !propsBefore.has(props))
+    .map(({ props }) => props.accessibilityLabel);
+  expect(renderedLabels).toEqual(['Pattern 1', 'Kick', 'Kick, step 5, on, velocity 100']);
+});
+
+test('changing a step that is off turns it on', async () => {
+  const { getPattern } = await renderBeat();
+  await performAction(/, step 3, /, 'longpress');
+  await press('Repeat 4');
+  expect(getPattern().tracks[0].steps).toMatchObject([{ index: 2, on: true, repeat: 4 }]);
+});
+
+test('a copied pattern can be pasted into another slot', async () => {
+  const { getPattern } = await renderBeat();
+  await performAction(/, step 1, /, 'activate');
+  await performAction('Pattern 1', 'longpress');
+  await press('Copy');
+  await performAction('Pattern 2, empty', 'longpress');
+  await press('Paste');
+  expect(getPattern(2).tracks[0].steps).toEqual(getPattern(1).tracks[0].steps);
+});
+
+test('a track moves down the list', async () => {
+  const { getPattern } = await renderBeat();
+  const [first, second] = getPattern().tracks;
+  await press(/^Tracks, /);
+  await press('Move Kick down');
+  expect(getPattern().tracks.slice(0, 2)).toEqual([second, first]);
+});
+
+test('removing every track offers to add one', async () => {
+  const { getPattern } = await renderBeat();
+  await press(/^Tracks, /);
+  for (let count = getPattern().tracks.length; count > 0; count -= 1) await press('Remove track');
+  expect(screen.getByText('No tracks yet')).toBeOnTheScreen();
+});

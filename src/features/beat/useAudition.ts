@@ -1,0 +1,30 @@
+// Plays a track's sound once, so that an edit can be heard while the transport is stopped.
+import { DEFAULT_VELOCITY } from '../../project/defaults';
+import type { Step } from '../../project/schema';
+import { useRuntime } from '../../runtime/RuntimeContext';
+
+const MIDDLE_C = 60;
+const AUDITION_MS = 200;
+
+type AuditionedStep = Pick<Step, 'pitch' | 'velocity'>;
+type Audition = (sourceId: string, step?: AuditionedStep) => void;
+
+export function useAudition(): Readonly<{ playSound: Audition; playSoundIfStopped: Audition }> {
+  const { playback, ports } = useRuntime();
+
+  function playSound(
+    sourceId: string,
+    step: AuditionedStep = { pitch: 0, velocity: DEFAULT_VELOCITY },
+  ): void {
+    const pitch = MIDDLE_C + step.pitch;
+    ports.audioEngine.noteOn(sourceId, pitch, step.velocity);
+    setTimeout(() => ports.audioEngine.noteOff(sourceId, pitch), AUDITION_MS);
+  }
+
+  return {
+    playSound,
+    playSoundIfStopped(sourceId, step) {
+      if (playback.store.getState().phase === 'stopped') playSound(sourceId, step);
+    },
+  };
+}

@@ -1,0 +1,31 @@
+// Fades the right edge of a row that scrolls, to show that it continues.
+import { useId, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { SPACING } from '../../theme/metrics';
+import { useColors } from '../../theme/useColors';
+
+/** End the row's content with this much padding, so that its last item can scroll clear. */
+export const EDGE_FADE_WIDTH = SPACING.xl;
+
+export function EdgeFade(): ReactElement {
+  const { background } = useColors();
+  const gradientId = useId();
+  return (
+    <View style={styles.fade}>
+      <Svg width="100%" height="100%" aria-hidden>
+        <Defs>
+          <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="0">
+            <Stop offset="0" stopColor={background} stopOpacity={0} />
+            <Stop offset="1" stopColor={background} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fade: { position: 'absolute', top: 0, right: 0, bottom: 0, width: EDGE_FADE_WIDTH, pointerEvents: 'none' },
+});

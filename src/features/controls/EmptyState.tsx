@@ -1,0 +1,49 @@
+// What a screen shows when it is empty, denied or blocked: a figure, a heading, an explanation and one action.
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SPACING } from '../../theme/metrics';
+import { ActionFooter, type ActionFooterProps } from './ActionFooter';
+import { Text } from './Text';
+import { useLayout } from './useLayout';
+
+const MAXIMUM_TEXT_WIDTH = 330;
+
+type EmptyStateProps = Readonly<{
+  figure?: ReactNode;
+  title: string;
+  message: string;
+  action?: ActionFooterProps;
+}>;
+
+export function EmptyState({ figure, title, message, action }: EmptyStateProps): ReactElement {
+  const { isLandscape } = useLayout();
+  return (
+    <>
+      <ScrollView contentContainerStyle={[styles.content, isLandscape && styles.sideBySide]}>
+        {figure}
+        <View style={styles.words}>
+          <Text accessibilityRole="header" variant="title" style={styles.centered}>
+            {title}
+          </Text>
+          <Text color="textSecondary" style={styles.centered}>
+            {message}
+          </Text>
+        </View>
+      </ScrollView>
+      {action && <ActionFooter isFullWidth {...action} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xl,
+    padding: SPACING.lg,
+  },
+  sideBySide: { flexDirection: 'row', paddingVertical: 0 },
+  words: { maxWidth: MAXIMUM_TEXT_WIDTH, gap: SPACING.sm },
+  centered: { textAlign: 'center' },
+});

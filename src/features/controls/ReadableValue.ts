@@ -1,0 +1,3 @@
+// The read side of a shared or derived value.
+
+export type ReadableValue<Value> = Readonly<{ get(): Value }>;

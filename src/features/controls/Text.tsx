@@ -1,0 +1,65 @@
+// Text in one of the theme's styles.
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import type { ColorName } from '../../theme/colors';
+import { FONTS, TEXT_STYLES, type TextVariant } from '../../theme/typography';
+import { useColors } from '../../theme/useColors';
+
+export const FORM_TEXT_SCALE = 2;
+export const INSTRUMENT_TEXT_SCALE = 1.2;
+const UNIT_PATTERN = /(\b(?:dBFS|dB|k?Hz)\b|\d (?:ms|st|s)\b)/;
+
+/** The largest system font scale that text below the provider follows. */
+export const TextScaleContext = createContext(FORM_TEXT_SCALE);
+
+type TextProps = NativeTextProps &
+  Readonly<{
+    variant?: TextVariant;
+    color?: ColorName;
+    /** For the monospaced variants. */
+    weight?: 'medium' | 'bold';
+  }>;
+
+function preserveUnitCase(text: string): ReactNode {
+  const parts = text.split(UNIT_PATTERN);
+  if (parts.length === 1) return text;
+  // split() puts each captured unit at an odd index.
+  return parts.map((part, index) =>
+    index % 2 === 0 ? (
+      part
+    ) : (
+      <NativeText key={index} style={styles.unit}>
+        {part}
+      </NativeText>
+    ),
+  );
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  weight,
+  style,
+  children,
+  ...props
+}: TextProps): ReactElement {
+  const colors = useColors();
+  const maximumScale = useContext(TextScaleContext);
+  const variantStyle = TEXT_STYLES[variant];
+  const isCapitalized = variantStyle.textTransform === 'uppercase' && typeof children === 'string';
+  return (
+    <NativeText
+      maxFontSizeMultiplier={maximumScale}
+      style={[variantStyle, weight && styles[weight], { color: colors[color] }, style]}
+      {...props}
+    >
+      {isCapitalized ? preserveUnitCase(children) : children}
+    </NativeText>
+  );
+}
+
+const styles = StyleSheet.create({
+  medium: { fontFamily: FONTS.monoMedium },
+  bold: { fontFamily: FONTS.monoBold },
+  unit: { textTransform: 'none' },
+});

@@ -1,0 +1,140 @@
+// Sheets with one field: a name, or the exact value of a parameter.
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { Platform, type TextInput, type TextInputProps } from 'react-native';
+import type { ParameterDefinition } from '../../core/parameters';
+import { MAXIMUM_NAME_LENGTH } from '../../project/limits';
+import { TIMINGS } from '../../theme/motion';
+import { SheetPanel } from './BottomSheet';
+import { Overlay, useOverlay } from './Overlay';
+import { describeTypedRange, formatTypedValue, parseTypedValue } from './parameterText';
+import { PropertyRow } from './PropertyList';
+import { TextField } from './TextField';
+
+/** Only this iOS keypad has a minus sign. */
+const SIGNED_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+
+type EntryPanelProps<Value> = Readonly<{
+  overline?: string;
+  title: string;
+  status?: string;
+  graphic?: ReactNode;
+  fieldLabel: string;
+  submitLabel: string;
+  initialText: string;
+  /** Returns undefined to refuse the text and show `errorMessage`. */
+  parseText: (text: string) => Value | undefined;
+  errorMessage: string;
+  inputProps: Pick<TextInputProps, 'keyboardType' | 'maxLength' | 'autoCapitalize'>;
+  onSubmit: (value: Value) => void;
+}>;
+
+function EntryPanel<Value>({
+  fieldLabel,
+  submitLabel,
+  initialText,
+  parseText,
+  errorMessage,
+  inputProps,
+  onSubmit,
+  ...header
+}: EntryPanelProps<Value>): ReactElement {
+  const { dismiss } = useOverlay();
+  const input = useRef<TextInput>(null);
+  const [text, setText] = useState(initialText);
+  const [wasRefused, setWasRefused] = useState(false);
+  const value = parseText(text);
+
+  useEffect(() => {
+    // Android opens no keyboard for a field that takes focus before its modal is on screen.
+    const timer = setTimeout(() => input.current?.focus(), TIMINGS.sheetIn.duration);
+    return () => clearTimeout(timer);
+  }, []);
+
+  function submitText(): void {
+    if (value === undefined) setWasRefused(true);
+    else dismiss(() => onSubmit(value));
+  }
+
+  return (
+    <SheetPanel {...header} footer={{ label: submitLabel, icon: 'check', onPress: submitText }}>
+      <PropertyRow label={fieldLabel}>
+        <TextField
+          ref={input}
+          selectTextOnFocus
+          submitBehavior="submit"
+          label={fieldLabel}
+          value={text}
+          onChangeText={setText}
+          onSubmitEditing={submitText}
+          error={wasRefused && value === undefined ? errorMessage : undefined}
+          {...inputProps}
+        />
+      </PropertyRow>
+    </SheetPanel>
+  );
+}
+
+type RenameSheetProps = Readonly<{
+  overline?: string;
+  title?: string;
+  submitLabel?: string;
+  graphic?: ReactNode;
+  name: string;
+  /** Receives a trimmed name that is not empty, after `onClose`. */
+  onSubmit: (name: string) => void;
+  onClose: () => void;
+}>;
+
+export function RenameSheet({
+  title = 'Rename',
+  submitLabel = 'Save',
+  name,
+  onClose,
+  ...panel
+}: RenameSheetProps): ReactElement {
+  return (
+    <Overlay onClose={onClose}>
+      <EntryPanel
+        {...panel}
+        title={title}
+        submitLabel={submitLabel}
+        fieldLabel="Name"
+        initialText={name}
+        parseText={(text) => text.trim() || undefined}
+        errorMessage="Enter a name."
+        inputProps={{ maxLength: MAXIMUM_NAME_LENGTH, autoCapitalize: 'words' }}
+      />
+    </Overlay>
+  );
+}
+
+type NumberEntrySheetProps = Readonly<{
+  definition: ParameterDefinition;
+  value: number;
+  onSubmit: (value: number) => void;
+  onClose: () => void;
+}>;
+
+export function NumberEntrySheet({
+  definition,
+  value,
+  onSubmit,
+  onClose,
+}: NumberEntrySheetProps): ReactElement {
+  const range = describeTypedRange(definition);
+  return (
+    <Overlay onClose={onClose}>
+      <EntryPanel
+        title={definition.label}
+        status={range}
+        submitLabel="Set"
+        fieldLabel="Value"
+        initialText={formatTypedValue(definition, value)}
+        parseText={(text) => parseTypedValue(definition, text)}
+        errorMessage={`Enter a number from ${range}.`}
+        inputProps={{ keyboardType: definition.minimum < 0 ? SIGNED_KEYBOARD : 'decimal-pad' }}
+        onSubmit={onSubmit}
+      />
+    </Overlay>
+  );
+}

@@ -1,0 +1,128 @@
+// Shows the runtime's messages above the bottom bar. A toast leaves by itself; a failure stays until it is dismissed.
+import { useEffect, useId, type ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create, useStore } from 'zustand';
+import type { Message } from '../../runtime/messages';
+import { useRuntime } from '../../runtime/RuntimeContext';
+import { FORM_ROW_HEIGHT, SPACING } from '../../theme/metrics';
+import { TIMINGS } from '../../theme/motion';
+import { createThemedStyles } from '../../theme/useColors';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const MINIMUM_TOAST_MS = 4000;
+const READING_MS_PER_CHARACTER = 60;
+const TOAST_WIDTH = 358;
+const MAXIMUM_VISIBLE_COUNT = 2;
+
+/** A modal covers the app's host and brings its own, so only the host that mounted last shows messages. */
+const useHostIds = create<readonly string[]>(() => []);
+
+function Toast({ message }: Readonly<{ message: Message }>): ReactElement {
+  const { id, kind, text, action } = message;
+  const styles = useStyles();
+  const { messages } = useRuntime();
+  const opacity = useSharedValue(0);
+  const fade = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  useEffect(() => {
+    opacity.set(withTiming(1, TIMINGS.toast));
+    AccessibilityInfo.announceForAccessibility(text);
+    if (kind === 'failure') return;
+    const timer = setTimeout(
+      () => messages.dismiss(id),
+      Math.max(MINIMUM_TOAST_MS, text.length * READING_MS_PER_CHARACTER),
+    );
+    return () => clearTimeout(timer);
+  }, [id, kind, text, messages, opacity]);
+
+  function runAction(): void {
+    messages.dismiss(id);
+    action?.run();
+  }
+
+  return (
+    <Animated.View accessibilityRole="alert" style={[styles.toast, fade]}>
+      {kind === 'failure' && <Icon name="warning" size={18} color="background" />}
+      <Text color="background" style={styles.text}>
+        {text}
+      </Text>
+      <View style={styles.buttons}>
+        {action && (
+          <Touchable
+            accessibilityLabel={action.label}
+            pressedColor="textSecondary"
+            onPress={runAction}
+            style={styles.button}
+          >
+            <Text variant="label" weight="bold" color="background">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+        {(kind === 'failure' || !action) && (
+          <Touchable
+            accessibilityLabel="Dismiss message"
+            pressedColor="textSecondary"
+            onPress={() => messages.dismiss(id)}
+            style={styles.button}
+          >
+            <Icon name="close" size={16} color="background" />
+          </Touchable>
+        )}
+      </View>
+    </Animated.View>
+  );
+}
+
+/** `bottomOffset` is the height of the bars that toasts stay above. */
+export function ToastHost({ bottomOffset }: Readonly<{ bottomOffset: number }>): ReactElement | null {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const hostId = useId();
+  const isTopmost = useHostIds((hostIds) => hostIds.at(-1) === hostId);
+  const messages = useStore(useRuntime().messages.store, (state) => state.messages);
+
+  useEffect(() => {
+    useHostIds.setState((hostIds) => [...hostIds, hostId], true);
+    return () => useHostIds.setState((hostIds) => hostIds.filter((other) => other !== hostId), true);
+  }, [hostId]);
+
+  if (!isTopmost) return null;
+  return (
+    <View style={[styles.host, { bottom: insets.bottom + bottomOffset + SPACING.sm }]}>
+      {messages.slice(-MAXIMUM_VISIBLE_COUNT).map((message) => (
+        <Toast key={message.id} message={message} />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  host: {
+    position: 'absolute',
+    left: SPACING.sm,
+    right: SPACING.sm,
+    alignItems: 'center',
+    gap: SPACING.xs,
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    width: '100%',
+    maxWidth: TOAST_WIDTH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingLeft: SPACING.lg,
+    backgroundColor: colors.text,
+    outlineWidth: 1,
+    outlineStyle: 'solid',
+    outlineColor: colors.background,
+  },
+  text: { flex: 1, paddingVertical: SPACING.sm },
+  buttons: { flexDirection: 'row' },
+  button: { minHeight: FORM_ROW_HEIGHT, paddingHorizontal: SPACING.lg, justifyContent: 'center' },
+}));

@@ -1,0 +1,105 @@
+// A project's action sheet, and the rename sheet and delete dialog that it leads to.
+import type { ReactElement } from 'react';
+import type { ProjectSummary } from '../../project/summary';
+import { useRuntime } from '../../runtime/RuntimeContext';
+import { MenuSheet, type MenuAction } from '../controls/ActionList';
+import { ConfirmDialog } from '../controls/ConfirmDialog';
+import { RenameSheet } from '../controls/TextEntrySheet';
+import { ProjectThumbnail } from '../studio/ProjectThumbnail';
+import { formatTimeSignature } from '../tempo/TimeSignaturePicker';
+import { formatModifiedDate } from './projectText';
+
+export type ProjectDialog = Readonly<{ kind: 'menu' | 'rename' | 'delete'; projectId: string }>;
+
+type ProjectActionsProps = Readonly<{
+  kind: ProjectDialog['kind'];
+  summary: ProjectSummary;
+  /** Shows another dialog, or none. */
+  onNavigate: (dialog: ProjectDialog | undefined) => void;
+  onOpen: (projectId: string) => void;
+  /** Marks the project busy until the call ends, and reports its failure. */
+  runTask: <Result>(projectId: string, call: Promise<Result>) => Promise<Result | undefined>;
+}>;
+
+export function ProjectActions({
+  kind,
+  summary,
+  onNavigate,
+  onOpen,
+  runTask,
+}: ProjectActionsProps): ReactElement {
+  const { id: projectId, name, tempo, timeSig, updatedAt, thumbnail, problem } = summary;
+  const { projects, packages, recentlyDeleted, messages } = useRuntime();
+  const close = (): void => onNavigate(undefined);
+  const graphic = <ProjectThumbnail voices={thumbnail} size={68} />;
+
+  async function sharePackage(): Promise<void> {
+    await packages.sendPackage(await packages.exportProject(projectId), 'share');
+  }
+
+  async function deleteProject(): Promise<void> {
+    const itemId = await runTask(projectId, projects.deleteProject(projectId));
+    if (itemId === undefined) return;
+    messages.showToast('Project deleted', {
+      label: 'Undo',
+      run: () => messages.attempt(recentlyDeleted.restoreItem(itemId)),
+    });
+  }
+
+  if (kind === 'rename') {
+    return (
+      <RenameSheet
+        overline="Project"
+        name={name}
+        graphic={graphic}
+        onSubmit={(newName) => runTask(projectId, projects.renameProject(projectId, newName))}
+        onClose={close}
+      />
+    );
+  }
+  if (kind === 'delete') {
+    return (
+      <ConfirmDialog
+        title={`Delete ${name}?`}
+        message="Its patterns, arrangement and takes move to Recently deleted."
+        graphic={graphic}
+        confirmLabel="Delete"
+        onConfirm={deleteProject}
+        onClose={close}
+      />
+    );
+  }
+
+  const isDisabled = problem !== undefined;
+  const items: MenuAction[] = [
+    { icon: 'edit', label: 'Rename', isDisabled, onPress: () => onNavigate({ kind: 'rename', projectId }) },
+    {
+      icon: 'duplicate',
+      label: 'Duplicate',
+      isDisabled,
+      onPress: () => runTask(projectId, projects.duplicateProject(projectId)),
+    },
+    {
+      icon: 'export',
+      label: 'Export package',
+      isDisabled,
+      onPress: () => runTask(projectId, sharePackage()),
+    },
+    { icon: 'delete', label: 'Delete', onPress: () => onNavigate({ kind: 'delete', projectId }) },
+  ];
+  return (
+    <MenuSheet
+      overline="Project"
+      title={name}
+      status={problem ?? `${tempo} BPM · ${formatTimeSignature(timeSig)}`}
+      graphic={graphic}
+      items={items}
+      footer={{
+        label: 'Open',
+        note: `Last changed ${formatModifiedDate(updatedAt)}`,
+        afterClose: () => onOpen(projectId),
+      }}
+      onClose={close}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+// The tabs, and the stack of screens that open above them.
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useLayout } from '../features/controls/useLayout';
+import { ArrangeScreen } from '../screens/ArrangeScreen';
+import { BeatScreen } from '../screens/BeatScreen';
+import { KeysScreen } from '../screens/KeysScreen';
+import { MixScreen } from '../screens/MixScreen';
+import { NewProjectScreen } from '../screens/NewProjectScreen';
+import { ProjectsScreen } from '../screens/ProjectsScreen';
+import { useColors } from '../theme/useColors';
+import type { StackRoutes, TabRoutes } from './routes';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+const Stack = createNativeStackNavigator<StackRoutes>();
+const FORM_OPTIONS = { animation: 'slide_from_bottom' } as const;
+
+function Tabs(): ReactElement {
+  const { isLandscape } = useLayout();
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{
+        headerShown: false,
+        freezeOnBlur: true,
+        tabBarPosition: isLandscape ? 'left' : 'bottom',
+      }}
+    >
+      <Tab.Screen name="Projects" component={ProjectsScreen} />
+      <Tab.Screen name="Beat" component={BeatScreen} />
+      <Tab.Screen name="Keys" component={KeysScreen} />
+      <Tab.Screen name="Arrange" component={ArrangeScreen} />
+      <Tab.Screen name="Mix" component={MixScreen} />
+    </Tab.Navigator>
+  );
+}
+
+export function RootNavigator(): ReactElement {
+  const { background } = useColors();
+  return (
+    <NavigationContainer
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="NewProject" component={NewProjectScreen} options={FORM_OPTIONS} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,28 @@
+// The names and parameters of every screen. RootNavigator registers their components.
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Projects: undefined;
+  Beat: undefined;
+  Keys: undefined;
+  Arrange: undefined;
+  Mix: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  NewProject: undefined;
+};
+
+export type StackScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+export function useAppNavigation(): NativeStackNavigationProp<StackRoutes> {
+  return useNavigation<NativeStackNavigationProp<StackRoutes>>();
+}
+
+/** Returns a function that closes any stacked screens and shows a tab. */
+export function useShowTab(): (name: keyof TabRoutes) => void {
+  const navigation = useAppNavigation();
+  return (name) => navigation.navigate('Tabs', { screen: name }, { pop: true });
+}

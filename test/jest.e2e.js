@@ -1,0 +1,10 @@
+// End-to-end tests, which drive one build of the preview in Chromium: `npm run test:e2e`.
+module.exports = {
+  ...require('./jest.logic'),
+  displayName: 'e2e',
+  testMatch: ['<rootDir>/test/e2e/**/*.test.ts'],
+  globalSetup: '<rootDir>/test/e2e/startServer.ts',
+  globalTeardown: '<rootDir>/test/e2e/stopServer.ts',
+  maxWorkers: 1,
+  testTimeout: 180_000,
+};
