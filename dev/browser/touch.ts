@@ -2,6 +2,8 @@
 import type { CDPSession, Locator, Page } from 'playwright-core';
 
 const LONG_PRESS_MS = 650;
+/** A finger that lifts while moving starts a fling, and Chromium then swallows the next tap. */
+const REST_MS = 120;
 const MOVE_COUNT = 10;
 
 export type Point = Readonly<{ x: number; y: number }>;
@@ -57,6 +59,7 @@ export function createTouch(page: Page, devTools: CDPSession): Touch {
         }));
         await dispatch('touchMove', points);
       }
+      await page.waitForTimeout(REST_MS);
     },
     release: () => dispatch('touchEnd', []),
     async tap(target) {

@@ -1,10 +1,14 @@
 // Beat's Steps view and its sheets, and the project settings.
-import { createProject, programBeat } from '../../browser/flows';
+import { createProject, programBeat, toggleSteps } from '../../browser/flows';
 import type { Phone } from '../../browser/openPhone';
 import type { Scene } from '../Scene';
 
 async function openBeat(phone: Phone): Promise<void> {
   await createProject(phone, 'Night Ferry', 92);
+  await phone.tap(/^Pattern 2/, 'radio');
+  await toggleSteps(phone, 0, [1, 7, 9, 15]);
+  await toggleSteps(phone, 3, [3, 7, 11, 15]);
+  await phone.tap('Pattern 1, empty', 'radio');
   await programBeat(phone);
   await phone.touch.drag(phone.find('button', /, step 3, /), { x: 0, y: 50 });
   await phone.touch.drag(phone.find('button', /, step 11, /), { x: 0, y: 30 });
@@ -20,6 +24,7 @@ export const SCENES: Scene[] = [
   {
     names: [
       'beat',
+      'beat-queued',
       'step-editor',
       'track-list',
       'beat-menu',
@@ -33,8 +38,11 @@ export const SCENES: Scene[] = [
       await capture('step-editor');
       await phone.tap('Done');
       await phone.tap('Play');
-      await phone.tap(/^Pattern 2,/, 'radio');
       await capture('beat');
+      await phone.tap('Stop');
+      await phone.tap('Play');
+      await phone.tap('Pattern 2', 'radio');
+      await capture('beat-queued');
       await phone.tap('Stop');
       await phone.tap('Pattern 1', 'radio');
       await phone.tap(/^Tracks, /);

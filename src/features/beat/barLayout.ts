@@ -22,14 +22,10 @@ function getGroupSize([beatCount, beatUnit]: TimeSignature): number {
   return beatCount % 3 === 0 ? 6 : 2;
 }
 
-export function getBarCount(timeSig: TimeSignature, lengthSteps: number): number {
-  return Math.ceil(lengthSteps / getStepsPerBar(timeSig));
-}
-
 /** A `requestedIndex` past the pattern's end gives its last bar. */
 export function getBar(timeSig: TimeSignature, lengthSteps: number, requestedIndex: number): Bar {
   const stepsPerBar = getStepsPerBar(timeSig);
-  const index = Math.min(requestedIndex, getBarCount(timeSig, lengthSteps) - 1);
+  const index = Math.min(requestedIndex, Math.ceil(lengthSteps / stepsPerBar) - 1);
   const firstStep = index * stepsPerBar;
   return {
     index,
