@@ -94,7 +94,7 @@ class SampleDelayLine {
   void allocateFrames(int maximumDelayFrames) {
     uint32_t length = 1;
     while (length < static_cast<uint32_t>(maximumDelayFrames + kLaneCount)) length *= 2;
-    samples_.assign(length, 0);
+    samples_.assign(length + kLaneCount, 0);
     mask_ = length - 1;
   }
 
@@ -102,13 +102,19 @@ class SampleDelayLine {
     for (float& sample : samples_) sample = 0;
   }
 
-  void writeSample(float sample) { samples_[writeIndex_++ & mask_] = sample; }
+  // The start of the ring is repeated after its end, so that a tap is one vector load.
+  void writeSample(float sample) {
+    const uint32_t index = writeIndex_++ & mask_;
+    samples_[index] = sample;
+    if (index < kLaneCount) samples_[index + mask_ + 1] = sample;
+  }
+
   float readSample(uint32_t delayFrames) const { return samples_[(writeIndex_ - delayFrames) & mask_]; }
 
   float readTap(const Tap& tap) const {
-    const uint32_t delay = tap.oldestDelay;
-    return (tap.weights[0] * readSample(delay) + tap.weights[1] * readSample(delay - 1)) +
-           (tap.weights[2] * readSample(delay - 2) + tap.weights[3] * readSample(delay - 3));
+    const Float4 products = tap.weights * load4(&samples_[(writeIndex_ - tap.oldestDelay) & mask_]);
+    const Float4 pairs = products + __builtin_shufflevector(products, products, 2, 3, 2, 3);
+    return pairs[0] + pairs[1];
   }
 
  private:

@@ -19,6 +19,9 @@ inline float clampFloat(float value, float minimum, float maximum) {
 inline float minFloat(float a, float b) { return a < b ? a : b; }
 inline float maxFloat(float a, float b) { return a > b ? a : b; }
 inline float mixLinear(float start, float end, float ratio) { return start + (end - start) * ratio; }
+inline float mixByRatio(float start, float end, float ratio) {
+  return start == end ? start : start * std::pow(end / start, ratio);
+}
 inline float getFraction(float value) { return value - std::floor(value); }
 inline float convertDbToAmplitude(float levelDb) { return std::exp2(levelDb / kDbPerOctave); }
 inline float convertSemitonesToRatio(float semitones) { return std::exp2(semitones * (1.0f / 12)); }

@@ -2,6 +2,7 @@
 #pragma once
 
 #include "dsp/AudioBlock.h"
+#include "dsp/FastMath.h"
 #include "dsp/Processor.h"
 
 namespace tactus {
@@ -13,6 +14,9 @@ class SmoothedParameters {
     for (int index = 0; index < names.count && count_ < kCapacity; ++index)
       names_[count_++] = names.names[index];
   }
+
+  // Construction only. The parameter, which must stay above 0, glides by equal ratios, as a cutoff should.
+  void smoothByRatio(int index) { isSmoothedByRatio_[index] = true; }
 
   ParameterNames getNames() const { return {names_, count_}; }
 
@@ -36,7 +40,9 @@ class SmoothedParameters {
     stepRatio_ = remainingBlockCount_ > 1 ? 1.0f / static_cast<float>(remainingBlockCount_) : 1;
     for (int index = 0; index < count_; ++index) {
       previousValues_[index] = values_[index];
-      values_[index] = targets_[index] + (values_[index] - targets_[index]) * (1 - stepRatio_);
+      if (values_[index] == targets_[index]) continue;
+      values_[index] = isSmoothedByRatio_[index] ? mixByRatio(targets_[index], values_[index], 1 - stepRatio_)
+                                                 : mixLinear(targets_[index], values_[index], 1 - stepRatio_);
     }
     return remainingBlockCount_-- > 0;
   }
@@ -70,6 +76,7 @@ class SmoothedParameters {
   float values_[kCapacity] = {};
   float previousValues_[kCapacity] = {};
   float targets_[kCapacity] = {};
+  bool isSmoothedByRatio_[kCapacity] = {};
   const char* names_[kCapacity] = {};
 };
 

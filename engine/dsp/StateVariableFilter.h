@@ -21,7 +21,7 @@ struct SvfCoefficients {
 
   // `ratio` 1 gives exactly `target`.
   void moveToward(const SvfCoefficients& target, float ratio) {
-    warpedCutoff = mixLinear(target.warpedCutoff, warpedCutoff, 1 - ratio);
+    warpedCutoff = mixByRatio(target.warpedCutoff, warpedCutoff, 1 - ratio);
     damping = mixLinear(target.damping, damping, 1 - ratio);
     inputGain = mixLinear(target.inputGain, inputGain, 1 - ratio);
     bandGain = mixLinear(target.bandGain, bandGain, 1 - ratio);

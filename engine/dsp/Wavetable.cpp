@@ -44,11 +44,12 @@ Wavetable::Wavetable(const float* amplitudes) : cycles_(kCycleCount * kCycleStri
 }
 
 const float* Wavetable::selectCycle(float increment) const {
-  const int allowedCount = static_cast<int>(0.5f / increment);
-  size_t cycleIndex = 0;
-  for (int index = 1; index < kCycleCount; ++index)
-    cycleIndex += kCycleHarmonicCounts[index] <= allowedCount ? 1 : 0;
-  return cycles_.data() + cycleIndex * kCycleStride;
+  const int allowedCount = static_cast<int>(minFloat(0.5f / increment, kHarmonicCount));
+  // The highest bit of the squared count is the count in half octaves, which is the index or just above it.
+  int index = 31 - __builtin_clz(static_cast<uint32_t>(allowedCount * allowedCount) | 2);
+  index = index < kCycleCount ? index : kCycleCount - 1;
+  while (index > 0 && kCycleHarmonicCounts[index] > allowedCount) --index;
+  return cycles_.data() + static_cast<size_t>(index) * kCycleStride;
 }
 
 const Wavetable& getTriangleWavetable() {

@@ -8,7 +8,7 @@ namespace {
 
 class Filter final : public SmoothedEffect {
  public:
-  Filter() : SmoothedEffect(listParameterNames(kNames)) {}
+  Filter() : SmoothedEffect(listParameterNames(kNames)) { parameters_.smoothByRatio(kCutoff); }
 
   float getReadout() const override { return cutoffHz_; }
 

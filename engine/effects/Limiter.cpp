@@ -85,12 +85,13 @@ class Limiter final : public SmoothedEffect {
     }
     applySegmentGains(block, startGain, gains);
 
-    // Catches rounding, and the block that was measured against the previous ceiling.
+    // Catches rounding.
     for (int channel = 0; channel < block.channelCount; ++channel) {
       float* samples = block.channels[channel];
       for (int frame = 0; frame < kBlockFrames; frame += kLaneCount)
-        store4(samples + frame, clamp4(load4(samples + frame), ceiling_));
+        store4(samples + frame, clamp4(load4(samples + frame), delayedCeiling_));
     }
+    delayedCeiling_ = ceiling_;
   }
 
   AudioBlock delayedBlock_;
@@ -98,6 +99,8 @@ class Limiter final : public SmoothedEffect {
   float inputGain_ = 1;
   float previousInputGain_ = 1;
   float ceiling_ = 1;
+  // The ceiling that delayedBlock_ was measured against.
+  float delayedCeiling_ = 1;
   float releaseRetention_ = 0;
   float remainingHoldFrames_ = 0;
   float gain_ = 1;

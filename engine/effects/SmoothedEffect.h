@@ -1,4 +1,4 @@
-// What the effects share: smoothed parameters, a stable channel count and output without subnormals.
+// What the effects share: smoothed parameters and output without subnormals.
 #pragma once
 
 #include "dsp/FastMath.h"
@@ -20,14 +20,10 @@ class SmoothedEffect : public Effect {
 
   void resetState() final {
     parameters_.skipSmoothing();
-    hasStereoState_ = false;
     clearState();
   }
 
   void processBlock(AudioBlock& block, const EffectContext& context) final {
-    // Once the right channel has state, a mono block must not cut it off.
-    if (hasStereoState_) block.convertToStereo();
-    hasStereoState_ = block.channelCount == 2;
     isChanging_ = parameters_.advanceBlock();
     if (isChanging_) updateCoefficients();
     renderBlock(block, context);
@@ -62,9 +58,6 @@ class SmoothedEffect : public Effect {
   SmoothedParameters parameters_;
   float sampleRate_ = 48000;
   bool isChanging_ = false;
-
- private:
-  bool hasStereoState_ = false;
 };
 
 }  // namespace tactus

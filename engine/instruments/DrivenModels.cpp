@@ -11,6 +11,11 @@ constexpr float kDrivenDcCutoffHz = 25;
 constexpr float kBowVelocity = 0.2f;
 constexpr float kLightestBowSlope = 85;
 constexpr float kHeaviestBowSlope = 55;
+// Per cycle per frame. The corner of a short string's wave is rounder, and needs more force to release the
+// bow.
+constexpr float kTrebleBowForce = 16;
+// The bow lets go slightly early in each cycle, which would make high notes sharp.
+constexpr float kBowSharpeningFrames = 0.05f;
 constexpr float kBridgeReflection = 0.96f;
 // The bridge absorbs harmonics above this one, and everything above the frequency.
 constexpr float kBridgeCutoffHarmonic = 45;
@@ -30,6 +35,11 @@ constexpr float kBoreLengthRatio = 0.9975f;
 float getBowGrip(float slipVelocity, float slope) {
   const float base = std::fabs(slipVelocity * slope) + 0.75f;
   return minFloat(1, 1 / ((base * base) * (base * base)));
+}
+
+void fillDrivenNoise(NoiseSource& noise, float gain, float* samples) {
+  for (int frame = 0; frame < kBlockFrames; frame += kLaneCount)
+    store4(samples + frame, noise.getNextSamples() * gain);
 }
 
 void removeDrivenDc(OnePoleFilter& dcBlocker, float* samples) {
@@ -59,14 +69,17 @@ void BowedString::renderBlock(const Playing& playing, NoiseSource& noise, float*
   const float pole =
       std::exp(-kTurnRadians * minFloat(kBridgeCutoffHarmonic * increment, kBridgeCutoffHz / sampleRate_));
   bridgeSide_.tuneDelay(position_ / increment, increment, pole);
-  nutSide_.tuneDelay((1 - position_) / increment, increment, 0);
+  nutSide_.tuneDelay((1 - position_) / increment + kBowSharpeningFrames, increment, 0);
   // Below a force that grows with 1 / position squared, the string slips twice a cycle and sounds an octave
   // up.
-  const float slope = mixLinear(kLightestBowSlope, kHeaviestBowSlope, playing.force) * position_ * position_;
+  const float slope = mixLinear(kLightestBowSlope, kHeaviestBowSlope, playing.force) * position_ * position_ /
+                      (1 + kTrebleBowForce * increment);
+  float roughness[kBlockFrames];
+  fillDrivenNoise(noise, 0.15f * playing.noiseLevel, roughness);
   for (int frame = 0; frame < kBlockFrames; ++frame) {
     const float fromBridge = -kBridgeReflection * bridgeSide_.readDamped();
     const float fromNut = -nutSide_.readDamped();
-    const float bowVelocity = kBowVelocity * (1 + 0.15f * playing.noiseLevel * noise.getNextSample());
+    const float bowVelocity = kBowVelocity * (1 + roughness[frame]);
     const float slipVelocity = bowVelocity - fromBridge - fromNut;
     float push = slipVelocity * getBowGrip(slipVelocity, slope);
     // The first cycle is led through one stick and slip, as a good player's attack is. Left alone, a low
@@ -107,7 +120,8 @@ void Flute::renderBlock(const Playing& playing, NoiseSource& noise, float* outpu
   const float jetGain = mixLinear(1.6f, 3.2f, playing.force);
   const float asymmetry = 1.2f * kJetDamping * playing.character;
   chiff_ = flushToZero(chiff_ * getDecayFactor(kChiffSeconds * sampleRate_ / kBlockFrames));
-  const float turbulence = playing.noiseLevel * (0.25f + 1.2f * chiff_);
+  float turbulence[kBlockFrames];
+  fillDrivenNoise(noise, playing.noiseLevel * (0.25f + 1.2f * chiff_), turbulence);
   Float4 band = broadcast4(jetBand_);
   Float4 low = broadcast4(jetLow_);
   for (int frame = 0; frame < kBlockFrames; ++frame) {
@@ -116,7 +130,7 @@ void Flute::renderBlock(const Playing& playing, NoiseSource& noise, float* outpu
     // A jet aimed off the edge adds even harmonics. `low` lags by a quarter cycle, so the product has no DC.
     const float flow = saturate4(deflection * jetGain)[0] * (1 + asymmetry * low[0]);
     // Turbulence pulses with the flow, which binds the breath to the tone.
-    const float breath = turbulence * noise.getNextSample() * (0.6f + 0.4f * flow);
+    const float breath = turbulence[frame] * (0.6f + 0.4f * flow);
     bore_.writeSample(kBoreReflection * reflected + (1 - kBoreReflection) * (flow + breath));
     output[frame] = 0.7f * reflected + kEscapingBreathGain * breath;
   }

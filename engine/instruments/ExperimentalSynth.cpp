@@ -23,6 +23,7 @@ class ExperimentalSynth final : public SubtractiveSynth {
   enum class Method { fold, formant, grains };
   static constexpr const char* kNames[] = {"method",        "color",    "texture",
                                            "colorEnvelope", "lfoColor", "width"};
+  static constexpr float kWidthColorOffset = 0.05f;
   static constexpr float kMaximumFoldTurns = 2.5f;
   // In cycles per frame: folds and formants are held below this to limit aliasing.
   static constexpr float kBandwidthLimit = 0.35f;
@@ -128,25 +129,31 @@ class ExperimentalSynth final : public SubtractiveSynth {
       const float startGain = getWindow(maxFloat(0, grain.progress));
       grain.progress = minFloat(1, grain.progress + grain.progressStep);
       if (grain.progress <= 0) continue;
-      float samples[kBlockFrames] = {};
-      addOscillator(*grain.table, grain.phase, voice.increment * grain.ratio,
-                    {startGain, getWindow(grain.progress), kBlockFrames}, samples);
-      addPannedBlock(samples, grain.pan, voice);
+      addPannedOscillator(*grain.table, grain.phase, voice.increment * grain.ratio,
+                          {startGain, getWindow(grain.progress), kBlockFrames}, grain.pan, voice);
     }
   }
 
   void renderOscillators(SynthVoice& voice) override {
     Source& source = sources_[voice.index];
     const PhaseCursor cursor = PhaseCursor::takeBlock(source.phase, voice.increment);
+    float firstStartColor = 0;
     for (int channel = 0; channel < 2; ++channel) {
-      // The LFO of the right channel leads by up to a quarter of a cycle.
-      const float lfoValue = getLfoValue(channel == 0 ? 0 : 0.25f * parameters_[kWidth]);
-      const float color =
-          clampFloat(parameters_[kColor] + parameters_[kColorEnvelope] * getFilterEnvelope(voice) +
-                         0.5f * parameters_[kLfoColor] * lfoValue,
-                     0, 1);
+      // Width gives the right channel a slightly higher color, and an LFO that leads by up to a quarter
+      // cycle.
+      const float width = channel == 0 ? 0 : parameters_[kWidth];
+      const float lfoValue = getLfoValue(0.25f * width);
+      const float color = clampFloat(parameters_[kColor] + kWidthColorOffset * width +
+                                         parameters_[kColorEnvelope] * getFilterEnvelope(voice) +
+                                         0.5f * parameters_[kLfoColor] * lfoValue,
+                                     0, 1);
       const float startColor = voice.isFirstBlock ? color : source.colors[channel];
       source.colors[channel] = color;
+      if (channel == 1 && color == source.colors[0] && startColor == firstStartColor) {
+        __builtin_memcpy(voice.samples[1], voice.samples[0], sizeof voice.samples[0]);
+        continue;
+      }
+      firstStartColor = startColor;
       if (source.method == Method::fold)
         renderFold(cursor, voice.increment, {startColor, color, kBlockFrames}, voice.samples[channel]);
       if (source.method == Method::formant)

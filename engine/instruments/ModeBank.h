@@ -46,11 +46,11 @@ class ModeBank {
   }
 
  private:
-  static constexpr int kCapacity = 64;
+  static constexpr int kCapacity = 48;
   // Two groups run together, so that one works while the other waits for its previous frame.
   static constexpr int kPassGroupCount = 2;
   static constexpr int kPassModeCount = kPassGroupCount * kLaneCount;
-  static constexpr float kSilentLevel = 1e-5f;
+  static constexpr float kSilentLevel = 1e-4f;
   // In cycles per frame. Higher modes are silenced.
   static constexpr float kHighestMode = 0.45f;
 

@@ -87,9 +87,8 @@ class PadSynth final : public SubtractiveSynth {
                         kDriftCents * movement * waves[0];
     const float increment =
         voice.increment * convertSemitonesToRatio(0.01f * cents + (placement.isShimmer ? 12.0f : 0.0f));
-    float samples[kBlockFrames] = {};
-    addOscillator(*player.table, player.phase, increment, {startGain, player.gain, kBlockFrames}, samples);
-    addPannedBlock(samples, placement.pan * parameters_[kWidth], voice);
+    addPannedOscillator(*player.table, player.phase, increment, {startGain, player.gain, kBlockFrames},
+                        placement.pan * parameters_[kWidth], voice);
   }
 
   void renderOscillators(SynthVoice& voice) override {

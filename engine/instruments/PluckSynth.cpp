@@ -75,8 +75,8 @@ class PluckSynth final : public Synth {
         course.strings[index].renderBlock(getStringIncrement(*voice, index), loss, isSingle ? 1 : 0.6f,
                                           noise_, samples);
         const float pairPan = (index == 0 ? -0.7f : 0.7f) * parameters_[kWidth];
-        addPannedBlock(samples, isSingle ? getKeyboardPan(voice->pitch, parameters_[kWidth]) : pairPan,
-                       *voice);
+        const float pan = isSingle ? getKeyboardPan(voice->pitch, parameters_[kWidth]) : pairPan;
+        addPannedSamples(pan, *voice, [&](int frame) { return load4(samples + frame); });
       }
     }
   }

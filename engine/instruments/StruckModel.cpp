@@ -6,9 +6,9 @@ namespace {
 
 constexpr float kStruckReferenceHz = 261.63f;
 
-constexpr int kPianoPartialCount = 48;
+constexpr int kPianoPartialCount = 36;
 // These also have an aftersound: the strings of a unison drift out of phase, and then drain slowly.
-constexpr int kAftersoundPartialCount = 16;
+constexpr int kAftersoundPartialCount = 12;
 constexpr float kAftersoundLevel = 0.25f;
 constexpr float kAftersoundDetuneRatio = 1.0004f;
 // To -60 dB, at middle C.

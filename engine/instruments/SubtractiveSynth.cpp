@@ -19,6 +19,7 @@ SubtractiveSynth::SubtractiveSynth(VoiceLayout layout, ParameterNames oscillator
     : Synth(layout) {
   parameters_.addNames(listParameterNames(kSubtractiveParameterNames));
   parameters_.addNames(oscillatorParameterNames);
+  parameters_.smoothByRatio(kCutoff);
 }
 
 void SubtractiveSynth::startVoice(SynthVoice& voice) {

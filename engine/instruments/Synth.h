@@ -4,6 +4,7 @@
 
 #include "dsp/NoiseSource.h"
 #include "dsp/SmoothedParameters.h"
+#include "dsp/Wavetable.h"
 #include "instruments/VoicePool.h"
 
 namespace tactus {
@@ -90,14 +91,26 @@ inline float getVoicePanGain(float pan, int channel) {
   return std::sqrt(0.5f + (channel == 0 ? -0.5f : 0.5f) * pan);
 }
 
-// Adds one block of `source` to both channels of a stereo voice.
-inline void addPannedBlock(const float* source, float pan, SynthVoice& voice) {
-  for (int channel = 0; channel < 2; ++channel) {
-    const float gain = getVoicePanGain(pan, channel);
-    float* samples = voice.samples[channel];
-    for (int frame = 0; frame < kBlockFrames; frame += kLaneCount)
-      store4(samples + frame, load4(samples + frame) + load4(source + frame) * gain);
+// Adds one block to both channels of a stereo voice. `getNextSamples` is called for each four frames in turn.
+template <typename SampleSource>
+void addPannedSamples(float pan, SynthVoice& voice, SampleSource getNextSamples) {
+  const float gains[2] = {getVoicePanGain(pan, 0), getVoicePanGain(pan, 1)};
+  for (int frame = 0; frame < kBlockFrames; frame += kLaneCount) {
+    const Float4 samples = getNextSamples(frame);
+    store4(voice.samples[0] + frame, load4(voice.samples[0] + frame) + samples * gains[0]);
+    store4(voice.samples[1] + frame, load4(voice.samples[1] + frame) + samples * gains[1]);
   }
+}
+
+inline void addPannedOscillator(const Wavetable& table, uint32_t& phase, float increment, Ramp4 gains,
+                                float pan, SynthVoice& voice) {
+  const float* cycle = table.selectCycle(increment);
+  PhaseCursor cursor = PhaseCursor::takeBlock(phase, increment);
+  addPannedSamples(pan, voice, [&](int /*frame*/) {
+    const Float4 samples = cursor.readCycle(cycle) * gains.getNextValues();
+    cursor.advanceFrames();
+    return samples;
+  });
 }
 
 inline void addNoiseBlock(NoiseSource& noise, Ramp4 gains, float* samples) {

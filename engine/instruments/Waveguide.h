@@ -17,18 +17,21 @@ class Waveguide {
 
   void clearState() {
     line_.clearSamples();
-    lowPassed_ = 0;
+    lowPassed_ = frames_ = 0;
   }
 
   // Makes the delay and its one-pole low-pass together `frames` long for a tone of `increment` cycles per
   // frame.
   void tuneDelay(float frames, float increment, float pole) {
+    lowPassed_ = flushToZero(lowPassed_);
+    if (frames == frames_ && pole == pole_) return;
+    frames_ = frames;
     const float radians = kTurnRadians * minFloat(increment, 0.25f);
-    const float filterFrames = std::atan2(pole * std::sin(radians), 1 - pole * std::cos(radians)) / radians;
+    const float filterFrames =
+        pole == 0 ? 0 : std::atan2(pole * std::sin(radians), 1 - pole * std::cos(radians)) / radians;
     tap_ = SampleDelayLine::createTap(
         clampFloat(frames - filterFrames, SampleDelayLine::kMinimumTapFrames, longestFrames_));
     pole_ = pole;
-    lowPassed_ = flushToZero(lowPassed_);
   }
 
   // Call once a frame, before writeSample.
@@ -48,8 +51,9 @@ class Waveguide {
   SampleDelayLine line_;
   SampleDelayLine::Tap tap_;
   float longestFrames_ = 0;
+  float frames_ = 0;
   float pole_ = 0;
-  float lowPassed_ = 0;
+  float lowPassed_ = frames_ = 0;
 };
 
 }  // namespace tactus

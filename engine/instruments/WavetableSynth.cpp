@@ -67,14 +67,22 @@ class WavetableSynth final : public SubtractiveSynth {
       // Uneven spacing keeps the oscillators from beating in step.
       const float cents = parameters_[kDetune] * spread * (0.6f + 0.4f * spread * spread);
       const float increment = voice.increment * convertSemitonesToRatio(0.01f * cents);
-      const PhaseCursor cursor = PhaseCursor::takeBlock(state.phases[index], increment);
-      float samples[kBlockFrames] = {};
-      addCycle(lower.selectCycle(increment), cursor, {gain - startBlend, gain - endBlend, kBlockFrames},
-               samples);
-      addCycle(upper.selectCycle(increment), cursor, {startBlend, endBlend, kBlockFrames}, samples);
       // Neighbours in pitch go to opposite sides, so that neither side is sharp or flat.
       const int distanceFromEdge = index < state.unisonCount / 2 ? index : state.unisonCount - 1 - index;
-      addPannedBlock(samples, (distanceFromEdge % 2 == 0 ? spread : -spread) * parameters_[kWidth], voice);
+      const float pan = (distanceFromEdge % 2 == 0 ? spread : -spread) * parameters_[kWidth];
+      if (startBlend == 0 && endBlend == 0) {
+        addPannedOscillator(lower, state.phases[index], increment, {gain, gain, kBlockFrames}, pan, voice);
+        continue;
+      }
+      const float* cycles[2] = {lower.selectCycle(increment), upper.selectCycle(increment)};
+      PhaseCursor cursor = PhaseCursor::takeBlock(state.phases[index], increment);
+      Ramp4 blends(startBlend, endBlend, kBlockFrames);
+      addPannedSamples(pan, voice, [&](int /*frame*/) {
+        const Float4 lowerSamples = cursor.readCycle(cycles[0]);
+        const Float4 upperSamples = cursor.readCycle(cycles[1]);
+        cursor.advanceFrames();
+        return lowerSamples * gain + (upperSamples - lowerSamples) * blends.getNextValues();
+      });
     }
   }
 

@@ -93,7 +93,7 @@ export const STUDIO_KIT: FactoryKit = {
           sweepOctaves: 2,
           sweepMs: 12,
         },
-        { source: 'noise', level: 0.3, decayMs: 55, highPassHz: 1500, lowPassHz: 5000 },
+        { source: 'noise', level: 0.24, decayMs: 50, highPassHz: 1500, lowPassHz: 4000 },
       ],
       { drive: 1.5, roomLevel: 0.14, roomMs: 700 },
     ),

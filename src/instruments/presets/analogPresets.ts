@@ -21,7 +21,7 @@ export const ANALOG_PRESETS = definePresets('va', [
   {
     name: 'Amber Strings',
     tags: ['Slow', 'Rich'],
-    levelDb: 0,
+    levelDb: -0.5,
     params: {
       wave2: ANALOG_WAVE.pulse,
       detune: 7,
@@ -54,7 +54,7 @@ export const ANALOG_PRESETS = definePresets('va', [
   {
     name: 'Lantern Stab',
     tags: ['Short', 'Bright'],
-    levelDb: 7,
+    levelDb: 6.5,
     params: {
       detune: 5,
       interval: 12,

@@ -7,7 +7,7 @@ export const BASS_PRESETS = definePresets('bass', [
   {
     name: 'Round Finger',
     tags: ['Warm', 'Plucked'],
-    levelDb: 5,
+    levelDb: 5.5,
     params: {
       shape: 0.62,
       ...setFilter(FILTER_MODE.lowPass24, 380, 0.15, 2.4),
@@ -21,7 +21,7 @@ export const BASS_PRESETS = definePresets('bass', [
   {
     name: 'Long 808',
     tags: ['808', 'Deep'],
-    levelDb: 2.5,
+    levelDb: 3,
     params: {
       shape: 0,
       punch: 19,
@@ -164,7 +164,7 @@ export const BASS_PRESETS = definePresets('bass', [
   {
     name: 'Slow Bloom',
     tags: ['Swelling', 'Wide'],
-    levelDb: 3,
+    levelDb: 3.5,
     params: {
       shape: 0.7,
       reese: 12,

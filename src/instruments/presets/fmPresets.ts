@@ -53,7 +53,7 @@ export const FM_PRESETS = definePresets('fm', [
   {
     name: 'Solid Bass',
     tags: ['Bass', 'Punchy'],
-    levelDb: 5.5,
+    levelDb: 4,
     params: {
       algorithm: FM_ALGORITHM.branch,
       feedback: 0.4,
@@ -111,7 +111,7 @@ export const FM_PRESETS = definePresets('fm', [
   {
     name: 'Jazz Organ',
     tags: ['Organ', 'Warm'],
-    levelDb: -7,
+    levelDb: -6.5,
     params: {
       algorithm: FM_ALGORITHM.organ,
       feedback: 0.6,

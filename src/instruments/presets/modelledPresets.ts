@@ -13,7 +13,7 @@ export const MODELLED_PRESETS = definePresets('modelled', [
   {
     name: 'Felt Upright',
     tags: ['Piano', 'Soft'],
-    levelDb: 6,
+    levelDb: 6.5,
     params: {
       hardness: 0.12,
       character: 0.2,
@@ -138,7 +138,7 @@ export const MODELLED_PRESETS = definePresets('modelled', [
   {
     name: 'Solo Cello',
     tags: ['Bowed', 'Dark'],
-    levelDb: 5.5,
+    levelDb: 0.5,
     params: {
       model: MODEL.bowed,
       hardness: 0.4,
@@ -155,7 +155,7 @@ export const MODELLED_PRESETS = definePresets('modelled', [
   {
     name: 'Solo Violin',
     tags: ['Bowed', 'Singing'],
-    levelDb: 1,
+    levelDb: -2.5,
     params: {
       model: MODEL.bowed,
       hardness: 0.75,
@@ -174,7 +174,7 @@ export const MODELLED_PRESETS = definePresets('modelled', [
   {
     name: 'Silver Flute',
     tags: ['Wind', 'Pure'],
-    levelDb: 0,
+    levelDb: -1.5,
     params: {
       model: MODEL.flute,
       hardness: 0.55,
@@ -190,7 +190,7 @@ export const MODELLED_PRESETS = definePresets('modelled', [
   {
     name: 'Pan Pipes',
     tags: ['Wind', 'Breathy'],
-    levelDb: 1.5,
+    levelDb: 2,
     params: {
       model: MODEL.flute,
       hardness: 0.75,

@@ -37,7 +37,7 @@ export const WAVETABLE_PRESETS = definePresets('wavetable', [
   {
     name: 'Night Pluck',
     tags: ['Short', 'Wide'],
-    levelDb: 2.5,
+    levelDb: 1.5,
     params: {
       position: 0.45,
       unison: 5,
@@ -64,7 +64,7 @@ export const WAVETABLE_PRESETS = definePresets('wavetable', [
   {
     name: 'Sync Runner',
     tags: ['Lead', 'Glide'],
-    levelDb: -2,
+    levelDb: 0,
     params: {
       table: WAVETABLE.sync,
       position: 0.1,
@@ -173,7 +173,7 @@ export const WAVETABLE_PRESETS = definePresets('wavetable', [
   {
     name: 'Rubber Stab',
     tags: ['Short', 'Resonant'],
-    levelDb: 4,
+    levelDb: 2,
     params: {
       table: WAVETABLE.resonant,
       position: 0.15,
