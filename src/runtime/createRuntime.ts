@@ -7,6 +7,7 @@ import { createAudioSweeper, type AudioSweeper } from '../storage/audioSweeper';
 import { discardPath } from '../storage/files';
 import { TEMPORARY_DIRECTORY } from '../storage/layout';
 import { suggestBufferOnUnderrun } from './bufferSuggestion';
+import { createExports, type Exports } from './export/createExports';
 import { createPackages, type Packages } from './export/createPackages';
 import { createImporter, type Importer } from './library/createImporter';
 import { createLibrary, type LibraryService } from './library/createLibrary';
@@ -16,6 +17,7 @@ import { createProjects, type Projects } from './projects/createProjects';
 import { createSession, type Session } from './session/createSession';
 import { createSettings, type Settings } from './settings';
 import { createRecentlyDeleted, type RecentlyDeleted } from './storage/createRecentlyDeleted';
+import { createStorageUsage, type StorageUsage } from './storage/createStorageUsage';
 
 export type Runtime = Readonly<{
   ports: Ports;
@@ -28,7 +30,9 @@ export type Runtime = Readonly<{
   library: LibraryService;
   importer: Importer;
   peaks: Peaks;
+  exports: Exports;
   packages: Packages;
+  storageUsage: StorageUsage;
   recentlyDeleted: RecentlyDeleted;
   sweeper: AudioSweeper;
   /** Loads the settings, the projects and the library, and reopens the last project. Never rejects. */
@@ -76,6 +80,8 @@ export function createRuntime(ports: Ports): Runtime {
     library,
     importer: createImporter(context, library),
     peaks: createPeaks(audioEngine),
+    exports: createExports(context, session),
+    storageUsage: createStorageUsage(context, { session, projects, library }),
     packages: createPackages(context, projects, library),
     recentlyDeleted,
     sweeper,

@@ -36,6 +36,8 @@ export type DocumentStore<Document> = Readonly<{
   openDocument(directory: string): Promise<LoadedDocument<Document> | undefined>;
   /** Renames every copy of a document that does not load, so that a new one can be saved there. */
   setAsideDocument(directory: string): Promise<void>;
+  /** Replaces the older copies with the latest save, if that loads, so that they hold on to no deleted audio. */
+  renewCopies(directory: string): Promise<void>;
   /** Saves finish in the order of the calls. */
   saveDocument(directory: string, document: Document): Promise<void>;
 }>;
@@ -111,6 +113,14 @@ export function createDocumentStore<Document>(
     setAsideDocument: (directory) =>
       enqueue(async () => {
         for (const fileName of COPY_FILE_NAMES) await setAsideFile(directory, fileName);
+      }),
+    renewCopies: (directory) =>
+      enqueue(async () => {
+        const copy = await loadNewestCopy(directory);
+        if (!copy || copy.loaded.isRecovered) return;
+        for (const fileName of [PREVIOUS_FILE_NAME, OPENED_FILE_NAME]) {
+          await audioEngine.writeTextFileAtomically(`${directory}/${fileName}`, copy.text);
+        }
       }),
     saveDocument: (directory, document) =>
       enqueue(async () => {

@@ -2,13 +2,10 @@
 import { encodeWav } from '../../dev/storage/wavBytes';
 import { assignPadSample } from '../../src/project/edits/samples';
 import type { TestRuntime } from './createTestRuntime';
+import { createSine } from './signals';
 
 export function createSineWav(frequencyHz = 440, frameCount = 4800, sampleRate = 48000) {
-  const samples = Array.from(
-    { length: frameCount },
-    (_, frame) => 0.5 * Math.sin((2 * Math.PI * frequencyHz * frame) / sampleRate),
-  );
-  return encodeWav([samples], sampleRate);
+  return encodeWav([createSine(frequencyHz, frameCount / sampleRate, 0.5, sampleRate)], sampleRate);
 }
 
 export async function importTestFile(runtime: TestRuntime, name = 'Tone.wav', bytes = createSineWav()) {

@@ -1,4 +1,5 @@
 // A started runtime over in-memory storage. It is disposed after the test that created it.
+import { createNodeAudioEngine } from '../../dev/engine/createNodeAudioEngine';
 import { createSilentAudioEngine } from '../../dev/standIns/createSilentAudioEngine';
 import { createStandInPorts } from '../../dev/standIns/createStandInPorts';
 import { createMemoryFileStore, type MemoryFileStore } from '../../dev/storage/createMemoryFileStore';
@@ -17,8 +18,9 @@ afterEach(() => runtimes.splice(0).forEach((runtime) => runtime.dispose()));
 
 export async function createTestRuntime(options: TestRuntimeOptions = {}) {
   const { fileStore = createMemoryFileStore(), storedItems = new Map<string, string>() } = options;
-  const host = { audioEngine: createSilentAudioEngine(fileStore) };
-  const ports = { ...createStandInPorts(fileStore, storedItems), audioEngine: host.audioEngine };
+  const host = createNodeAudioEngine(fileStore);
+  const audioEngine = options.engine === 'silent' ? createSilentAudioEngine(fileStore) : host.audioEngine;
+  const ports = { ...createStandInPorts(fileStore, storedItems), audioEngine };
   const runtime = createRuntime(ports);
   runtimes.push(runtime);
   await runtime.start();
@@ -26,6 +28,7 @@ export async function createTestRuntime(options: TestRuntimeOptions = {}) {
   return {
     ...runtime,
     ports,
+    /** The real engine's device side, such as renderFrames. */
     host,
     fileStore,
     storedItems,

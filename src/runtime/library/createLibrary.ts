@@ -33,6 +33,8 @@ export type LibraryService = Readonly<{
   applyEdit<Value>(recipe: (library: Library) => Value): EditResult<Value>;
   /** Moves an item, with a folder's contents, to Recently deleted and returns its id there. */
   deleteItem(kind: LibraryItemKind, id: string): Promise<string>;
+  /** Call before a sweep: the library's older copies may still name deleted samples. Never rejects. */
+  releaseDeletedAudio(): Promise<void>;
 }>;
 
 export function createLibrary(context: ServiceContext): LibraryService {
@@ -101,6 +103,7 @@ export function createLibrary(context: ServiceContext): LibraryService {
     load,
     getLibrary,
     applyEdit,
+    releaseDeletedAudio: () => documents.renewCopies(LIBRARY_DIRECTORY).catch(() => undefined),
     deleteItem: (kind, id) =>
       sweeper.protectAudio(async () => {
         const { name } = requireEntity(findById(listItemsOfKind(getLibrary(), kind), id), kind);

@@ -104,9 +104,11 @@ export function createRecentlyDeleted(
   }
 
   async function deleteDirectories(paths: readonly string[]): Promise<void> {
+    if (paths.length === 0) return;
     for (const path of paths) await deleteIfPresent(fileSystem, path);
+    await library.releaseDeletedAudio();
     // When the sweep cannot run now, the audio shows as unused in Settings.
-    if (paths.length > 0) await sweeper.sweepAudio().catch(() => undefined);
+    await sweeper.sweepAudio().catch(() => undefined);
   }
 
   return {

@@ -1,6 +1,8 @@
 // How much room each kind of data takes, and the clean-up of what can go.
+import { buildRenderGraph } from '../../audio/graph/buildRenderGraph';
 import { sumBy } from '../../core/arrays';
 import { getFileName } from '../../core/paths';
+import { listLibrarySamples } from '../../library/queries';
 import { collectAudioPaths } from '../../storage/audioSweeper';
 import { deleteIfPresent, listFiles, sumFileSizes } from '../../storage/files';
 import {
@@ -13,8 +15,10 @@ import {
   PROJECTS_DIRECTORY,
   RECORDING_FILE_PREFIX,
 } from '../../storage/layout';
+import type { LibraryService } from '../library/createLibrary';
 import type { Projects } from '../projects/createProjects';
 import type { ServiceContext } from '../ServiceContext';
+import type { Session } from '../session/createSession';
 
 export type StorageKind =
   'recordings' | 'samples' | 'projects' | 'exports' | 'recentlyDeleted' | 'unusedAudio' | 'cache';
@@ -36,10 +40,11 @@ export type StorageUsage = Readonly<{
   deleteUnusedAudio(): Promise<number>;
 }>;
 
+type Services = Readonly<{ session: Session; projects: Projects; library: LibraryService }>;
+
 export function createStorageUsage(
   context: ServiceContext,
-  projects: Projects,
-  listPathsInUse: () => readonly string[],
+  { session, projects, library }: Services,
 ): StorageUsage {
   const { fileSystem, sweeper } = context;
 
@@ -52,7 +57,9 @@ export function createStorageUsage(
     const unusedPaths = new Set((await sweeper.findUnusedAudio().catch(() => [])).map(({ path }) => path));
     const collectPaths = (directory: string): Promise<Set<string>> =>
       collectAudioPaths(context, directory).catch(() => new Set());
-    const libraryPaths = await collectPaths(LIBRARY_DIRECTORY);
+    const libraryPaths = new Set(
+      listLibrarySamples(library.store.getState().library).map(({ filePath }) => filePath),
+    );
     const projectPaths = await collectPaths(PROJECTS_DIRECTORY);
     const deletedPaths = await collectPaths(DELETED_DIRECTORY);
     return (path) => {
@@ -93,8 +100,10 @@ export function createStorageUsage(
       return byteCount;
     },
     async deleteUnusedAudio() {
+      await library.releaseDeletedAudio();
       const audioBytes = await sweeper.sweepAudio();
-      const pathsInUse = listPathsInUse();
+      const { project } = session.audibleProject.getState();
+      const pathsInUse = project ? buildRenderGraph(project).derivedAudio.map(({ path }) => path) : [];
       const cacheFiles = (await listFiles(fileSystem, CACHE_DIRECTORY)).filter(
         ({ path }) => !pathsInUse.includes(path) && !path.endsWith('.partial'),
       );

@@ -1,0 +1,32 @@
+// The command line: JSON results on standard output, everything else on standard error, exit code 1 on failure.
+import { describeError } from '../../src/runtime/errorMessages';
+import { UsageError, type Command } from './Command';
+import { importAudioCommand } from './commands/importAudio';
+import { renderProjectCommand } from './commands/renderProject';
+import { withWorkspace } from './workspace';
+
+const COMMANDS = new Map<string, Command>([
+  ['render-project', renderProjectCommand],
+  ['import-audio', importAudioCommand],
+]);
+
+function reportFailure(message: string): void {
+  console.error(message);
+  process.exitCode = 1;
+}
+
+async function runCommandLine([name = '', ...commandArguments]: string[]): Promise<void> {
+  const command = COMMANDS.get(name);
+  if (!command) {
+    const lines = [...COMMANDS].map(([commandName, { usage }]) => `  ${commandName} ${usage}`);
+    return reportFailure(['Usage: npm run -s cli -- <command>', ...lines].join('\n'));
+  }
+  try {
+    console.log(JSON.stringify(await withWorkspace((workspace) => command.run(commandArguments, workspace))));
+  } catch (error) {
+    const usage = error instanceof UsageError ? `\nUsage: ${name} ${command.usage}` : '';
+    reportFailure(describeError(error, String(error)) + usage);
+  }
+}
+
+void runCommandLine(process.argv.slice(2));
