@@ -48,3 +48,16 @@ export function parseChoice<const Choice extends string | number>(
   }
   return choice;
 }
+
+/** Returns undefined when the option is absent. */
+export function parseNumber(
+  values: ParsedArguments<string>['values'],
+  name: string,
+  minimum: number,
+  maximum: number,
+): number | undefined {
+  if (values[name] === undefined) return undefined;
+  const value = values[name] === '' ? NaN : Number(values[name]);
+  if (value >= minimum && value <= maximum) return value;
+  throw new UsageError(`--${name} must be a number from ${minimum} to ${maximum}.`);
+}

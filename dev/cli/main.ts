@@ -2,12 +2,16 @@
 import { describeError } from '../../src/runtime/errorMessages';
 import { UsageError, type Command } from './Command';
 import { importAudioCommand } from './commands/importAudio';
+import { listPresetsCommand } from './commands/listPresets';
+import { renderNoteCommand } from './commands/renderNote';
 import { renderProjectCommand } from './commands/renderProject';
 import { withWorkspace } from './workspace';
 
 const COMMANDS = new Map<string, Command>([
   ['render-project', renderProjectCommand],
   ['import-audio', importAudioCommand],
+  ['list-presets', listPresetsCommand],
+  ['render-note', renderNoteCommand],
 ]);
 
 function reportFailure(message: string): void {
