@@ -63,6 +63,16 @@ export const SCENES: Scene[] = [
       await capture('pattern-actions');
     },
   },
+  {
+    names: ['beat-five-four'],
+    async run(phone, capture) {
+      await phone.tap('New project');
+      await phone.tap('5/4', 'radio');
+      await phone.tap('Create project');
+      await toggleSteps(phone, 0, [1, 7, 13, 17]);
+      await capture('beat-five-four');
+    },
+  },
   ...(['landscape', 'small'] as const).map((viewport): Scene => ({
     names: [`beat-${viewport}`, `step-editor-${viewport}`],
     options: { viewport },

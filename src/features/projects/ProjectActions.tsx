@@ -1,5 +1,6 @@
 // A project's action sheet, and the rename sheet and delete dialog that it leads to.
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
+import { formatByteCount } from '../../core/byteSizes';
 import type { ProjectSummary } from '../../project/summary';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { MenuSheet, type MenuAction } from '../controls/ActionList';
@@ -21,6 +22,19 @@ type ProjectActionsProps = Readonly<{
   runTask: <Result>(projectId: string, call: Promise<Result>) => Promise<Result | undefined>;
 }>;
 
+/** Undefined while it is measured, and for a project that cannot be read. */
+function useProjectSize(projectId: string): string | undefined {
+  const { storageUsage } = useRuntime();
+  const [size, setSize] = useState<string>();
+  useEffect(() => {
+    storageUsage.measureProject(projectId).then(
+      (byteCount) => setSize(formatByteCount(byteCount)),
+      () => setSize(undefined),
+    );
+  }, [storageUsage, projectId]);
+  return size;
+}
+
 export function ProjectActions({
   kind,
   summary,
@@ -30,6 +44,7 @@ export function ProjectActions({
 }: ProjectActionsProps): ReactElement {
   const { id: projectId, name, tempo, timeSig, updatedAt, thumbnail, problem } = summary;
   const { projects, packages, recentlyDeleted, messages } = useRuntime();
+  const size = useProjectSize(projectId);
   const close = (): void => onNavigate(undefined);
   const graphic = <ProjectThumbnail voices={thumbnail} size={68} />;
 
@@ -91,7 +106,7 @@ export function ProjectActions({
     <MenuSheet
       overline="Project"
       title={name}
-      status={problem ?? `${tempo} BPM · ${formatTimeSignature(timeSig)}`}
+      status={problem ?? [`${tempo} BPM`, formatTimeSignature(timeSig), size].filter(Boolean).join(' · ')}
       graphic={graphic}
       items={items}
       footer={{

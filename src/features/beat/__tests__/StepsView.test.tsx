@@ -1,25 +1,32 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createTestStudio } from '../../../../test/support/createTestRuntime';
 import { advanceTime, performAction, press, renderApp } from '../../../../test/support/renderApp';
 
-async function renderBeat() {
-  const runtime = await createTestStudio({ engine: 'silent' });
+async function renderBeat(engine = 'silent') {
+  const runtime = await createTestStudio({ engine });
   const view = await renderApp(runtime);
   await press('Beat');
   return { ...view, runtime, getPattern: (slot = 1) => runtime.session.getProject().patterns[slot - 1] };
 }
 
 test('playback moves the position and causes no React commit', async () => {
-  const { getCommitCount } = await renderBeat();
+  const { getCommitCount, runtime } = await renderBeat('real');
+  const playFor = async (tenthsOfSecond) => {
+    for (let count = 0; count < tenthsOfSecond; count += 1) {
+      await act(async () => runtime.host.renderFrames(4800));
+      await advanceTime(100);
+    }
+  };
   await performAction(/, step 1, /, 'activate');
   await advanceTime(5000);
   await press('Play');
+  await playFor(3);
   const readPosition = () =>
     screen.getByTestId('transport-position', { includeHiddenElements: true }).props.jestAnimatedProps.value
       .text;
   const countBefore = getCommitCount();
   const positionBefore = readPosition();
-  await advanceTime(3000);
+  await playFor(25);
   expect(readPosition()).not.toBe(positionBefore);
   expect(getCommitCount()).toBe(countBefore);
 });
