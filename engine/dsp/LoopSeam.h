@@ -3,15 +3,17 @@
 #pragma once
 
 #include <algorithm>
+#include <cmath>
 #include <cstdint>
 
 namespace tactus {
 
 constexpr int64_t kLoopSeamFrames = 96;
 
-// How far the loop's first sample is from where its last two samples were heading.
+// The part of the step from the loop's last sample to its first that the signal's own slope does not explain.
 inline float measureLoopJump(float first, float last, float beforeLast) {
-  return first - (last + std::clamp(last - beforeLast, -0.05f, 0.05f));
+  const float naturalStep = 1.5f * std::abs(last - beforeLast);
+  return first - last - std::clamp(first - last, -naturalStep, naturalStep);
 }
 
 // The share of the jump to add to the frame that is `framesToEnd` (1 or more) before the loop's end.

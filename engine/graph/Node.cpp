@@ -100,18 +100,29 @@ void Node::processBlock(const NodeWiring& wiring, const NodeContext& context) {
   if (isStereo_) block_.convertToStereo();
   isStereo_ = block_.channelCount == 2;
 
-  const float fadeStart = isWaking ? fadeTarget_ : fadeLevel_;
-  fadeLevel_ =
-      std::clamp(fadeTarget_, fadeStart - 1.0f / kFadeBlockCount, fadeStart + 1.0f / kFadeBlockCount);
-  // Fading the input too keeps a new effect's delayed first sample from clicking.
-  for (int channel = 0; channel < block_.channelCount && fadeStart < fadeLevel_; ++channel)
-    scaleSamples(block_.channels[channel], fadeStart, fadeLevel_, block_.channels[channel]);
-
+  const float fadeStart = advanceFade(wiring, isWaking);
   runEffects(wiring, context, isWaking);
   const bool isSilent = inspectBlock(wiring);
   if (wiring.feedsSidechain) sidechainBlock_ = block_;
   feedOutputs(wiring, fadeStart);
   updateSleep(wiring, isSilent && !hasInput);
+}
+
+// Returns the level at the block's start. The fade-in waits for the chain's latency, which hides the abrupt
+// first sample that a new effect puts out that much later.
+float Node::advanceFade(const NodeWiring& wiring, bool isWaking) {
+  if (isWaking) fadeLevel_ = fadeTarget_;
+  const float startLevel = fadeLevel_;
+  if (startLevel == 0 && fadeTarget_ > 0) {
+    int latencyFrames = 0;
+    for (const ChainedEffect& effect : wiring.effects) latencyFrames += effect.slot->getLatencyFrames();
+    fadeWaitFrames_ += kBlockFrames;
+    if (fadeWaitFrames_ < latencyFrames + kBlockFrames) return 0;
+  }
+  fadeWaitFrames_ = 0;
+  fadeLevel_ =
+      std::clamp(fadeTarget_, startLevel - 1.0f / kFadeBlockCount, startLevel + 1.0f / kFadeBlockCount);
+  return startLevel;
 }
 
 void Node::applyParameters(bool isWaking) {

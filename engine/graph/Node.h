@@ -82,6 +82,7 @@ class Node {
 
  private:
   bool collectInputs(const NodeWiring& wiring, const NodeContext& context);
+  float advanceFade(const NodeWiring& wiring, bool isWaking);
   void applyParameters(bool isWaking);
   void runEffects(const NodeWiring& wiring, const NodeContext& context, bool isWaking);
   // Returns true when the block is below the threshold of sleep. A non-finite block is silenced.
@@ -100,6 +101,7 @@ class Node {
   int silentFrames_ = 0;
   float fadeLevel_ = 1;
   float fadeTarget_ = 1;
+  int fadeWaitFrames_ = 0;
 
   ParameterSet parameters_;
   StereoGain fader_;

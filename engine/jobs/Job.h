@@ -41,5 +41,8 @@ std::unique_ptr<Job> createConvertAudioJob();
 std::unique_ptr<Job> createReadAudioInfoJob();
 std::unique_ptr<Job> createReadPeaksJob();
 std::unique_ptr<Job> createSynthesizeDrumJob();
+std::unique_ptr<Job> createStretchJob();
+std::unique_ptr<Job> createDetectOnsetsJob();
+std::unique_ptr<Job> createEditAudioJob();
 
 }  // namespace tactus

@@ -10,6 +10,9 @@ std::unique_ptr<Job> createJob(std::string_view type) {
   if (type == "readAudioInfo") return createReadAudioInfoJob();
   if (type == "readPeaks") return createReadPeaksJob();
   if (type == "synthesizeDrum") return createSynthesizeDrumJob();
+  if (type == "stretchAudio") return createStretchJob();
+  if (type == "detectOnsets") return createDetectOnsetsJob();
+  if (type == "editAudio") return createEditAudioJob();
   return nullptr;
 }
 

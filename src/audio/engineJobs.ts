@@ -56,6 +56,22 @@ export type EngineJobs = {
     request: { inputPath: string; outputPath: string; ratio: number; semitones: number };
     result: AudioFileInfo;
   };
+  /** `values` holds, for each attack: whole seconds, the frames past them, and the strength. */
+  detectOnsets: { request: { path: string }; result: AudioFileInfo };
+  /** Copies a file. The range is reversed, then multiplied by a linear ramp; `crops` leaves out the rest. */
+  editAudio: {
+    request: {
+      inputPath: string;
+      outputPath: string;
+      startFrame: number;
+      endFrame: number;
+      crops?: boolean;
+      reverses?: boolean;
+      startGain?: number;
+      endGain?: number;
+    };
+    result: AudioFileInfo;
+  };
   synthesizeDrum: { request: { recipe: object; outputPath: string }; result: AudioFileInfo };
 };
 

@@ -1,0 +1,59 @@
+import { createEngineRig } from '../../../test/support/createEngineRig';
+import { createSine } from '../../../test/support/signals';
+import { createRandomSource } from '../../core/random';
+import { detectOnsets, selectOnsets } from '../onsets';
+import { estimateTempo } from '../tempoEstimation';
+
+const HIT_FRAMES = [0, 11111, 30000, 41234, 70001];
+
+/** Decaying noise bursts over a held bass note. */
+function createHits(gain: number) {
+  const random = createRandomSource(1);
+  const samples = createSine(55, 2, 0.2 * gain);
+  for (const start of HIT_FRAMES) {
+    for (let frame = 0; frame < 9000; frame += 1)
+      samples[start + frame]! += gain * (random() - 0.5) * Math.exp(-frame / 1200);
+  }
+  return samples;
+}
+
+async function findOnsetFrames(samples: Float32Array) {
+  const rig = createEngineRig();
+  return selectOnsets(await detectOnsets(rig.engine, rig.addAudio([samples]).filePath)).map(
+    (onset) => onset.frame,
+  );
+}
+
+test.each([1, 0.02])(
+  'at gain %d, each onset is at most 2 ms before its attack and never after it',
+  async (gain) => {
+    const leads = (await findOnsetFrames(createHits(gain))).map((frame, index) => HIT_FRAMES[index]! - frame);
+    expect(leads.map((lead) => lead >= 0 && lead <= 96)).toEqual(HIT_FRAMES.map(() => true));
+  },
+);
+
+test('silence has no onset', async () => {
+  expect(await findOnsetFrames(new Float32Array(48000))).toEqual([]);
+});
+
+test('a steady tone has only its start', async () => {
+  expect(await findOnsetFrames(createSine(440, 2))).toEqual([0]);
+});
+
+const createEighths = (tempoBpm: number) =>
+  Array.from({ length: 32 }, (_, index) => ({
+    seconds: (index * 30) / tempoBpm,
+    strength: index % 2 ? 0.3 : 1,
+  }));
+
+test.each([84, 110, 140])('accented eighth notes at %i BPM give that tempo', (tempoBpm) => {
+  expect(Math.abs(estimateTempo(createEighths(tempoBpm))! - tempoBpm)).toBeLessThan(0.5);
+});
+
+test('a loop of whole bars gets its exact tempo', () => {
+  expect(estimateTempo(createEighths(92.37), (16 * 60) / 92.37)).toBeCloseTo(92.37, 6);
+});
+
+test('three hits give no tempo', () => {
+  expect(estimateTempo(createEighths(120).slice(0, 3))).toBeUndefined();
+});
