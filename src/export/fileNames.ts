@@ -3,7 +3,6 @@ import { encodeUtf8, removeLoneSurrogates } from '../core/text';
 
 /** Two parts, their separator, a number and an extension stay within the 255 bytes of a file name. */
 const MAXIMUM_PART_BYTES = 100;
-// eslint-disable-next-line no-control-regex -- file systems refuse control characters
 const FORBIDDEN_CHARACTERS = /[/\\:*?"<>|\u0000-\u001f\u007f\u202a-\u202e\u2066-\u2069]/g;
 const WINDOWS_DEVICE_NAME = /^(con|prn|aux|nul|com\d|lpt\d)(\.|$)/i;
 

@@ -22,7 +22,6 @@ export type AudioProbe = Readonly<{
 /** Returns bytes as a string of one character each, which suits matching signatures. */
 type ByteReader = (byteOffset: number, byteCount: number) => Promise<string>;
 
-/* eslint-disable no-control-regex -- the signatures are binary */
 const SIGNATURES: readonly (readonly [AudioFormat, RegExp])[] = [
   ['WAV', /^(RIFF|RIFX|RF64|BW64)[^]{4}WAVE/],
   ['AIFF', /^FORM[^]{4}AIF[FC]/],
@@ -34,7 +33,6 @@ const SIGNATURES: readonly (readonly [AudioFormat, RegExp])[] = [
   ['AAC', /^\xff[\xf0\xf1\xf8\xf9]/],
   ['MP3', /^\x00*\xff[\xe2-\xe5\xf2-\xf5\xfa-\xfd]/],
 ];
-/* eslint-enable no-control-regex */
 
 function readBigEndian(bytes: string, offset: number, byteCount: number, radix = 256): number {
   return [...bytes.slice(offset, offset + byteCount)].reduce(

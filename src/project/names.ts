@@ -4,7 +4,6 @@ import { removeLoneSurrogates } from '../core/text';
 import { MAXIMUM_NAME_LENGTH } from './limits';
 
 function collapseWhitespace(text: string): string {
-  // eslint-disable-next-line no-control-regex -- control characters have no glyph, so they become spaces
   return text.replace(/[\s\u0000-\u001f\u007f]+/g, ' ').trim();
 }
 

@@ -5,7 +5,6 @@ import type { Project } from '../project/schema';
 import type { Runtime } from './createRuntime';
 import type { SessionState } from './session/createSession';
 import type { Selection } from './session/selection';
-import type { SettingValues } from './settings';
 
 export const RuntimeContext = createContext<Runtime | undefined>(undefined);
 
@@ -26,8 +25,4 @@ export function useProject<Value>(selector: (project: Project) => Value): Value 
 
 export function useSelection<Value>(selector: (selection: Selection) => Value): Value {
   return useStore(useRuntime().session.selection, selector);
-}
-
-export function useSettings<Value>(selector: (settings: SettingValues) => Value): Value {
-  return useStore(useRuntime().settings.store, selector);
 }

@@ -1,7 +1,8 @@
 // What the app tells the user: one toast at a time, and failures that stay until they are dismissed.
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { describeError, isCancellation } from './errorMessages';
+import { UserError } from '../core/errors';
 import { createId } from '../core/ids';
+import { describeError, isCancellation } from './errorMessages';
 
 export type MessageAction = Readonly<{ label: string; run(): void }>;
 
@@ -42,7 +43,10 @@ export function createMessages(): Messages {
   }
 
   function reportError(error: unknown, fallbackText?: string): void {
-    if (!isCancellation(error)) showToast(describeError(error, fallbackText));
+    if (isCancellation(error)) return;
+    // The user sees only fallbackText, so the cause goes to the device log.
+    if (!(error instanceof UserError)) console.warn(error);
+    showToast(describeError(error, fallbackText));
   }
 
   return {

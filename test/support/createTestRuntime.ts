@@ -3,6 +3,7 @@ import { createNodeAudioEngine } from '../../dev/engine/createNodeAudioEngine';
 import { createSilentAudioEngine } from '../../dev/standIns/createSilentAudioEngine';
 import { createStandInPorts } from '../../dev/standIns/createStandInPorts';
 import { createMemoryFileStore, type MemoryFileStore } from '../../dev/storage/createMemoryFileStore';
+import { listFilePaths, readWholeFile, writeFileWithParents } from '../../dev/storage/wholeFiles';
 import { createRuntime, type Runtime } from '../../src/runtime/createRuntime';
 
 export type TestRuntimeOptions = Readonly<{
@@ -48,4 +49,10 @@ export async function createTestStudio(options: TestRuntimeOptions = {}) {
   const runtime = await createTestRuntime(options);
   await runtime.projects.createProject({ name: 'Night Ferry' });
   return runtime;
+}
+
+export function copyFileStore(source: MemoryFileStore) {
+  const copy = createMemoryFileStore();
+  for (const path of listFilePaths(source)) writeFileWithParents(copy, path, readWholeFile(source, path));
+  return copy;
 }

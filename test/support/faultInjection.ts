@@ -1,8 +1,7 @@
 // Runs an action once for each of its file operations, with a fault at that operation.
-import { createMemoryFileStore, type MemoryFileStore } from '../../dev/storage/createMemoryFileStore';
+import type { MemoryFileStore } from '../../dev/storage/createMemoryFileStore';
 import { createFileError } from '../../dev/storage/fileErrors';
-import { listFilePaths, readWholeFile, writeFileWithParents } from '../../dev/storage/wholeFiles';
-import { createTestRuntime, type TestRuntime } from './createTestRuntime';
+import { copyFileStore, createTestRuntime, type TestRuntime } from './createTestRuntime';
 
 /** `fail` refuses one operation. `kill` cuts one off, a write halfway, and lets no later one reach the disk. */
 export const FAULT_MODES = ['fail', 'kill'] as const;
@@ -24,12 +23,6 @@ export type FaultScenario = Readonly<{
   /** Receives a runtime started on whatever the action left. */
   checkRestarted(runtime: TestRuntime): Promise<void>;
 }>;
-
-function copyFileStore(source: MemoryFileStore) {
-  const copy = createMemoryFileStore();
-  for (const path of listFilePaths(source)) writeFileWithParents(copy, path, readWholeFile(source, path));
-  return copy;
-}
 
 function createFaultyStore(disk: MemoryFileStore, mode: FaultScenario['mode']) {
   let operationsUntilFault = Infinity;

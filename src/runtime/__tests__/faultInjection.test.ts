@@ -22,6 +22,9 @@ async function readWholeProjects({ recentlyDeleted, sweeper, projects, library, 
   return documents;
 }
 
+// The runtime logs each injected fault.
+beforeAll(() => jest.spyOn(console, 'warn').mockReturnValue());
+
 describe.each(FAULT_MODES)('with a %s at each file operation', (mode) => {
   test('a save leaves the old or the new project', async () => {
     const tempos = new Set<number>();

@@ -2,6 +2,7 @@ import { strToU8 } from 'fflate';
 import { listFilePaths, writeWholeFile } from '../../../dev/storage/wholeFiles';
 import { importToPad } from '../../../test/support/audioFixtures';
 import {
+  copyFileStore,
   createTestRuntime,
   createTestStudio,
   type TestRuntime,
@@ -96,6 +97,15 @@ test('a project with no good version stays listed, and its files stay untouched'
   ]);
   expect(listFilePaths(runtime.fileStore, 'projects')).toEqual([path]);
   expect(await restarted.ports.audioEngine.readTextFile(path)).toBe('broken');
+});
+
+test('a project opens with its imported audio from another storage root', async () => {
+  const runtime = await createTestStudio();
+  await importToPad(runtime);
+  await runtime.saveNow();
+  const moved = await createTestRuntime({ fileStore: copyFileStore(runtime.fileStore) });
+  await moved.projects.openProject(getOpenId(runtime));
+  expect([moved.session.getProject(), moved.listMessageTexts()]).toEqual([runtime.session.getProject(), []]);
 });
 
 test('a missing sample is named and its reference is kept', async () => {

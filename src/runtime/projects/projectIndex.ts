@@ -69,10 +69,7 @@ export function createProjectIndex(
 
   function publishEntries(): void {
     const summaries = [...entries.values()].map((entry) => entry.summary);
-    summaries.sort(
-      (first, second) =>
-        Number(second.updatedAt > first.updatedAt) - Number(second.updatedAt < first.updatedAt),
-    );
+    summaries.sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt));
     store.setState({ isLoading: false, summaries });
   }
 
