@@ -25,6 +25,8 @@ constexpr float kBoreReflection = 0.8f;
 constexpr float kBoreCutoffHarmonic = 7;
 // The jet responds most to the fundamental, which keeps the flute from overblowing.
 constexpr float kJetDamping = 0.6f;
+// Keeps the flow, and so the whole loop, bounded when the jet and the bore are out of tune with each other.
+constexpr float kJetAsymmetryLimit = 1.2f;
 constexpr float kChiffSeconds = 0.25f;
 // Some turbulence is heard straight from the mouth hole.
 constexpr float kEscapingBreathGain = 0.12f;
@@ -128,7 +130,8 @@ void Flute::renderBlock(const Playing& playing, NoiseSource& noise, float* outpu
     const float reflected = bore_.readDamped();
     const Float4 deflection = jetFilter.filterFrame(broadcast4(reflected), band, low);
     // A jet aimed off the edge adds even harmonics. `low` lags by a quarter cycle, so the product has no DC.
-    const float flow = saturate4(deflection * jetGain)[0] * (1 + asymmetry * low[0]);
+    const float flow = saturate4(deflection * jetGain)[0] *
+                       (1 + clampFloat(asymmetry * low[0], -kJetAsymmetryLimit, kJetAsymmetryLimit));
     // Turbulence pulses with the flow, which binds the breath to the tone.
     const float breath = turbulence[frame] * (0.6f + 0.4f * flow);
     bore_.writeSample(kBoreReflection * reflected + (1 - kBoreReflection) * (flow + breath));

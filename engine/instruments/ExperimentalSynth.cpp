@@ -113,7 +113,7 @@ class ExperimentalSynth final : public SubtractiveSynth {
         convertSemitonesToRatio(0.01f * kGrainScatterCents * texture * noise_.getNextSample());
     const int frameIndex = static_cast<int>((0.5f * color + 0.49f * draws[2]) * WavetableBank::kFrameCount);
     return {&bank_.getFrame(WavetableFamily::glass, frameIndex),
-            convertToPhase(noise_.getNextFraction()),
+            convertToPhase(texture * noise_.getNextSample()),
             startsAtOnce ? 1 : ratio,
             parameters_[kWidth] * noise_.getNextSample(),
             startsAtOnce ? 0 : -draws[3] * (0.5f + 3 * texture),
@@ -126,9 +126,12 @@ class ExperimentalSynth final : public SubtractiveSynth {
     for (Grain& grain : source.grains) {
       if (grain.progress >= 1)
         grain = createGrain(source.colors[0], voice.isFirstBlock && &grain == source.grains);
-      const float startGain = getWindow(maxFloat(0, grain.progress));
+      const bool isWaiting = grain.progress <= 0;
+      const float startGain = isWaiting ? 0 : getWindow(grain.progress);
       grain.progress = minFloat(1, grain.progress + grain.progressStep);
       if (grain.progress <= 0) continue;
+      // Grains start in phase with the note, so that with little texture they join into one steady pitch.
+      if (isWaiting) grain.phase += source.phase;
       addPannedOscillator(*grain.table, grain.phase, voice.increment * grain.ratio,
                           {startGain, getWindow(grain.progress), kBlockFrames}, grain.pan, voice);
     }

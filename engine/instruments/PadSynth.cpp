@@ -24,7 +24,7 @@ class PadSynth final : public SubtractiveSynth {
   static constexpr const char* kNames[] = {"timbre",  "ensemble", "movement", "movementRate",
                                            "shimmer", "air",      "width"};
   static constexpr float kPlayerGain = 0.4f;
-  static constexpr float kDriftCents = 5;
+  static constexpr float kDriftCents = 3;
   // The quick, shallow vibrato of a string machine's chorus, relative to the ensemble's detuning.
   static constexpr float kFlutterRatio = 0.35f;
   static constexpr float kFlutterHz = 5.3f;

@@ -36,9 +36,13 @@ class WavetableSynth final : public SubtractiveSynth {
   void startOscillators(SynthVoice& voice) override {
     Oscillators& state = oscillators_[voice.index];
     state = {static_cast<WavetableFamily>(parameters_.getChoice(kTable)), parameters_.getChoice(kUnison)};
-    // Within a third of a cycle, so that the fundamentals never cancel at the start of a note.
-    for (int index = 1; index < state.unisonCount; ++index)
-      state.phases[index] = convertToPhase(0.33f * noise_.getNextSample());
+    // Within a fifth of a cycle, so that the fundamentals do not cancel at the start of a note. Mirrored like
+    // the detuning, so that the sum beats in level but not in pitch.
+    for (int index = 0; index < state.unisonCount / 2; ++index) {
+      const float turns = 0.2f * noise_.getNextSample();
+      state.phases[index] = convertToPhase(turns);
+      state.phases[state.unisonCount - 1 - index] = convertToPhase(-turns);
+    }
   }
 
   float getTargetPosition(const SynthVoice& voice) const {

@@ -12,6 +12,7 @@ import { measurePeak, measureRmsDb } from './signals';
 const UNPITCHED_TAGS = ['Texture', 'Sparkling'];
 /** Long enough for the slow beats of an ensemble to average out at C2. */
 const TUNING_SECONDS = 8;
+const DECIMATION_FACTOR = 8;
 /** Sixteen voices at the highest level, resonance and drive. */
 const HIGHEST_EXTREME_PEAK_DB = 40;
 const LONGEST_RELEASE_SECONDS = 6;
@@ -36,6 +37,16 @@ function measureLoudnessDb(samples: Float32Array) {
   return Math.max(
     ...startTimes.map((seconds) => measureRmsDb(sliceSeconds(samples, seconds, seconds + 0.2))),
   );
+}
+
+/** Sums to mono at a lower rate, which is quicker to analyse, and drops the end that is below -60 dB. */
+function extractAudibleMono(left: Float32Array, right: Float32Array) {
+  const mono = new Float32Array(Math.ceil(left.length / DECIMATION_FACTOR));
+  for (let frame = 0; frame < left.length; frame += 1)
+    mono[(frame / DECIMATION_FACTOR) | 0]! += left[frame]! + right[frame]!;
+  const floor = measurePeak(mono) / 1000;
+  const lastAudibleFrame = mono.findLastIndex((sample) => sample > floor);
+  return mono.subarray(0, Math.max(mono.length / TUNING_SECONDS, lastAudibleFrame));
 }
 
 type Sweep = Readonly<{ pitches: readonly number[]; sampleRates: readonly number[]; extremeCount: number }>;
@@ -79,17 +90,11 @@ export function definePresetChecks(
           TUNING_SECONDS,
           { sampleRate },
         );
-        const mono = left.map((sample, frame) => sample + right[frame]!);
-        // The window is centred on the part of the note that is above -60 dB, so that short sounds count too.
-        const floor = measurePeak(mono) / 1000;
-        const audible = mono.subarray(
-          0,
-          Math.max(
-            sampleRate,
-            mono.findLastIndex((sample) => Math.abs(sample) > floor),
-          ),
+        const cents = measureCentsOffset(
+          extractAudibleMono(left, right),
+          convertPitchToHz(pitch),
+          sampleRate / DECIMATION_FACTOR,
         );
-        const cents = measureCentsOffset(audible, convertPitchToHz(pitch), sampleRate);
         expect({ sampleRate, pitch, cents }).toEqual({ sampleRate, pitch, cents: expect.closeTo(0, -1) });
       }
     }

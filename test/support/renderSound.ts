@@ -96,7 +96,9 @@ async function renderGraph(
 let clipCount = 0;
 
 function createClip(nodeId: string, samples: Float32Array, tempoBpm: number) {
-  const path = `input-${(clipCount += 1)}.wav`;
+  // The engine treats a path's audio as immutable.
+  clipCount += 1;
+  const path = `input-${clipCount}.wav`;
   writeWholeFile(fileStore, path, encodeFloatWav([samples, samples], SAMPLE_RATE));
   return {
     id: nodeId,

@@ -24,7 +24,7 @@ export const ANALOG_PRESETS = definePresets('va', [
     levelDb: -0.5,
     params: {
       wave2: ANALOG_WAVE.pulse,
-      detune: 7,
+      detune: 4,
       lfoWidth: 0.6,
       lfoRate: 1.1,
       ...setFilter(FILTER_MODE.lowPass12, 3400, 0.08),

@@ -107,7 +107,7 @@ export const EXPERIMENTAL_PRESETS = definePresets('experimental', [
   {
     name: 'Throat Singer',
     tags: ['Vocal', 'Deep'],
-    levelDb: 0,
+    levelDb: -0.5,
     params: {
       method: EXPERIMENTAL_METHOD.formant,
       color: 0.8,
@@ -138,7 +138,7 @@ export const EXPERIMENTAL_PRESETS = definePresets('experimental', [
   {
     name: 'Dust Cloud',
     tags: ['Grains', 'Soft'],
-    levelDb: -1.5,
+    levelDb: -5.5,
     params: {
       method: EXPERIMENTAL_METHOD.grains,
       color: 0.12,
@@ -162,7 +162,7 @@ export const EXPERIMENTAL_PRESETS = definePresets('experimental', [
   {
     name: 'Insect Radio',
     tags: ['Texture', 'Restless'],
-    levelDb: 5,
+    levelDb: 4.5,
     params: {
       method: EXPERIMENTAL_METHOD.grains,
       color: 0.85,

@@ -7,7 +7,7 @@ export const PAD_PRESETS = definePresets('pad', [
   {
     name: 'Warm Harbour',
     tags: ['Warm', 'Soft'],
-    levelDb: -3,
+    levelDb: -3.5,
     params: {
       timbre: PAD_TIMBRE.warm,
       ensemble: 9,
@@ -32,7 +32,7 @@ export const PAD_PRESETS = definePresets('pad', [
   {
     name: 'Cloister Voices',
     tags: ['Choir', 'Breathy'],
-    levelDb: -3,
+    levelDb: -2.5,
     params: {
       timbre: PAD_TIMBRE.choir,
       ensemble: 11,
@@ -46,7 +46,7 @@ export const PAD_PRESETS = definePresets('pad', [
   {
     name: 'Northern Lights',
     tags: ['Shimmer', 'Slow'],
-    levelDb: -4,
+    levelDb: -3.5,
     params: {
       timbre: PAD_TIMBRE.glass,
       ensemble: 6,
@@ -102,13 +102,13 @@ export const PAD_PRESETS = definePresets('pad', [
   {
     name: 'Sea Fog',
     tags: ['Airy', 'Distant'],
-    levelDb: 2.5,
+    levelDb: -0.5,
     params: {
       timbre: PAD_TIMBRE.warm,
-      ensemble: 7,
-      air: 1,
-      movement: 0.8,
-      ...setFilter(FILTER_MODE.bandPass, 1000, 0.3),
+      ensemble: 4,
+      air: 0.7,
+      movement: 0.6,
+      ...setFilter(FILTER_MODE.bandPass, 850, 0.22),
       lfoCutoff: 1,
       lfoRate: 0.25,
       ...setAmplifier(900, 2000, 1, 3200),
@@ -117,7 +117,7 @@ export const PAD_PRESETS = definePresets('pad', [
   {
     name: 'Phase Ribbon',
     tags: ['Moving', 'Retro'],
-    levelDb: -0.5,
+    levelDb: 0,
     params: {
       ensemble: 6,
       ...setFilter(FILTER_MODE.notch, 1300, 0),
@@ -149,7 +149,7 @@ export const PAD_PRESETS = definePresets('pad', [
     levelDb: -6.5,
     params: {
       timbre: PAD_TIMBRE.choir,
-      ensemble: 14,
+      ensemble: 11,
       shimmer: 1,
       air: 0.12,
       movement: 1,
@@ -161,7 +161,7 @@ export const PAD_PRESETS = definePresets('pad', [
   {
     name: 'Soft Landing',
     tags: ['Struck', 'Fading'],
-    levelDb: 1.5,
+    levelDb: 1,
     params: {
       ensemble: 11,
       ...setFilter(FILTER_MODE.lowPass24, 650, 0.25, 3.4),

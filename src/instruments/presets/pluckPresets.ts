@@ -44,7 +44,7 @@ export const PLUCK_PRESETS = definePresets('pluck', [
     name: 'Palm Mute',
     tags: ['Short', 'Tight'],
     levelDb: 6.5,
-    params: { brightness: 0.6, position: 0.16, ring: 0.4, damping: 0.85, body: 0.6, release: 110 },
+    params: { brightness: 0.6, position: 0.22, ring: 0.65, damping: 0.85, body: 0.6, release: 110 },
   },
   {
     name: 'Hammered Wire',
@@ -157,7 +157,7 @@ export const PLUCK_PRESETS = definePresets('pluck', [
   {
     name: 'Backward Strings',
     tags: ['Swelling', 'Wide'],
-    levelDb: 9,
+    levelDb: 9.5,
     params: {
       exciter: PLUCK_EXCITER.noise,
       brightness: 0.7,
@@ -165,7 +165,7 @@ export const PLUCK_PRESETS = definePresets('pluck', [
       ring: 20,
       damping: 0.12,
       secondString: SECOND_STRING.unison,
-      detune: 7,
+      detune: 4,
       width: 1,
       attack: 750,
       release: 1500,

@@ -8,7 +8,7 @@ export const WAVETABLE_PRESETS = definePresets('wavetable', [
   {
     name: 'Glass Choir',
     tags: ['Airy', 'Wide'],
-    levelDb: -1,
+    levelDb: -1.5,
     params: {
       table: WAVETABLE.vowels,
       position: 0.45,
@@ -24,7 +24,7 @@ export const WAVETABLE_PRESETS = definePresets('wavetable', [
   {
     name: 'Festival Saws',
     tags: ['Huge', 'Bright'],
-    levelDb: 0,
+    levelDb: -1.5,
     params: {
       position: 0.4,
       unison: 7,
@@ -37,7 +37,7 @@ export const WAVETABLE_PRESETS = definePresets('wavetable', [
   {
     name: 'Night Pluck',
     tags: ['Short', 'Wide'],
-    levelDb: 1.5,
+    levelDb: -1,
     params: {
       position: 0.45,
       unison: 5,
@@ -50,7 +50,7 @@ export const WAVETABLE_PRESETS = definePresets('wavetable', [
   {
     name: 'Prism Keys',
     tags: ['Clear', 'Keys'],
-    levelDb: 0.5,
+    levelDb: -0.5,
     params: {
       table: WAVETABLE.glass,
       position: 0.2,
@@ -113,7 +113,7 @@ export const WAVETABLE_PRESETS = definePresets('wavetable', [
   {
     name: 'Slow Tide',
     tags: ['Evolving', 'Slow'],
-    levelDb: -1,
+    levelDb: -2,
     params: {
       table: WAVETABLE.resonant,
       position: 0.05,
@@ -128,7 +128,7 @@ export const WAVETABLE_PRESETS = definePresets('wavetable', [
   {
     name: 'Data Rain',
     tags: ['Digital', 'Moving'],
-    levelDb: 0.5,
+    levelDb: 0,
     params: {
       table: WAVETABLE.digital,
       position: 0.5,
