@@ -2,7 +2,7 @@
 import type { EngineNotification } from '../../src/audio/EngineBinding';
 import { ERROR_NAMES, type ErrorName, type HostFiles } from './hostFiles';
 
-/** renderAudio takes at most this many frames a call. */
+/** renderAudio and pushInput take at most this many frames a call. */
 const MAXIMUM_RENDER_FRAMES = 8192;
 
 /** An AudioWorklet has no TextEncoder or TextDecoder, so the host supplies them. */
@@ -23,6 +23,7 @@ type ExportName =
   | 'sendEvent'
   | 'setOutputLatency'
   | 'serviceStreams'
+  | 'pushInput'
   | 'renderAudio'
   | 'readStatus'
   | 'getStatusLength'
@@ -82,6 +83,13 @@ export class WasmEngine {
 
   serviceStreams(): void {
     this.callExport('serviceStreams');
+  }
+
+  pushInput(left: Float32Array, right: Float32Array, sampleRate: number): void {
+    const rightAddress = this.renderAddress + left.byteLength;
+    new Float32Array(this.exports.memory.buffer, this.renderAddress).set(left);
+    new Float32Array(this.exports.memory.buffer, rightAddress).set(right);
+    this.exports.pushInput(this.renderAddress, rightAddress, left.length, sampleRate);
   }
 
   renderAudio(left: Float32Array, right: Float32Array): void {

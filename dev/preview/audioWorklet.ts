@@ -39,10 +39,12 @@ class EngineProcessor extends AudioWorkletProcessor {
     this.port.onmessage = ({ data }: MessageEvent<WorkletRequest>) => this.handleRequest(data);
   }
 
-  process(_inputs: Float32Array[][], outputs: Float32Array[][]): boolean {
+  process(inputs: Float32Array[][], outputs: Float32Array[][]): boolean {
     const [left, right] = outputs[0] ?? [];
     if (!this.wasm || !left || !right) return true;
     this.wasm.serviceStreams();
+    const [inputLeft, inputRight] = inputs[0] ?? [];
+    if (inputLeft) this.wasm.pushInput(inputLeft, inputRight ?? inputLeft, sampleRate);
     this.wasm.renderAudio(left, right);
     this.quantumCount += 1;
     if (this.quantumCount % QUANTA_PER_STATUS === 0)

@@ -5,6 +5,7 @@ import type { KeyValueStore } from '../../src/platform/KeyValueStore';
 import type { Ports } from '../../src/platform/Ports';
 import { createRecordingHaptics } from '../standIns/createRecordingHaptics';
 import { createBrowserAudioDecoder, createBrowserFilePicker, createBrowserShareSheet } from './browserFiles';
+import { createBrowserAudioInput } from './createBrowserAudioInput';
 import { createPreviewEngine, type PreviewEngine } from './createPreviewEngine';
 
 declare global {
@@ -43,6 +44,7 @@ export async function createPreviewPorts(): Promise<Ports> {
     appLifecycle: BROWSER_LIFECYCLE,
     audioDecoder: createBrowserAudioDecoder(worker),
     audioEngine: createAudioEngine(binding),
+    audioInput: createBrowserAudioInput(engine.node),
     filePicker: createBrowserFilePicker(worker),
     fileSystem: unwrapRemote(worker.fileSystem, await worker.listMethodNames('fileSystem')),
     haptics: createRecordingHaptics(),

@@ -33,6 +33,7 @@ function runFileOperation<Result>(
 export function createSilentAudioEngine(fileStore: FileStore): SilentAudioEngine {
   const listeners = new Set<(event: EngineEvent) => void>();
   const emitEvent = (event: EngineEvent): void => listeners.forEach((listener) => listener(event));
+  const recordingEnds = new Map<string, () => void>();
   let phase: TransportPhase = 'stopped';
   let patternId: string | undefined;
   let positionTick = 0;
@@ -46,6 +47,8 @@ export function createSilentAudioEngine(fileStore: FileStore): SilentAudioEngine
       latencySeconds: 0,
       sampleRate: SILENT_FILE.sampleRate,
       activeVoiceCount: 0,
+      inputLatencySeconds: 0,
+      inputPeak: 0,
       previewSeconds: undefined,
       meters: new Map(),
       effectReadouts: new Map(),
@@ -109,6 +112,13 @@ export function createSilentAudioEngine(fileStore: FileStore): SilentAudioEngine
     releaseAllNotes: ignoreCall,
     playPreview: () => emitEvent({ type: 'previewEnded' }),
     stopPreview: ignoreCall,
+    setInputChannels: ignoreCall,
+    async startRecord({ path }) {
+      await new Promise<void>((resolve) => recordingEnds.set(path, resolve));
+      writeSilence([path], SILENT_FILE.sampleRate);
+      return { ...SILENT_FILE, path, peak: 0 };
+    },
+    stopRecord: (path) => recordingEnds.get(path)?.(),
     resetClipIndicators: ignoreCall,
     setSpectrumTap: ignoreCall,
     subscribe(listener) {

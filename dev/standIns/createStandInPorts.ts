@@ -8,12 +8,14 @@ import { createRecordingHaptics, type RecordingHaptics } from './createRecording
 import { createRecordingShareSheet, type RecordingShareSheet } from './createRecordingShareSheet';
 import { createScriptedAppLifecycle, type ScriptedAppLifecycle } from './createScriptedAppLifecycle';
 import { createScriptedAudioDecoder, type ScriptedAudioDecoder } from './createScriptedAudioDecoder';
+import { createScriptedAudioInput, type ScriptedAudioInput } from './createScriptedAudioInput';
 import { createScriptedFilePicker, type ScriptedFilePicker } from './createScriptedFilePicker';
 
 export type StandInPorts = Omit<Ports, 'audioEngine'> &
   Readonly<{
     appLifecycle: ScriptedAppLifecycle;
     audioDecoder: ScriptedAudioDecoder;
+    audioInput: ScriptedAudioInput;
     filePicker: ScriptedFilePicker;
     haptics: RecordingHaptics;
     shareSheet: RecordingShareSheet;
@@ -23,6 +25,7 @@ export function createStandInPorts(fileStore: FileStore, storedItems?: Map<strin
   return {
     appLifecycle: createScriptedAppLifecycle(),
     audioDecoder: createScriptedAudioDecoder(fileStore),
+    audioInput: createScriptedAudioInput(),
     filePicker: createScriptedFilePicker(fileStore),
     fileSystem: createFileSystem(fileStore),
     haptics: createRecordingHaptics(),

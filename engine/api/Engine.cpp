@@ -5,6 +5,7 @@ namespace {
 
 // After the header, the status is a list of records that each start with one of these.
 enum StatusRecord { kMeterRecord, kReadoutRecord, kSpectrumRecord };
+constexpr int kInputMeterHandle = -2;
 
 }  // namespace
 
@@ -13,7 +14,13 @@ Engine::Engine(float sampleRate, FileSystem& files, NotificationSink& sink)
       files_(files),
       sink_(sink),
       model_(sampleRate, streams_),
-      renderer_(sampleRate) {}
+      renderer_(sampleRate),
+      input_(sampleRate) {}
+
+Engine::~Engine() {
+  model_.stopRecording("");
+  streams_.serviceTasks(files_, renderer_.getStatus().blockIndex.load());
+}
 
 void Engine::sendCommand(std::string_view json) {
   const Json command = Json::parse(json);
@@ -26,6 +33,10 @@ void Engine::sendCommand(std::string_view json) {
   } else if (type == "setSpectrumTap") {
     model_.setSpectrumTap(command["effectId"].getString());
     hasSpectrumTap_ = !command["effectId"].isNull();
+  } else if (type == "startRecord") {
+    model_.startRecording(command, sink_);
+  } else if (type == "stopRecord") {
+    model_.stopRecording(command["path"].getString());
   } else if (type == "retryFiles") {
     model_.retryFiles();
   } else {
@@ -43,7 +54,10 @@ void Engine::sendEvent(int type, int handle, double first, double second) {
   if (eventType == EventType::setParameter) {
     if (ParameterSet* parameters = model_.findParameters(handle))
       parameters->setValue(static_cast<int>(first), static_cast<float>(second));
+  } else if (eventType == EventType::setInputChannels) {
+    input_.setChannels(static_cast<InputChannels>(first));
   } else if (eventType == EventType::resetClipIndicators) {
+    input_.getMeter().resetMaximum();
     for (const auto& [id, node] : model_.getNodes()) node.wiring.node->getMeter().resetMaximum();
   } else {
     renderer_.sendEvent({eventType, handle, first, second});
@@ -57,7 +71,9 @@ const std::vector<double>& Engine::readStatus() {
                    status.latencyFrames / static_cast<double>(sampleRate_) + outputLatencySeconds_,
                    sampleRate_,
                    status.previewSeconds,
-                   static_cast<double>(status.activeVoiceCount)};
+                   static_cast<double>(status.activeVoiceCount),
+                   input_.getLatencyFrames() / static_cast<double>(sampleRate_) + inputLatencySeconds_,
+                   input_.getRecentPeak()};
   appendLevels();
   if (hasSpectrumTap_) {
     statusValues_.push_back(kSpectrumRecord);
@@ -66,12 +82,17 @@ const std::vector<double>& Engine::readStatus() {
   return statusValues_;
 }
 
+void Engine::appendMeter(const Meter& meter, int handle) {
+  double values[Meter::kValueCount];
+  if (!meter.readValues(values)) return;
+  statusValues_.insert(statusValues_.end(), {kMeterRecord, static_cast<double>(handle)});
+  statusValues_.insert(statusValues_.end(), values, values + Meter::kValueCount);
+}
+
 void Engine::appendLevels() {
+  appendMeter(input_.getMeter(), kInputMeterHandle);
   for (const auto& [id, node] : model_.getNodes()) {
-    double values[Meter::kValueCount];
-    if (!node.wiring.isMetered || !node.wiring.node->getMeter().readValues(values)) continue;
-    statusValues_.insert(statusValues_.end(), {kMeterRecord, static_cast<double>(model_.getHandle(id))});
-    statusValues_.insert(statusValues_.end(), values, values + Meter::kValueCount);
+    if (node.wiring.isMetered) appendMeter(node.wiring.node->getMeter(), model_.getHandle(id));
   }
   for (const auto& [id, effect] : model_.getEffects()) {
     const float readout = effect.slot ? effect.slot->getReadout() : 0;
@@ -82,13 +103,18 @@ void Engine::appendLevels() {
 }
 
 void Engine::renderAudio(const HostBuffer& output, int frameCount) {
-  for (ptrdiff_t frame = 0; frame < frameCount; ++frame, ++takenFrames_) {
+  input_.startBuffer(frameCount);
+  for (ptrdiff_t frame = 0; frame < frameCount;) {
     if (takenFrames_ == kBlockFrames) {
-      renderer_.renderBlock(outputBlock_);
+      renderer_.renderBlock(input_.finishBlock(), outputBlock_);
       takenFrames_ = 0;
     }
-    output.left[frame * output.stride] = outputBlock_.channels[0][takenFrames_];
-    output.right[frame * output.stride] = outputBlock_.channels[1][takenFrames_];
+    const int count = std::min(kBlockFrames - takenFrames_, frameCount - static_cast<int>(frame));
+    input_.takeFrames(takenFrames_, count);
+    for (const ptrdiff_t endFrame = frame + count; frame < endFrame; ++frame, ++takenFrames_) {
+      output.left[frame * output.stride] = outputBlock_.channels[0][takenFrames_];
+      output.right[frame * output.stride] = outputBlock_.channels[1][takenFrames_];
+    }
   }
 }
 

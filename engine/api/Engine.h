@@ -4,6 +4,7 @@
 #include "api/NotificationSink.h"
 #include "graph/GraphModel.h"
 #include "graph/Renderer.h"
+#include "recording/AudioInput.h"
 
 namespace tactus {
 
@@ -18,6 +19,8 @@ class Engine {
  public:
   // An engine keeps its rate. When the device's changes, the host makes a new one and posts `engineReset`.
   Engine(float sampleRate, FileSystem& files, NotificationSink& sink);
+  // Completes any recording, so no other thread may still be inside the engine.
+  ~Engine();
 
   // Control thread.
   void sendCommand(std::string_view json);
@@ -28,12 +31,18 @@ class Engine {
   // Audio thread. Any `frameCount` gives the same samples.
   void renderAudio(const HostBuffer& output, int frameCount);
 
+  // The input's thread, which may be the audio thread just before renderAudio. Any rate is converted.
+  void pushInput(const InputFrames& frames) { input_.pushFrames(frames); }
+
   // Stream thread, about every 5 ms: reads ahead, frees replaced graphs and posts what the audio thread did.
   void serviceStreams();
 
   // Any thread.
   float getSampleRate() const { return sampleRate_; }
   void setOutputLatency(double seconds) { outputLatencySeconds_.store(seconds); }
+  void setInputLatency(double seconds) { inputLatencySeconds_.store(seconds); }
+  // About one device buffer for an input that is not delivered in step with the output; otherwise 0.
+  void setInputCushion(int frameCount) { input_.setCushionFrames(frameCount); }
   void reportUnderrun() { hasUnderrun_.store(true); }
 
  private:
@@ -46,6 +55,7 @@ class Engine {
   };
 
   void appendLevels();
+  void appendMeter(const Meter& meter, int handle);
   void postChanges();
   void postPlayedNotes();
   void postNotification(const Json& notification) { sink_.postNotification(notification.serialize(), {}); }
@@ -56,7 +66,9 @@ class Engine {
   StreamScheduler streams_;
   GraphModel model_;
   Renderer renderer_;
+  AudioInput input_;
   std::atomic<double> outputLatencySeconds_{0};
+  std::atomic<double> inputLatencySeconds_{0};
   std::atomic<bool> hasUnderrun_{false};
 
   // Control thread.

@@ -26,6 +26,8 @@ enum class EventType {
   // first: 1 for on.
   setMetronome,
   resetClipIndicators,
+  // first: InputChannels.
+  setInputChannels,
 };
 
 struct RealtimeEvent {

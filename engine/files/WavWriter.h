@@ -28,6 +28,10 @@ class WavWriter {
   ErrorCode flushFile();
 
   int64_t getFrameCount() const { return frameCount_; }
+  // The frames that have reached the file.
+  int64_t getStoredFrameCount() const {
+    return writtenByteCount_ / (int64_t{settings_.bitDepth} / 8 * settings_.channelCount);
+  }
   // Both are measured before clamping.
   float getPeak() const { return peak_; }
   int64_t getClippedSampleCount() const { return clippedSampleCount_; }

@@ -3,6 +3,7 @@
 
 #include "graph/Automation.h"
 #include "graph/Node.h"
+#include "recording/Recorder.h"
 
 namespace tactus {
 
@@ -21,6 +22,12 @@ struct Preview {
   int id;
 };
 
+struct Recording {
+  std::shared_ptr<Recorder> recorder;
+  // The node that is recorded. Null for the input.
+  std::shared_ptr<const Node> node;
+};
+
 struct Graph {
   Song song;
   // Each node comes before the nodes that it feeds, and the master is last.
@@ -28,6 +35,7 @@ struct Graph {
   std::vector<SourceWiring> sources;
   std::vector<AutomationLane> lanes;
   std::shared_ptr<const Preview> preview;
+  std::vector<Recording> recordings;
   bool hasSpectrumTap = false;
 
   int getLatencyFrames() const { return nodes.empty() ? 0 : nodes.back().latencyFrames; }

@@ -54,6 +54,8 @@ void sortByStart(std::vector<const Json*>& clips) {
 std::unique_ptr<Graph> GraphModel::linkGraph() {
   auto graph = std::make_unique<Graph>();
   graph->preview = preview_;
+  std::erase_if(recordings_, [](const Recording& recording) { return recording.recorder->hasEnded(); });
+  graph->recordings = recordings_;
   graph->hasSpectrumTap = !spectrumTapId_.empty();
   for (const auto& [id, model] : audioClips_) {
     NodeModel* node = findById(nodes_, model.description["nodeId"]);
@@ -94,6 +96,7 @@ NodeWiring GraphModel::linkChain(const NodeModel& model, Graph& graph, IdMap<int
   NodeWiring wiring;
   wiring.node = model.wiring.node;
   wiring.clipPlayer = model.wiring.clipPlayer;
+  wiring.monitorsInput = description["monitorsInput"].getBool();
   wiring.keepsMono = description["keepsMono"].getBool();
   wiring.isMetered = !description["meter"].isNull();
 
@@ -132,7 +135,7 @@ void GraphModel::linkOutputs(Graph& graph, const std::vector<NodeModel*>& models
     wiring.latencyFrames = inputLatencies[model->index];
     for (const ChainedEffect& effect : wiring.effects)
       wiring.latencyFrames += effect.slot->getLatencyFrames();
-    for (int output = 0; output < kNodeOutputCount; ++output) {
+    for (int output = 0; output < kNodeOutputCount && !wiring.monitorsInput; ++output) {
       if (const NodeModel* target = findTarget(*model, output))
         inputLatencies[target->index] = std::max(inputLatencies[target->index], wiring.latencyFrames);
     }
@@ -143,7 +146,7 @@ void GraphModel::linkOutputs(Graph& graph, const std::vector<NodeModel*>& models
       const NodeModel* target = findTarget(*model, output);
       if (target == nullptr) continue;
       Node* targetNode = target->wiring.node.get();
-      const int delayFrames = inputLatencies[target->index] - wiring.latencyFrames;
+      const int delayFrames = wiring.monitorsInput ? 0 : inputLatencies[target->index] - wiring.latencyFrames;
       const std::shared_ptr<Connection>& previous = model->wiring.outputs[output];
       const bool stillFits =
           previous && previous->target == targetNode && previous->delay.getDelayFrames() == delayFrames;

@@ -217,6 +217,24 @@ void GraphModel::setPreview(const Json& command) {
       Preview{clip, command["endSeconds"].getNumber(INFINITY) - startSeconds, command["previewId"].getInt()});
 }
 
+void GraphModel::startRecording(const Json& command, NotificationSink& sink) {
+  const WavSettings settings{command["channelCount"].getInt() == 1 ? 1 : 2, static_cast<int>(sampleRate_),
+                             24};
+  const auto maximumFrames =
+      static_cast<int64_t>(std::max(0.0, command["maximumSeconds"].getNumber()) * sampleRate_);
+  const auto node = nodes_.find(command["nodeId"].getString());
+  recordings_.push_back(
+      {std::make_shared<Recorder>(command["path"].getString(), settings, maximumFrames, sink),
+       node != nodes_.end() ? node->second.wiring.node : nullptr});
+  streams_.addTask(recordings_.back().recorder);
+}
+
+void GraphModel::stopRecording(const std::string& path) {
+  for (const Recording& recording : recordings_) {
+    if (path.empty() || recording.recorder->getPath() == path) recording.recorder->requestStop();
+  }
+}
+
 void GraphModel::retryFiles() {
   for (const auto& [key, weakTask] : files_) {
     if (const std::shared_ptr<StreamTask> task = weakTask.lock()) task->clearFailure();

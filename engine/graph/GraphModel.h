@@ -49,6 +49,9 @@ class GraphModel {
   std::string applyUpdate(const Json& update);
   void setPreview(const Json& command);
   void setSpectrumTap(const std::string& effectDocumentId) { spectrumTapId_ = effectDocumentId; }
+  void startRecording(const Json& command, NotificationSink& sink);
+  // An empty `path` stops every recording.
+  void stopRecording(const std::string& path);
   // Tries again to load the files that failed.
   void retryFiles();
 
@@ -96,6 +99,7 @@ class GraphModel {
   // Sample ranges and streamed files, shared by everything that plays them.
   IdMap<std::weak_ptr<StreamTask>> files_;
   std::shared_ptr<const Preview> preview_;
+  std::vector<Recording> recordings_;
   std::string spectrumTapId_;
   uint32_t lastRevision_ = 0;
 };

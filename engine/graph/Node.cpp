@@ -74,6 +74,7 @@ bool Node::collectInputs(const NodeWiring& wiring, const NodeContext& context) {
   if (wiring.source) hasInput_ = wiring.source->renderBlock(block_, context.process, context.window);
   if (const AudioBlock* clips = wiring.clipPlayer ? wiring.clipPlayer->finishBlock() : nullptr)
     addInput(*clips, 1, 1);
+  if (wiring.monitorsInput && context.input != nullptr) addInput(*context.input, 1, 1);
   const bool hasInput = hasInput_;
   hasInput_ = false;
   return hasInput;

@@ -38,6 +38,8 @@ struct NodeWiring {
   std::shared_ptr<ClipPlayer> clipPlayer;
   std::vector<ChainedEffect> effects;
   std::shared_ptr<Connection> outputs[kNodeOutputCount];
+  // A node that monitors the input is neither delayed nor waited for.
+  bool monitorsInput = false;
   bool keepsMono = false;
   bool isMetered = false;
   bool feedsSidechain = false;
@@ -56,6 +58,8 @@ struct NodeContext {
   ProcessContext process;
   BlockWindow window;
   SpectrumAnalyser* spectrum;
+  // Null while no input is flowing.
+  const AudioBlock* input;
 };
 
 class Node {

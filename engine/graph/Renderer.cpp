@@ -7,9 +7,13 @@ constexpr int kReadAheadIntervalBlocks = 32;
 
 }  // namespace
 
-void Renderer::renderBlock(AudioBlock& output) {
+void Renderer::renderBlock(const AudioBlock* input, AudioBlock& output) {
   prepareBlock();
-  renderNodes(0, graphs_.getGraph().nodes.size());
+  renderNodes(0, graphs_.getGraph().nodes.size(), input);
+  for (const Recording& recording : graphs_.getGraph().recordings) {
+    recording.recorder->addBlock(recording.node ? recording.node->getOutput() : input,
+                                 performance_.getTransport());
+  }
   mixOutput(output);
 }
 
@@ -106,11 +110,12 @@ void Renderer::clearAutomation() {
   }
 }
 
-void Renderer::renderNodes(size_t firstIndex, size_t endIndex) {
+void Renderer::renderNodes(size_t firstIndex, size_t endIndex, const AudioBlock* input) {
   const Transport& transport = performance_.getTransport();
   const NodeContext context{{transport.getTempoBpm(), transport.getPositionTick(), transport.isRunning()},
                             transport.getWindow(),
-                            &spectrum_};
+                            &spectrum_,
+                            input};
   const std::vector<NodeWiring>& nodes = graphs_.getGraph().nodes;
   for (size_t index = firstIndex; index < endIndex; ++index)
     nodes[index].node->processBlock(nodes[index], context);

@@ -38,10 +38,10 @@ class Renderer {
   void sendEvent(const RealtimeEvent& event) { events_.pushItem(event); }
 
   // Audio thread: prepareBlock, renderNodes for every node, then mixOutput.
-  void renderBlock(AudioBlock& output);
+  void renderBlock(const AudioBlock* input, AudioBlock& output);
   // Takes a new graph and the queued events, and schedules the block's notes, clips and automation.
   void prepareBlock();
-  void renderNodes(size_t firstIndex, size_t endIndex);
+  void renderNodes(size_t firstIndex, size_t endIndex, const AudioBlock* input = nullptr);
 
  private:
   void adoptGraph(const Graph& graph);

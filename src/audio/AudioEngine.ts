@@ -2,6 +2,7 @@
 import type { LaunchQuantize } from '../project/schema';
 import type { EngineErrorCode } from './EngineError';
 import type {
+  AudioFileInfo,
   EngineJobs,
   JobControls,
   JobResult,
@@ -11,6 +12,12 @@ import type {
   ResolvedNote,
 } from './engineJobs';
 import type { RenderGraph } from './RenderGraph';
+
+export const INPUT_METER_ID = ':input';
+
+/** Which of an input's channels is metered, monitored and recorded. The first two are mono. */
+export const INPUT_CHANNELS = ['first', 'second', 'stereo'] as const;
+export type InputChannels = (typeof INPUT_CHANNELS)[number];
 
 export type TransportMode = 'pattern' | 'song';
 /** `starting` covers the count-in and the wait for audio to load. */
@@ -51,11 +58,15 @@ export type EngineStatus = Readonly<{
   positionTick: number;
   /** The graph's latency plus the output device's. */
   latencySeconds: number;
+  /** From the device's input to the engine. A take is late by this plus `latencySeconds`. */
+  inputLatencySeconds: number;
+  /** The input's linear peak over the last 20 ms. */
+  inputPeak: number;
   sampleRate: number;
   activeVoiceCount: number;
   /** Seconds into the file that playPreview plays; undefined when none plays. */
   previewSeconds: number | undefined;
-  /** By strip id. A silent strip that has never clipped is absent. */
+  /** By strip id, or INPUT_METER_ID. A silent strip that has never clipped is absent. */
   meters: ReadonlyMap<string, MeterReading>;
   /** By effect id, such as gain reduction in dB. Absent when 0. */
   effectReadouts: ReadonlyMap<string, number>;
@@ -65,11 +76,27 @@ export type EngineStatus = Readonly<{
   spectrumDb: readonly number[];
 }>;
 
+export type RecordOptions = Readonly<{
+  path: string;
+  channelCount: 1 | 2;
+  maximumSeconds: number;
+  /** Records this node's output, which never has the metronome. Without it, records the input. */
+  nodeId?: string;
+}>;
+
+/** A 24-bit WAV file, which holds what was recorded also when `errorCode` says why it ended early. */
+export type RecordedAudio = AudioFileInfo &
+  Readonly<{ path: string; peak: number; errorCode?: EngineErrorCode }>;
+
 export type EngineEvent = Readonly<
   | { type: 'status'; status: EngineStatus }
   | { type: 'transport'; phase: TransportPhase; patternId: string | undefined; positionTick: number }
   | { type: 'notes'; notes: readonly PlayedNote[] }
   | { type: 'previewEnded' }
+  /** The transport started, looped or switched pattern at this time of the file, which may be negative. */
+  | { type: 'recordMarker'; path: string; seconds: number; positionTick: number }
+  /** About twice a second, once that much is readable on disk. `peak` is of the whole recording. */
+  | { type: 'recordProgress'; path: string; seconds: number; peak: number }
   | { type: 'fileError'; path: string; code: EngineErrorCode }
   | { type: 'underrun' }
   /** The device's sample rate changed. The graph has been loaded again and the transport is stopped. */
@@ -108,6 +135,11 @@ export type AudioEngine = Readonly<{
   /** Streams a file to the output, outside the graph and the transport. */
   playPreview(options: PreviewOptions): void;
   stopPreview(): void;
+
+  setInputChannels(channels: InputChannels): void;
+  /** Resolves once the file is complete: after stopRecord, at `maximumSeconds` (`tooLong`) or after a failed write. */
+  startRecord(options: RecordOptions): Promise<RecordedAudio>;
+  stopRecord(path: string): void;
 
   /** Reads the status, emits it as a `status` event and returns it. Call it once a frame. */
   pollStatus(): EngineStatus;

@@ -75,6 +75,8 @@ export type GraphNode = Readonly<{
   /** The strip whose meter shows this node, or whose clip indicator alone does. */
   meter?: Readonly<{ stripId: string; isClipOnly?: boolean }>;
   source?: GraphSource;
+  /** Plays the live input, which is heard as early as it can be and delays no other node. */
+  monitorsInput?: boolean;
   effects: readonly GraphEffect[];
   parameters: NodeParameters;
   /** A centred mono signal leaves the node as mono. */

@@ -2,6 +2,7 @@
 import type { AudioEngine } from '../audio/AudioEngine';
 import type { AppLifecycle } from './AppLifecycle';
 import type { AudioDecoder } from './AudioDecoder';
+import type { AudioInput } from './AudioInput';
 import type { FilePicker } from './FilePicker';
 import type { FileSystem } from './FileSystem';
 import type { Haptics } from './Haptics';
@@ -13,6 +14,7 @@ export type Ports = Readonly<{
   appLifecycle: AppLifecycle;
   audioDecoder: AudioDecoder;
   audioEngine: AudioEngine;
+  audioInput: AudioInput;
   filePicker: FilePicker;
   fileSystem: FileSystem;
   haptics: Haptics;

@@ -95,6 +95,11 @@ WASM_EXPORT(renderAudio) void renderAudio(float* left, float* right, int frameCo
   engine->renderAudio({left, right, 1}, frameCount);
 }
 
+WASM_EXPORT(pushInput)
+void pushInput(const float* left, const float* right, int frameCount, float sampleRate) {
+  engine->pushInput({left, right, 1, frameCount, sampleRate});
+}
+
 WASM_EXPORT(readStatus) const double* readStatus() {
   const std::vector<double>& values = engine->readStatus();
   statusLength = values.size();

@@ -1,7 +1,7 @@
 // The one implementation of AudioEngine, over any EngineBinding.
 import { LAUNCH_QUANTIZE_MODES } from '../../project/schema';
 import { ROOT_PITCH } from '../../sequencer/trackEvents';
-import type { AudioEngine, EngineEvent, PlayedNote } from '../AudioEngine';
+import { INPUT_CHANNELS, type AudioEngine, type EngineEvent, type PlayedNote } from '../AudioEngine';
 import type { EngineBinding, EngineNotification } from '../EngineBinding';
 import type { RenderGraph } from '../RenderGraph';
 import { decodePlayedNotes, decodeStatus } from './decodeStatus';
@@ -11,6 +11,7 @@ import { createHandleTable } from './handleTable';
 import { createJobClient } from './jobClient';
 import { createOfflineClient } from './offlineClient';
 import { REALTIME_EVENTS, TRANSPORT_PHASES, type Notification } from './protocol';
+import { createRecordClient } from './recordClient';
 
 /** More than one frame's notes; older ones are dropped while nothing polls. */
 const MAXIMUM_UNPOLLED_NOTES = 128;
@@ -19,6 +20,7 @@ export function createAudioEngine(binding: EngineBinding): AudioEngine {
   const listeners = new Set<(event: EngineEvent) => void>();
   const emitEvent = (event: EngineEvent): void => listeners.forEach((listener) => listener(event));
   const jobs = createJobClient(binding);
+  const { handleEnd: handleRecordEnd, ...recordCalls } = createRecordClient(sendCommand);
   const derivedAudio = createDerivedAudioWriter(jobs.startJob, {
     onWritten: () => sendCommand({ type: 'retryFiles' }),
     onFailed: ({ sourcePath }, { code }) => emitEvent({ type: 'fileError', path: sourcePath, code }),
@@ -85,6 +87,10 @@ export function createAudioEngine(binding: EngineBinding): AudioEngine {
         return graph.derivedAudio.some(({ path }) => path === notification.path)
           ? undefined
           : emitEvent(notification);
+      case 'recordEnded':
+        return handleRecordEnd(notification);
+      case 'recordMarker':
+      case 'recordProgress':
       case 'underrun':
         return emitEvent(notification);
       case 'engineReset':
@@ -100,6 +106,7 @@ export function createAudioEngine(binding: EngineBinding): AudioEngine {
 
   return {
     ...createOfflineClient(binding, jobs.startJob, derivedAudio),
+    ...recordCalls,
     setGraph,
     play({ mode, startTick, countInBars = 0, runsPastEnd = false }) {
       transportEventCount += 1;
@@ -132,6 +139,10 @@ export function createAudioEngine(binding: EngineBinding): AudioEngine {
     releaseAllNotes: () => sendEvent('releaseAllNotes'),
     playPreview: (options) => sendCommand({ type: 'setPreview', previewId: (previewId += 1), ...options }),
     stopPreview: () => sendCommand({ type: 'setPreview' }),
+    setInputChannels: (channels) =>
+      runLastingCall('inputChannels', () =>
+        sendEvent('setInputChannels', '', INPUT_CHANNELS.indexOf(channels)),
+      ),
     pollStatus() {
       const status = decodeStatus(binding.readStatus(), handles, unpolledNotes);
       unpolledNotes = [];

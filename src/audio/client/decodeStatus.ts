@@ -4,7 +4,7 @@ import type { ResolvedNote } from '../engineJobs';
 import type { HandleTable } from './handleTable';
 import { NOTE_ORIGINS, TRANSPORT_PHASES } from './protocol';
 
-const HEADER_SIZE = 6;
+const HEADER_SIZE = 8;
 const METER_RECORD = { type: 0, size: 9 };
 const READOUT_RECORD = { type: 1, size: 3 };
 const PLAYED_NOTE_SIZE = 5;
@@ -62,6 +62,8 @@ export function decodeStatus(
     sampleRate: getValue(3),
     previewSeconds: (values[4] ?? -1) < 0 ? undefined : getValue(4),
     activeVoiceCount: getValue(5),
+    inputLatencySeconds: getValue(6),
+    inputPeak: getValue(7),
     meters,
     effectReadouts,
     notes,

@@ -1,5 +1,9 @@
 // Small integers that stand for graph ids in real-time events and in the status.
+import { INPUT_METER_ID } from '../AudioEngine';
 import type { GraphNode } from '../RenderGraph';
+
+/** kInputMeterHandle in the engine. */
+const INPUT_METER_HANDLE = -2;
 
 /** What a handle's readings belong to in the document. */
 export type HandleOwner = Readonly<{ documentId: string; isClipOnly?: boolean }>;
@@ -16,7 +20,7 @@ export type HandleTable = Readonly<{
 
 export function createHandleTable(): HandleTable {
   const handles = new Map<string, number>();
-  const owners = new Map<number, HandleOwner>();
+  const owners = new Map<number, HandleOwner>([[INPUT_METER_HANDLE, { documentId: INPUT_METER_ID }]]);
   let newHandles: Record<string, number> = {};
 
   function addId(id: string, owner: HandleOwner = { documentId: id }): void {

@@ -1,5 +1,5 @@
 // The numbers and notifications that pass through EngineBinding. engine/api/ is the other side.
-import type { PlayedNote, TransportPhase } from '../AudioEngine';
+import type { EngineEvent, PlayedNote, RecordedAudio, TransportPhase } from '../AudioEngine';
 import type { EngineErrorCode } from '../EngineError';
 
 /** EventType in engine/api/RealtimeEvent.h, which describes each event's arguments. */
@@ -17,6 +17,7 @@ export const REALTIME_EVENTS = {
   schedulePattern: 10,
   setMetronome: 11,
   resetClipIndicators: 12,
+  setInputChannels: 13,
 } as const;
 
 export const TRANSPORT_PHASES: readonly TransportPhase[] = ['stopped', 'starting', 'playing'];
@@ -35,6 +36,8 @@ export type Notification =
       | { type: 'notesPlayed' }
       | { type: 'previewEnded'; previewId: number }
       | { type: 'fileError'; path: string; code: EngineErrorCode }
+      | Extract<EngineEvent, { type: 'recordMarker' | 'recordProgress' }>
+      | ({ type: 'recordEnded' } & RecordedAudio)
       | { type: 'underrun' }
       | { type: 'commandFailed'; message: string }
       /** The host replaced the engine, as after a change of sample rate. The new one is empty. */

@@ -1,0 +1,22 @@
+// The recording calls of AudioEngine.
+import type { AudioEngine, RecordedAudio } from '../AudioEngine';
+
+export type RecordClient = Pick<AudioEngine, 'startRecord' | 'stopRecord'> &
+  Readonly<{ handleEnd(recording: RecordedAudio): void }>;
+
+export function createRecordClient(sendCommand: (command: object) => void): RecordClient {
+  const resolvers = new Map<string, (recording: RecordedAudio) => void>();
+
+  return {
+    startRecord: (options) =>
+      new Promise((resolve) => {
+        resolvers.set(options.path, resolve);
+        sendCommand({ type: 'startRecord', ...options });
+      }),
+    stopRecord: (path) => sendCommand({ type: 'stopRecord', path }),
+    handleEnd(recording) {
+      resolvers.get(recording.path)?.(recording);
+      resolvers.delete(recording.path);
+    },
+  };
+}
