@@ -126,3 +126,16 @@ export function getUsedSampleIds(project: Project): Set<string> {
     ...project.takes.map((take) => take.sampleId),
   ]);
 }
+
+export function getStrip(project: Project, stripId: string): MixerStrip {
+  return requireEntity(findById(project.strips, stripId), 'strip');
+}
+
+/** Returns the strip or pad whose chain holds the effect. */
+export function findEffectOwner(project: Project, effectId: string): MixerStrip | PadSlot | undefined {
+  return [...project.strips, ...listPads(project)].find((owner) => findById(owner.effects, effectId));
+}
+
+export function findEffect(project: Project, effectId: string): Effect | undefined {
+  return findById(findEffectOwner(project, effectId)?.effects ?? [], effectId);
+}
