@@ -1,10 +1,13 @@
 // The command line: JSON results on standard output, everything else on standard error, exit code 1 on failure.
 import { describeError } from '../../src/runtime/errorMessages';
 import { UsageError, type Command } from './Command';
+import { correctPitchCommand } from './commands/correctPitch';
+import { detectOnsetsCommand } from './commands/detectOnsets';
 import { importAudioCommand } from './commands/importAudio';
 import { listPresetsCommand } from './commands/listPresets';
 import { renderNoteCommand } from './commands/renderNote';
 import { renderProjectCommand } from './commands/renderProject';
+import { stretchAudioCommand } from './commands/stretchAudio';
 import { withWorkspace } from './workspace';
 
 const COMMANDS = new Map<string, Command>([
@@ -12,6 +15,9 @@ const COMMANDS = new Map<string, Command>([
   ['import-audio', importAudioCommand],
   ['list-presets', listPresetsCommand],
   ['render-note', renderNoteCommand],
+  ['stretch-audio', stretchAudioCommand],
+  ['detect-onsets', detectOnsetsCommand],
+  ['correct-pitch', correctPitchCommand],
 ]);
 
 function reportFailure(message: string): void {

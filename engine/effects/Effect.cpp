@@ -14,6 +14,8 @@ std::unique_ptr<Effect> createEffect(std::string_view type) {
   if (type == "distortion") return createDistortion();
   if (type == "chorus") return createChorus();
   if (type == "bitcrusher") return createBitcrusher();
+  if (type == "pitchCorrect") return createPitchCorrector();
+  if (type == "vocal") return createVocalProcessor();
   return nullptr;
 }
 

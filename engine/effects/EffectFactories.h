@@ -14,6 +14,8 @@ std::unique_ptr<Effect> createEqualizer();
 std::unique_ptr<Effect> createFilter();
 std::unique_ptr<Effect> createGate();
 std::unique_ptr<Effect> createLimiter();
+std::unique_ptr<Effect> createPitchCorrector();
 std::unique_ptr<Effect> createReverb();
+std::unique_ptr<Effect> createVocalProcessor();
 
 }  // namespace tactus

@@ -21,7 +21,7 @@ class RenderJob : public Job {
     files_ = &files;
     sampleRate_ = request["sampleRate"].getInt();
     const int bitDepth = request["bitDepth"].getInt();
-    if (sampleRate_ < 8000 || sampleRate_ > 192000 || (bitDepth != 16 && bitDepth != 24 && bitDepth != 32))
+    if (sampleRate_ < 8000 || sampleRate_ > 384000 || (bitDepth != 16 && bitDepth != 24 && bitDepth != 32))
       return ErrorCode::invalidRequest;
     engine_ = std::make_unique<OfflineEngine>(static_cast<float>(sampleRate_));
     TACTUS_RETURN_ON_ERROR(engine_->loadRequest(request));
@@ -80,6 +80,7 @@ class RenderJob : public Job {
       output.path = description["path"].getString();
       // Stems that shared one dither would add it up coherently.
       ++settings.ditherSeed;
+      settings.channelCount = description["isMono"].getBool() ? 1 : 2;
       TACTUS_RETURN_ON_ERROR(output.file.createFile(*files_, output.path, settings, wiring.latencyFrames,
                                                     isWrapped_ ? scopeFrames_ : 0));
     }

@@ -26,13 +26,15 @@ ErrorCode RenderOutput::createFile(FileSystem& files, const std::string& path, c
                                    int latencyFrames, int64_t wrapFrames) {
   latencyFramesLeft_ = latencyFrames;
   wrapFrames_ = wrapFrames;
+  isMono_ = settings.channelCount == 1;
   for (std::vector<float>& channel : loop_) channel.resize(static_cast<size_t>(wrapFrames));
   return output_.createFile(files, path, settings);
 }
 
 void RenderOutput::addBlock(const AudioBlock* block) {
   AudioBlock stereo = block != nullptr ? *block : AudioBlock();
-  stereo.convertToStereo();
+  if (isMono_) std::copy_n(stereo.channels[0], kBlockFrames, stereo.channels[1]);
+  if (!isMono_) stereo.convertToStereo();
   const int skippedFrames = std::min(latencyFramesLeft_, kBlockFrames);
   latencyFramesLeft_ -= skippedFrames;
   Float4 peaks = {};

@@ -28,6 +28,7 @@ class RenderOutput {
   int64_t getAddedFrameCount() const { return firstPendingFrame_ + static_cast<int64_t>(pending_[0].size()); }
 
   WavOutput output_;
+  bool isMono_ = false;
   int latencyFramesLeft_ = 0;
   int64_t wrapFrames_ = 0;
   int64_t audibleEndFrame_ = 0;

@@ -14,8 +14,8 @@ export type RenderOptions = Readonly<{
   /** 16 is dithered; 32 is floating point. */
   bitDepth: 16 | 24 | 32;
   tailMode: 'ring' | 'wrap' | 'cut';
-  /** One stereo WAV file for each post-fader node. A strip's node has the strip's id. */
-  outputs: readonly Readonly<{ nodeId: string; path: string }>[];
+  /** One WAV file for each post-fader node. A strip's node has the strip's id. `isMono` suits a node that stays mono. */
+  outputs: readonly Readonly<{ nodeId: string; path: string; isMono?: boolean }>[];
 }>;
 
 export type RenderResult = Readonly<{

@@ -159,7 +159,7 @@ test.each<[string, (project: Project) => void]>([
 ])('%s makes no click', (_name, recipe) => {
   const rig = createEngineRig();
   rig.editProject(
-    (project) => void getTestStrip(project, 0).effects.push(createEffect('limiter', { ceilingDb: -12 })),
+    (project) => void getTestStrip(project, 0).effects.push(createEffect('limiter', { ceiling: -12 })),
   );
   holdSine(rig);
   // It ends near a crest of the sine.
@@ -258,7 +258,7 @@ test.each<[string, (project: Project) => void]>([
     enableSteps(project, 0, [8]);
     enableSteps(project, 1, [0]);
     getTestStrip(project, 1).effects.push({
-      ...createEffect('comp', { thresholdDb: -20, ratio: 8 }),
+      ...createEffect('comp', { threshold: -20, ratio: 8 }),
       sidechainStripId: getTestStrip(project, 0).id,
     });
     recipe(project);

@@ -14,7 +14,7 @@ export type SourceUsage = Readonly<{
   channels: readonly Readonly<{ channelId: string; stripId: string; sourceIds: readonly string[] }>[];
 }>;
 
-const NEUTRAL_PARAMETERS: NodeParameters = {
+export const NEUTRAL_PARAMETERS: NodeParameters = {
   volumeDb: 0,
   pan: 0,
   audible: 1,

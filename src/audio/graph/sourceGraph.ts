@@ -3,7 +3,7 @@ import { memoizeByKey } from '../../core/memoize';
 import { resolveValues } from '../../core/parameters';
 import { TICKS_BY_NOTE_RATE } from '../../core/ticks';
 import { DEFAULT_HYBRID_SIDES, getSoundParameters } from '../../instruments/soundParameters';
-import { getEffectParameters } from '../../mixer/parameterTargets';
+import { EFFECT_DEFINITIONS } from '../../mixer/effects/effectDefinitions';
 import type { Effect, Instrument, PadSlot, Project, Sample } from '../../project/schema';
 import type { DerivedAudio, GraphEffect, GraphSource, SourceConfig } from '../RenderGraph';
 import { indexSamples } from './clipGraph';
@@ -20,7 +20,10 @@ const buildEffect = memoizeByKey((effect: Effect): GraphEffect => ({
   documentId: effect.id,
   type: effect.type,
   bypass: effect.bypass,
-  parameters: resolveValues(getEffectParameters(effect), effect.params),
+  parameters: {
+    ...resolveValues(EFFECT_DEFINITIONS[effect.type].parameters, effect.params),
+    ...EFFECT_DEFINITIONS[effect.type].constants,
+  },
   sidechainNodeId: effect.sidechainStripId,
 }));
 

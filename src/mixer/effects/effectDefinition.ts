@@ -16,6 +16,8 @@ export type EffectDefinition = Readonly<{
   /** At most 6 characters, for a mixer slot. */
   shortLabel: string;
   parameters: readonly ParameterDefinition[];
+  /** Fixed values that the engine needs beside the parameters. */
+  constants?: ParameterValues;
   presets: readonly EffectPreset[];
   hasSidechain: boolean;
 }>;

@@ -5,8 +5,9 @@ import type { EffectDefinition } from './effectDefinition';
 import { EQUALIZER } from './equalizer';
 import { CHORUS, DELAY, REVERB } from './timeEffects';
 import { BITCRUSHER, DISTORTION, FILTER } from './toneEffects';
+import { PITCH_CORRECTION, VOCAL } from './vocalEffects';
 
-export const EFFECT_DEFINITIONS: Readonly<Partial<Record<EffectType, EffectDefinition>>> = {
+export const EFFECT_DEFINITIONS: Readonly<Record<EffectType, EffectDefinition>> = {
   eq: EQUALIZER,
   comp: COMPRESSOR,
   limiter: LIMITER,
@@ -17,4 +18,6 @@ export const EFFECT_DEFINITIONS: Readonly<Partial<Record<EffectType, EffectDefin
   distortion: DISTORTION,
   chorus: CHORUS,
   bitcrusher: BITCRUSHER,
+  pitchCorrect: PITCH_CORRECTION,
+  vocal: VOCAL,
 };

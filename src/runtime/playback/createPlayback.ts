@@ -63,12 +63,12 @@ export function createPlayback(
     if (!getProject()) return;
     const { mode, startTick } = store.getState();
     playOptions = options;
-    audioEngine.play({ ...options, mode, startTick: mode === 'song' ? startTick : 0 });
     store.setState({
       phase: 'starting',
       playingPatternId: getSelectedPattern()?.id,
       queuedPatternId: undefined,
     });
+    audioEngine.play({ ...options, mode, startTick: mode === 'song' ? startTick : 0 });
   }
 
   function markStopped(): void {

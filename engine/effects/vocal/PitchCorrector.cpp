@@ -1,0 +1,64 @@
+// Pulls a voice toward the notes of a key. The readout is the correction in cents.
+#include "effects/EffectFactories.h"
+#include "effects/SmoothedEffect.h"
+#include "effects/vocal/GrainShifter.h"
+#include "effects/vocal/ScaleSnapper.h"
+
+namespace tactus {
+namespace {
+
+class PitchCorrector final : public SmoothedEffect {
+ public:
+  PitchCorrector() : SmoothedEffect(listParameterNames(kNames)) {
+    parameters_.addNames(listParameterNames(ScaleSnapper::kNames));
+  }
+
+  int getLatencyFrames() const override { return history_.getLatencyFrames(); }
+  int getMemoryFrames() const override { return history_.getLatencyFrames(); }
+  float getReadout() const override { return 100 * semitones_; }
+
+ private:
+  enum Parameter { kStrength, kRetune, kFirstScaleParameter };
+  static constexpr const char* kNames[] = {"strength", "retune"};
+
+  void allocateBuffers() override { history_.prepareBuffers(sampleRate_); }
+
+  void clearState() override {
+    history_.resetState();
+    shifter_.resetState(history_);
+    snapper_.forgetNote();
+    semitones_ = 0;
+  }
+
+  void updateCoefficients() override { snapper_.updateScale(parameters_, kFirstScaleParameter); }
+
+  void renderBlock(AudioBlock& block, const EffectContext& /*context*/) override {
+    history_.addBlock(block);
+    shifter_.renderBlock(history_, 1, block, [this](float pitch, float elapsedFrames) {
+      return followPitch(pitch, elapsedFrames);
+    });
+  }
+
+  // A slow retune lets vibrato and slides through and corrects only the centre of a note.
+  float followPitch(float pitch, float elapsedFrames) {
+    if (pitch < 0) {
+      snapper_.forgetNote();
+      return semitones_ = 0;
+    }
+    const float target = (static_cast<float>(snapper_.snapPitch(pitch)) - pitch) * parameters_[kStrength];
+    const float retuneFrames = convertMsToFrames(parameters_[kRetune]);
+    return semitones_ = flushToZero(
+               mixLinear(target, semitones_, retuneFrames < 1 ? 0 : std::exp(-elapsedFrames / retuneFrames)));
+  }
+
+  VoiceHistory history_;
+  GrainShifter shifter_;
+  ScaleSnapper snapper_;
+  float semitones_ = 0;
+};
+
+}  // namespace
+
+std::unique_ptr<Effect> createPitchCorrector() { return std::unique_ptr<Effect>(new PitchCorrector()); }
+
+}  // namespace tactus
