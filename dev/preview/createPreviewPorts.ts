@@ -1,10 +1,15 @@
 // The ports that the preview hands to App: the real engine, and the browser in place of the phone.
 import { createAudioEngine } from '../../src/audio/client/createAudioEngine';
+import { createMidiPort } from '../../src/midi/createMidiPort';
 import type { AppLifecycle } from '../../src/platform/AppLifecycle';
 import type { KeyValueStore } from '../../src/platform/KeyValueStore';
 import type { Ports } from '../../src/platform/Ports';
+import { createRecordingAppWindow } from '../standIns/createRecordingAppWindow';
 import { createRecordingHaptics } from '../standIns/createRecordingHaptics';
+import { createScriptedAudioOutput } from '../standIns/createScriptedAudioOutput';
+import { createScriptedIncomingFiles } from '../standIns/createScriptedIncomingFiles';
 import { createBrowserAudioDecoder, createBrowserFilePicker, createBrowserShareSheet } from './browserFiles';
+import { browserMidiTransport } from './browserMidiTransport';
 import { createBrowserAudioInput } from './createBrowserAudioInput';
 import { createPreviewEngine, type PreviewEngine } from './createPreviewEngine';
 
@@ -42,13 +47,17 @@ export async function createPreviewPorts(): Promise<Ports> {
   window.previewEngine = engine;
   return {
     appLifecycle: BROWSER_LIFECYCLE,
+    appWindow: createRecordingAppWindow(),
     audioDecoder: createBrowserAudioDecoder(worker),
     audioEngine: createAudioEngine(binding),
     audioInput: createBrowserAudioInput(engine.node),
+    audioOutput: createScriptedAudioOutput(),
     filePicker: createBrowserFilePicker(worker),
     fileSystem: unwrapRemote(worker.fileSystem, await worker.listMethodNames('fileSystem')),
     haptics: createRecordingHaptics(),
+    incomingFiles: createScriptedIncomingFiles(),
     keyValueStore: BROWSER_KEY_VALUE_STORE,
+    midiPort: createMidiPort(browserMidiTransport),
     shareSheet: createBrowserShareSheet(worker),
     zipArchive: unwrapRemote(worker.zipArchive, await worker.listMethodNames('zipArchive')),
   };
