@@ -9,3 +9,9 @@ export function interpolateLinear(start: number, end: number, ratio: number): nu
   'worklet';
   return start + (end - start) * ratio;
 }
+
+/** The remainder from 0 up to `period`, also for a negative `value`. */
+export function wrapNumber(value: number, period: number): number {
+  'worklet';
+  return ((value % period) + period) % period;
+}

@@ -12,6 +12,7 @@ import { createPackages, type Packages } from './export/createPackages';
 import { createImporter, type Importer } from './library/createImporter';
 import { createLibrary, type LibraryService } from './library/createLibrary';
 import { createMessages, type Messages } from './messages';
+import { createPerformance, type Performance } from './performance/createPerformance';
 import { createPlayback, type Playback } from './playback/createPlayback';
 import { createProjects, type Projects } from './projects/createProjects';
 import { createSession, type Session } from './session/createSession';
@@ -25,6 +26,7 @@ export type Runtime = Readonly<{
   settings: Settings;
   session: Session;
   playback: Playback;
+  performance: Performance;
   projects: Projects;
   factorySounds: FactorySounds;
   library: LibraryService;
@@ -53,6 +55,7 @@ export function createRuntime(ports: Ports): Runtime {
 
   const session = createSession(messages, haptics);
   const playback = createPlayback(context, session);
+  const performance = createPerformance(context, session, playback);
   const factorySounds = createFactorySounds(context);
   const projects = createProjects(context, session, factorySounds);
   const library = createLibrary(context);
@@ -63,6 +66,7 @@ export function createRuntime(ports: Ports): Runtime {
   sweeper.addRoots(factorySounds.listPaths);
   const subscriptions = [
     playback.dispose,
+    performance.dispose,
     suggestBufferOnUnderrun(audioEngine, settings, messages),
     appLifecycle.subscribe((state) => {
       [taskRunner, ...autosaves].forEach((worker) => worker.setBackgrounded(state === 'background'));
@@ -75,6 +79,7 @@ export function createRuntime(ports: Ports): Runtime {
     settings,
     session,
     playback,
+    performance,
     projects,
     factorySounds,
     library,

@@ -17,6 +17,8 @@ const settingsSchema = z.object({
   exportSampleRate: z.literal([44100, 48000]).catch(48000),
   isMetronomeOn: z.boolean().catch(false),
   countInBars: z.literal([0, 1, 2]).catch(1),
+  isRecordQuantized: z.boolean().catch(true),
+  isScaleLocked: z.boolean().catch(false),
   lastProjectId: z.string().optional().catch(undefined),
 });
 

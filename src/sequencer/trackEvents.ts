@@ -16,12 +16,16 @@ export type TrackEvent = Readonly<{
   probability: number;
 }>;
 
-function getStepTick(step: Step, patternSwing: number): number {
-  const swingTicks = step.index % 2 === 1 ? ((step.swing ?? patternSwing) * TICKS_PER_STEP) / 2 : 0;
-  return (step.index + step.nudge) * TICKS_PER_STEP + swingTicks;
+/** Swing delays every second step. */
+export function getSwungTick(stepIndex: number, swing: number): number {
+  return (stepIndex + (stepIndex % 2 === 1 ? swing / 2 : 0)) * TICKS_PER_STEP;
 }
 
-function listStepEvents(step: Step, patternSwing: number): TrackEvent[] {
+function getStepTick(step: Step, patternSwing: number): number {
+  return getSwungTick(step.index, step.swing ?? patternSwing) + step.nudge * TICKS_PER_STEP;
+}
+
+export function listStepEvents(step: Step, patternSwing: number): TrackEvent[] {
   const spacingTicks = TICKS_PER_STEP / step.repeat;
   return Array.from({ length: step.repeat }, (_, hitIndex) => ({
     tick: getStepTick(step, patternSwing) + hitIndex * spacingTicks,

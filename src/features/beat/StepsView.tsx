@@ -9,6 +9,7 @@ import type { MenuAction } from '../controls/ActionList';
 import { EmptyState } from '../controls/EmptyState';
 import { useLayout } from '../controls/useLayout';
 import { StudioScreen } from '../studio/StudioScreen';
+import { useNoteRecording } from '../studio/useNoteRecording';
 import { useOpenProject } from '../studio/useOpenProject';
 import { AddTrackSheet } from './AddTrackSheet';
 import { getBar } from './barLayout';
@@ -38,6 +39,9 @@ export function StepsView({ selector, menuItems }: BeatViewProps): ReactElement 
   const selectedKitId = useSelection((selection) => selection.kitId);
   const kitId =
     useTrack(trackId ?? '', (track, project) => findKitOfPad(project, track.sourceId)?.id) ?? selectedKitId;
+  const record = useNoteRecording(
+    useTrack(trackId ?? '', (track) => (track.kind === 'instrument' ? track.sourceId : undefined)),
+  );
   const timeSig = useOpenProject((project) => project.timeSig);
   const lengthSteps = useSelectedPattern((pattern) => pattern.lengthSteps);
   const [barIndex, setBarIndex] = useState(0);
@@ -111,6 +115,7 @@ export function StepsView({ selector, menuItems }: BeatViewProps): ReactElement 
       title={`Pattern ${slot}`}
       status={<PatternStatus />}
       selector={selector}
+      record={record}
       menuItems={[...menuItems, ...ownMenuItems]}
     >
       {!isLandscape && <View style={styles.patternRow}>{patternSelector}</View>}

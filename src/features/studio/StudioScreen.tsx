@@ -73,10 +73,21 @@ export function StudioScreen({
 }: StudioScreenProps): ReactElement {
   const { isLandscape, isCompactHeight, margin } = useLayout();
   const projectName = useOpenProject((project) => project.name);
-  const [openSheet, setOpenSheet] = useState<'menu' | 'settings'>();
+  const [openSheet, setOpenSheet] = useState<'menu' | 'settings' | 'record'>();
   const openSettings = (): void => setOpenSheet('settings');
   const closeSheet = (): void => setOpenSheet(undefined);
   const menuAction: IconAction = { icon: 'more', label: 'More', onPress: () => setOpenSheet('menu') };
+  const armedStatus = record?.isArmed ? record.armedStatus : undefined;
+  const recordItems: MenuAction[] = record?.OptionsSheet
+    ? [
+        {
+          icon: 'record',
+          label: 'Recording options',
+          note: 'Count-in and quantize',
+          onPress: () => setOpenSheet('record'),
+        },
+      ]
+    : [];
   const transportBar = <TransportBar record={record} onTempoPress={openSettings} />;
 
   const landscapeHeader = (
@@ -87,7 +98,7 @@ export function StudioScreen({
         style={styles.landscapeTitle}
       >
         <Text variant="overline" color="textSecondary" numberOfLines={1}>
-          {projectName}
+          {armedStatus ?? projectName}
         </Text>
         <Text accessibilityRole="header" variant="name" numberOfLines={1}>
           {title}
@@ -103,7 +114,7 @@ export function StudioScreen({
       <ScreenHeader
         overline={projectName}
         title={title}
-        status={status}
+        status={armedStatus ?? status}
         onTitlePress={onTitlePress}
         actions={[...actions, menuAction].slice(0, MAXIMUM_HEADER_ACTIONS)}
         leading={
@@ -126,11 +137,12 @@ export function StudioScreen({
       {openSheet === 'menu' && (
         <StudioMenu
           title={title}
-          items={isLandscape ? [...actions, ...menuItems] : menuItems}
+          items={[...(isLandscape ? actions : []), ...menuItems, ...recordItems]}
           onOpenSettings={openSettings}
           onClose={closeSheet}
         />
       )}
+      {openSheet === 'record' && record?.OptionsSheet && <record.OptionsSheet onClose={closeSheet} />}
       {openSheet === 'settings' && <ProjectSettingsSheet onClose={closeSheet} />}
     </Screen>
   );

@@ -1,5 +1,5 @@
 // Play and record, position, tempo, metronome, pattern or song, and undo.
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
@@ -26,7 +26,15 @@ const TEMPO_DRAG_TRAVEL = 4 * (TEMPO.maximum - TEMPO.minimum);
 const LONGEST_WHOLE_TEMPO = 3;
 
 /** What the record button does on a screen. `label` names its target, such as "Record pad hits". */
-export type RecordAction = Readonly<{ label: string; isArmed: boolean; onPress: () => void }>;
+export type RecordAction = Readonly<{
+  label: string;
+  isArmed: boolean;
+  onPress: () => void;
+  /** Replaces the header's status while armed. */
+  armedStatus?: string;
+  /** Opened from the header's menu. */
+  OptionsSheet?: ComponentType<Readonly<{ onClose: () => void }>>;
+}>;
 
 function PlayButton(): ReactElement {
   const styles = useStyles();
