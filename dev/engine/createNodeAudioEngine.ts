@@ -14,11 +14,18 @@ const DEFAULT_BUFFER_FRAMES = 256;
 
 export type StereoFrames = readonly [left: Float32Array, right: Float32Array];
 
+export type SimulatedDevice = Readonly<{
+  beforeBuffer(frameCount: number): void;
+  afterBuffer?(left: Float32Array): void;
+}>;
+
 export type NodeAudioEngine = Readonly<{
   audioEngine: AudioEngine;
   wasm: WasmEngine;
   /** Plays `frameCount` frames as a device would, in buffers of `bufferFrames`, and returns them. */
   renderFrames(frameCount: number, bufferFrames?: number | (() => number)): StereoFrames;
+  /** The device may call wasm.pushInput before each buffer, and hears the buffer after it. */
+  setDevice(device: SimulatedDevice | undefined): void;
   /** Replaces the engine, as a phone does when its output changes rate. */
   changeSampleRate(sampleRate: number): void;
 }>;
@@ -27,6 +34,7 @@ let compiledModule: WebAssembly.Module | undefined;
 
 export function createNodeAudioEngine(fileStore: FileStore, sampleRate = 48000): NodeAudioEngine {
   let notify: ((notification: EngineNotification) => void) | undefined;
+  let device: SimulatedDevice | undefined;
   compiledModule ??= new WebAssembly.Module(fs.readFileSync(MODULE_PATH));
   const wasm = new WasmEngine(compiledModule, {
     files: createHostFiles(fileStore),
@@ -56,10 +64,15 @@ export function createNodeAudioEngine(fileStore: FileStore, sampleRate = 48000):
       for (let start = 0, end = 0; start < frameCount; start = end) {
         end = start + (typeof bufferFrames === 'number' ? bufferFrames : bufferFrames());
         wasm.serviceStreams();
+        device?.beforeBuffer(Math.min(end, frameCount) - start);
         wasm.renderAudio(left.subarray(start, end), right.subarray(start, end));
+        device?.afterBuffer?.(left.subarray(start, end));
       }
       wasm.serviceStreams();
       return [left, right];
+    },
+    setDevice(nextDevice) {
+      device = nextDevice;
     },
     changeSampleRate(nextSampleRate) {
       wasm.createEngine(nextSampleRate);

@@ -118,6 +118,7 @@ export function createSilentAudioEngine(fileStore: FileStore): SilentAudioEngine
       writeSilence([path], SILENT_FILE.sampleRate);
       return { ...SILENT_FILE, path, peak: 0 };
     },
+    markRecord: ignoreCall,
     stopRecord: (path) => recordingEnds.get(path)?.(),
     resetClipIndicators: ignoreCall,
     setSpectrumTap: ignoreCall,

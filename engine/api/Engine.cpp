@@ -35,6 +35,8 @@ void Engine::sendCommand(std::string_view json) {
     hasSpectrumTap_ = !command["effectId"].isNull();
   } else if (type == "startRecord") {
     model_.startRecording(command, sink_);
+  } else if (type == "markRecord") {
+    model_.markRecording(command["path"].getString());
   } else if (type == "stopRecord") {
     model_.stopRecording(command["path"].getString());
   } else if (type == "retryFiles") {

@@ -229,6 +229,12 @@ void GraphModel::startRecording(const Json& command, NotificationSink& sink) {
   streams_.addTask(recordings_.back().recorder);
 }
 
+void GraphModel::markRecording(const std::string& path) {
+  for (const Recording& recording : recordings_) {
+    if (recording.recorder->getPath() == path) recording.recorder->requestMarker();
+  }
+}
+
 void GraphModel::stopRecording(const std::string& path) {
   for (const Recording& recording : recordings_) {
     if (path.empty() || recording.recorder->getPath() == path) recording.recorder->requestStop();

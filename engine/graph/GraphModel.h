@@ -50,6 +50,7 @@ class GraphModel {
   void setPreview(const Json& command);
   void setSpectrumTap(const std::string& effectDocumentId) { spectrumTapId_ = effectDocumentId; }
   void startRecording(const Json& command, NotificationSink& sink);
+  void markRecording(const std::string& path);
   // An empty `path` stops every recording.
   void stopRecording(const std::string& path);
   // Tries again to load the files that failed.

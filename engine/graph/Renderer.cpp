@@ -11,6 +11,7 @@ void Renderer::renderBlock(const AudioBlock* input, AudioBlock& output) {
   prepareBlock();
   renderNodes(0, graphs_.getGraph().nodes.size(), input);
   for (const Recording& recording : graphs_.getGraph().recordings) {
+    if (!recording.recorder->hasEnded()) performance_.getTransport().runPastEnd();
     recording.recorder->addBlock(recording.node ? recording.node->getOutput() : input,
                                  performance_.getTransport());
   }

@@ -18,6 +18,8 @@ void Recorder::addBlock(const AudioBlock* block, const Transport& transport) {
     markers_.pushItem(
         {static_cast<double>(capturedFrames_) + frameOffset, segment.startTick - segment.originTick});
   }
+  if (isMarkerRequested_.exchange(false) && transport.isRunning())
+    markers_.pushItem({static_cast<double>(capturedFrames_), transport.getPositionTick()});
 
   AudioBlock frames;
   while (droppedFrames_ > 0 && ring_.writeFrames(frames.channels[0], frames.channels[1], kBlockFrames))

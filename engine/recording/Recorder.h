@@ -19,6 +19,7 @@ class Recorder : public StreamTask {
 
   // Any thread. The stream thread completes the file and posts `recordEnded`, also while no audio is running.
   void requestStop() { isStopRequested_.store(true); }
+  void requestMarker() { isMarkerRequested_.store(true); }
   bool hasEnded() const { return hasEnded_.load(); }
 
   // Audio thread, for every block. `block` is null for silence.
@@ -45,6 +46,7 @@ class Recorder : public StreamTask {
   SampleRing ring_{1 << 18};
   SpscQueue<Marker, 64> markers_;
   std::atomic<bool> isStopRequested_{false};
+  std::atomic<bool> isMarkerRequested_{false};
   std::atomic<bool> hasEnded_{false};
 
   // Audio thread.

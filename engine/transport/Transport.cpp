@@ -20,7 +20,8 @@ void Transport::startPlaying(const PlayRequest& request, const Timing& timing) {
   countInEndTick_ = request.countInBars > 0 ? request.startTick : -INFINITY;
   runsPastEnd_ = request.runsPastEnd || std::isfinite(request.endTick);
   segmentCount_ = 0;
-  appendSegment(request.isSong ? kSongHandle : selectedPatternHandle_, 0, request.startTick);
+  appendSegment(request.isSong ? kSongHandle : selectedPatternHandle_, 0,
+                request.isSong && request.runsPastEnd ? std::max(0.0, anchorTick_) : request.startTick);
   segments_[0].endTick = request.endTick;
 }
 
@@ -74,8 +75,8 @@ void Transport::updateSongSegments(const Timing& timing) {
   Segment& last = segments_[segmentCount_ - 1];
   if (std::isfinite(last.endTick)) return;
   const double wrapTick = last.originTick + timing.loopEndTick;
-  const bool isLoopAhead =
-      timing.loopEndTick > timing.loopStartTick && wrapTick >= window_.startTick && wrapTick > last.startTick;
+  const bool isLoopAhead = timing.loopEndTick > timing.loopStartTick && wrapTick >= window_.startTick &&
+                           wrapTick > std::max(last.startTick, countInEndTick_);
   if (isLoopAhead) {
     if (wrapTick - kMaximumEarlyTicks >= window_.endTick || last.startTick >= window_.endTick) return;
     last.endTick = wrapTick;

@@ -49,6 +49,7 @@ struct PlayRequest {
   bool isSong = false;
   double startTick = 0;
   int countInBars = 0;
+  // For recording: the song runs on past its last clip, and is heard during the count-in.
   bool runsPastEnd = false;
   // A finite end makes one pass that ignores the loop range, as export needs.
   double endTick = INFINITY;
@@ -66,6 +67,9 @@ class Transport {
 
   // Moves to the next block, queues the song's next loop pass and stops after the song's end.
   void advanceBlock(const Timing& timing);
+
+  // Until the next start.
+  void runPastEnd() { runsPastEnd_ = true; }
 
   bool isRunning() const { return segmentCount_ > 0; }
   bool isCountingIn() const { return window_.endTick <= countInEndTick_; }

@@ -28,7 +28,7 @@ export type PlayOptions = Readonly<{
   /** Song position, or position within the pattern. */
   startTick: number;
   countInBars?: number;
-  /** Keeps the song running past its last clip, as recording needs. */
+  /** For recording: the song runs on past its last clip, and is heard during the count-in. */
   runsPastEnd?: boolean;
 }>;
 
@@ -139,6 +139,8 @@ export type AudioEngine = Readonly<{
   setInputChannels(channels: InputChannels): void;
   /** Resolves once the file is complete: after stopRecord, at `maximumSeconds` (`tooLong`) or after a failed write. */
   startRecord(options: RecordOptions): Promise<RecordedAudio>;
+  /** Asks for a `recordMarker` at the frame being recorded now. */
+  markRecord(path: string): void;
   stopRecord(path: string): void;
 
   /** Reads the status, emits it as a `status` event and returns it. Call it once a frame. */

@@ -15,35 +15,37 @@ import { createMessages, type Messages } from './messages';
 import { createPerformance, type Performance } from './performance/createPerformance';
 import { createPlayback, type Playback } from './playback/createPlayback';
 import { createProjects, type Projects } from './projects/createProjects';
+import { createRecording, type Recording } from './recording/createRecording';
 import { createSession, type Session } from './session/createSession';
 import { createSettings, type Settings } from './settings';
 import { createRecentlyDeleted, type RecentlyDeleted } from './storage/createRecentlyDeleted';
 import { createStorageUsage, type StorageUsage } from './storage/createStorageUsage';
 
-export type Runtime = Readonly<{
-  ports: Ports;
-  messages: Messages;
-  settings: Settings;
-  session: Session;
-  playback: Playback;
-  performance: Performance;
-  projects: Projects;
-  factorySounds: FactorySounds;
-  library: LibraryService;
-  importer: Importer;
-  peaks: Peaks;
-  exports: Exports;
-  packages: Packages;
-  storageUsage: StorageUsage;
-  recentlyDeleted: RecentlyDeleted;
-  sweeper: AudioSweeper;
-  /** Loads the settings, the projects and the library, and reopens the last project. Never rejects. */
-  start(): Promise<void>;
-  /** Writes every unsaved document. Never rejects; resolves with whether all were written. */
-  saveNow(): Promise<boolean>;
-  /** Ends timers and subscriptions without saving. */
-  dispose(): void;
-}>;
+export type Runtime = Recording &
+  Readonly<{
+    ports: Ports;
+    messages: Messages;
+    settings: Settings;
+    session: Session;
+    playback: Playback;
+    performance: Performance;
+    projects: Projects;
+    factorySounds: FactorySounds;
+    library: LibraryService;
+    importer: Importer;
+    peaks: Peaks;
+    exports: Exports;
+    packages: Packages;
+    storageUsage: StorageUsage;
+    recentlyDeleted: RecentlyDeleted;
+    sweeper: AudioSweeper;
+    /** Loads the settings, the projects and the library, and reopens the last project. Never rejects. */
+    start(): Promise<void>;
+    /** Writes every unsaved document. Never rejects; resolves with whether all were written. */
+    saveNow(): Promise<boolean>;
+    /** Ends timers and subscriptions without saving. */
+    dispose(): void;
+  }>;
 
 export function createRuntime(ports: Ports): Runtime {
   const { appLifecycle, audioEngine, fileSystem, haptics, keyValueStore } = ports;
@@ -60,12 +62,14 @@ export function createRuntime(ports: Ports): Runtime {
   const projects = createProjects(context, session, factorySounds);
   const library = createLibrary(context);
   const recentlyDeleted = createRecentlyDeleted(context, { session, projects, library });
+  const recording = createRecording(context, { session, playback, projects, library });
   const autosaves = [projects.autosave, library.autosave];
 
   sweeper.addRoots(session.listAudioPaths);
   sweeper.addRoots(factorySounds.listPaths);
   const subscriptions = [
     playback.dispose,
+    recording.input.dispose,
     performance.dispose,
     suggestBufferOnUnderrun(audioEngine, settings, messages),
     appLifecycle.subscribe((state) => {
@@ -74,6 +78,7 @@ export function createRuntime(ports: Ports): Runtime {
   ];
 
   return {
+    ...recording,
     ports,
     messages,
     settings,
@@ -96,6 +101,7 @@ export function createRuntime(ports: Ports): Runtime {
         messages.attempt(projects.load(), 'Your projects could not be read.'),
         library.load(),
       ]);
+      await recording.recorder.recoverRecordings();
       void messages.attempt(
         recentlyDeleted.deleteExpiredItems(),
         'Recently deleted could not be cleaned up.',

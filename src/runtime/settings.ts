@@ -9,6 +9,10 @@ const SETTINGS_KEY = 'settings';
 
 export const BUFFER_FRAME_COUNTS = [64, 128, 256, 512, 1024] as const;
 
+/** Added to the latency that the device reports. `calibrationMs` is absent until a loopback has measured it. */
+const recordingOffsetSchema = z.object({ manualMs: z.number(), calibrationMs: z.number().optional() });
+export type RecordingOffset = Readonly<z.infer<typeof recordingOffsetSchema>>;
+
 /** `catch` gives the default, which also replaces a stored value that is not valid. */
 const settingsSchema = z.object({
   bufferFrameCount: z.literal(BUFFER_FRAME_COUNTS).catch(256),
@@ -19,6 +23,8 @@ const settingsSchema = z.object({
   countInBars: z.literal([0, 1, 2]).catch(1),
   isRecordQuantized: z.boolean().catch(true),
   isScaleLocked: z.boolean().catch(false),
+  /** By audio route id. */
+  recordingOffsets: z.record(z.string(), recordingOffsetSchema).catch({}),
   lastProjectId: z.string().optional().catch(undefined),
 });
 

@@ -4,13 +4,19 @@ import { getFileName } from '../core/paths';
 import { parseJson } from '../core/slicedJson';
 import { CURRENT_FILE_NAME, type StorageContext } from './documentStore';
 import { listFiles, sumFileSizes, type StoredFile } from './files';
-import { AUDIO_DIRECTORY, DELETED_DIRECTORY, LIBRARY_DIRECTORY, PROJECTS_DIRECTORY } from './layout';
+import {
+  AUDIO_DIRECTORY,
+  DELETED_DIRECTORY,
+  LIBRARY_DIRECTORY,
+  PROJECTS_DIRECTORY,
+  RECORDINGS_DIRECTORY,
+} from './layout';
 
 /** Marking reads text, not the schema, so it also covers older, newer and damaged copies. */
 const AUDIO_PATH_PATTERN = /audio\/[\w-]+\.wav/g;
 
 export type AudioSweeper = Readonly<{
-  /** Registers audio that is in use but in no document on disk, such as an unfinished take. */
+  /** Registers audio that is in use but in no document on disk, such as that of the undo history. */
   addRoots(listPaths: () => Iterable<string>): void;
   /** Wrap any work that writes audio before a document names it, or moves documents. No audio is deleted meanwhile. */
   protectAudio<Result>(operation: () => Promise<Result>): Promise<Result>;
@@ -44,7 +50,7 @@ export function createAudioSweeper(context: StorageContext): AudioSweeper {
   let runningDeletion: Promise<unknown> = Promise.resolve();
 
   async function markDocuments(): Promise<Set<string>[]> {
-    const directories = [PROJECTS_DIRECTORY, LIBRARY_DIRECTORY, DELETED_DIRECTORY];
+    const directories = [PROJECTS_DIRECTORY, LIBRARY_DIRECTORY, DELETED_DIRECTORY, RECORDINGS_DIRECTORY];
     try {
       return await Promise.all(directories.map((directory) => collectAudioPaths(context, directory)));
     } catch {

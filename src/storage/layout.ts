@@ -4,6 +4,8 @@ export const AUDIO_DIRECTORY = 'audio';
 export const PROJECTS_DIRECTORY = 'projects';
 export const LIBRARY_DIRECTORY = 'library';
 export const DELETED_DIRECTORY = 'deleted';
+/** The journals of recordings that are not yet takes. */
+export const RECORDINGS_DIRECTORY = 'recordings';
 export const EXPORTS_DIRECTORY = 'exports';
 /** Peaks and stretched audio, which can be computed again. */
 export const CACHE_DIRECTORY = 'cache';

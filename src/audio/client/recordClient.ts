@@ -1,7 +1,7 @@
 // The recording calls of AudioEngine.
 import type { AudioEngine, RecordedAudio } from '../AudioEngine';
 
-export type RecordClient = Pick<AudioEngine, 'startRecord' | 'stopRecord'> &
+export type RecordClient = Pick<AudioEngine, 'startRecord' | 'markRecord' | 'stopRecord'> &
   Readonly<{ handleEnd(recording: RecordedAudio): void }>;
 
 export function createRecordClient(sendCommand: (command: object) => void): RecordClient {
@@ -13,6 +13,7 @@ export function createRecordClient(sendCommand: (command: object) => void): Reco
         resolvers.set(options.path, resolve);
         sendCommand({ type: 'startRecord', ...options });
       }),
+    markRecord: (path) => sendCommand({ type: 'markRecord', path }),
     stopRecord: (path) => sendCommand({ type: 'stopRecord', path }),
     handleEnd(recording) {
       resolvers.get(recording.path)?.(recording);

@@ -2,10 +2,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { EngineEvent, PlayOptions, TransportMode, TransportPhase } from '../../audio/AudioEngine';
 import { buildRenderGraph } from '../../audio/graph/buildRenderGraph';
+import { addMonitorNode } from '../../audio/graph/monitorNode';
 import { findById } from '../../core/arrays';
 import { convertSecondsToTicks } from '../../core/ticks';
 import { getPatternTicks } from '../../project/lookups';
-import type { Pattern, Project } from '../../project/schema';
+import type { Effect, Pattern, Project } from '../../project/schema';
 import type { ServiceContext } from '../ServiceContext';
 import type { Session } from '../session/createSession';
 import { reportUnreadableAudio } from './unreadableAudio';
@@ -34,6 +35,8 @@ export type Playback = Readonly<{
   /** Selects the pattern. Playback follows the selection at the playing pattern's launch quantization. */
   launchPattern(patternId: string): void;
   setMetronome(isOn: boolean): void;
+  /** Plays the open input through these effects; `undefined` stops monitoring. */
+  setMonitor(effects: readonly Effect[] | undefined): void;
   /** The position that the listener heard `ageSeconds` ago, within the song or the playing pattern. */
   getHeardTick(ageSeconds?: number): number;
   dispose(): void;
@@ -57,6 +60,7 @@ export function createPlayback(
   const getPlayingPattern = (): Pattern | undefined =>
     findById(getProject()?.patterns ?? [], store.getState().playingPatternId);
   const isRunning = (): boolean => store.getState().phase !== 'stopped';
+  let monitorEffects: readonly Effect[] | undefined;
   let playOptions: Parameters<Playback['play']>[0];
 
   function play(options: typeof playOptions = {}): void {
@@ -97,6 +101,11 @@ export function createPlayback(
     );
   }
 
+  function sendGraph(project: Project | undefined): void {
+    const graph = project && buildRenderGraph(project);
+    audioEngine.setGraph(graph && monitorEffects ? addMonitorNode(graph, monitorEffects) : graph);
+  }
+
   function followProject(project: Project | undefined, previous: Project | undefined): void {
     const isOtherProject = project?.id !== previous?.id;
     if (isOtherProject) {
@@ -104,7 +113,7 @@ export function createPlayback(
       audioEngine.setGraph(undefined);
       store.setState({ phase: 'stopped', mode: 'pattern', startTick: 0, playingPatternId: undefined });
     }
-    audioEngine.setGraph(project && buildRenderGraph(project));
+    sendGraph(project);
     if (isOtherProject) followSelectedPattern();
   }
 
@@ -174,6 +183,10 @@ export function createPlayback(
       if (pattern) session.select({ patternSlot: pattern.slot });
     },
     setMetronome: (isOn) => settings.update({ isMetronomeOn: isOn }),
+    setMonitor(effects) {
+      monitorEffects = effects;
+      sendGraph(getProject());
+    },
     dispose: () => subscriptions.forEach((unsubscribe) => unsubscribe()),
   };
 }

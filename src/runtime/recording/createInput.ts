@@ -1,0 +1,128 @@
+// The audio input: which one is open, where the output goes, and how late a recording is on that route.
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { InputChannels } from '../../audio/AudioEngine';
+import { findById } from '../../core/arrays';
+import { createSerialQueue } from '../../core/serialQueue';
+import type { AudioRoute, InputSource } from '../../platform/AudioInput';
+import type { ServiceContext } from '../ServiceContext';
+import type { RecordingOffset } from '../settings';
+
+export type InputState = Readonly<{
+  /** `denied` is the microphone permission. */
+  status: 'closed' | 'opening' | 'open' | 'denied';
+  sources: readonly InputSource[];
+  source: InputSource | undefined;
+  channels: InputChannels;
+  route: AudioRoute | undefined;
+}>;
+
+export type Input = Readonly<{
+  store: StoreApi<InputState>;
+  refreshDevices(): Promise<void>;
+  /** Opens `sourceId`, or the source that was open last. Resolves with whether it is open; never rejects. */
+  openInput(sourceId?: string): Promise<boolean>;
+  closeInput(): void;
+  setChannels(channels: InputChannels): void;
+  /** Changes the stored offset of the current route. */
+  updateOffset(changes: Partial<RecordingOffset>): void;
+  /** What the engine and the device report, without the route's offset. */
+  getReportedRoundTripSeconds(): number;
+  /** How much later than the engine plays a moment the performer's answer to it reaches a recording. */
+  getRoundTripSeconds(): number;
+  dispose(): void;
+}>;
+
+export const NO_OFFSET: RecordingOffset = { manualMs: 0 };
+
+export function createInput({ audioEngine, audioInput, messages, settings }: ServiceContext): Input {
+  const store = createStore<InputState>(() => ({
+    status: 'closed',
+    sources: [],
+    source: undefined,
+    channels: 'first',
+    route: undefined,
+  }));
+  const enqueue = createSerialQueue();
+  let isOpenRequested = false;
+
+  async function refreshDevices(): Promise<void> {
+    const [sources, route] = await Promise.all([audioInput.listSources(), audioInput.getRoute()]);
+    store.setState(({ source }) => ({ sources, route, source: findById(sources, source?.id) ?? sources[0] }));
+  }
+
+  function setChannels(channels: InputChannels): void {
+    audioEngine.setInputChannels(channels);
+    store.setState({ channels });
+  }
+
+  function closeInput(): void {
+    isOpenRequested = false;
+    audioInput.closeInput();
+    store.setState({ status: 'closed' });
+  }
+
+  async function openSource(sourceId: string | undefined): Promise<boolean> {
+    await refreshDevices();
+    const { sources, source: previous } = store.getState();
+    const source = findById(sources, sourceId) ?? previous;
+    const outcome = source && isOpenRequested ? await audioInput.openInput(source.id) : 'unavailable';
+    // The screen closed while the system was asking for permission.
+    if (!isOpenRequested) {
+      closeInput();
+      return false;
+    }
+    if (outcome === 'unavailable')
+      messages.showToast('That input could not be opened. Another app may be using it.');
+    if (source?.id !== previous?.id) setChannels(source?.kind === 'internal' ? 'stereo' : 'first');
+    store.setState({
+      source,
+      status: outcome === 'opened' ? 'open' : outcome === 'permissionDenied' ? 'denied' : 'closed',
+    });
+    return outcome === 'opened';
+  }
+
+  function getOffset(): RecordingOffset {
+    return settings.store.getState().recordingOffsets[store.getState().route?.id ?? ''] ?? NO_OFFSET;
+  }
+
+  function getReportedRoundTripSeconds(): number {
+    const { latencySeconds, inputLatencySeconds } = audioEngine.pollStatus();
+    return latencySeconds + inputLatencySeconds;
+  }
+
+  return {
+    store,
+    refreshDevices,
+    closeInput,
+    setChannels,
+    getReportedRoundTripSeconds,
+    async openInput(sourceId) {
+      isOpenRequested = true;
+      store.setState({ status: 'opening' });
+      const isOpen = await messages.attempt(
+        enqueue(() => openSource(sourceId)),
+        'The input could not be opened.',
+      );
+      if (isOpen === undefined) closeInput();
+      return isOpen ?? false;
+    },
+    updateOffset(changes) {
+      const routeId = store.getState().route?.id;
+      if (routeId === undefined) return;
+      settings.update({
+        recordingOffsets: {
+          ...settings.store.getState().recordingOffsets,
+          [routeId]: { ...getOffset(), ...changes },
+        },
+      });
+    },
+    getRoundTripSeconds() {
+      const { calibrationMs = 0, manualMs } = getOffset();
+      return getReportedRoundTripSeconds() + (calibrationMs + manualMs) / 1000;
+    },
+    dispose: audioInput.subscribe((event) => {
+      if (event.type === 'inputLost') store.setState({ status: 'closed' });
+      else void messages.attempt(refreshDevices(), 'The audio devices could not be listed.');
+    }),
+  };
+}
