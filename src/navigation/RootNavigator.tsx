@@ -6,10 +6,12 @@ import type { ReactElement } from 'react';
 import { useLayout } from '../features/controls/useLayout';
 import { ArrangeScreen } from '../screens/ArrangeScreen';
 import { BeatScreen } from '../screens/BeatScreen';
+import { ExportScreen } from '../screens/ExportScreen';
 import { KeysScreen } from '../screens/KeysScreen';
 import { MixScreen } from '../screens/MixScreen';
 import { NewProjectScreen } from '../screens/NewProjectScreen';
 import { ProjectsScreen } from '../screens/ProjectsScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
 import { useColors } from '../theme/useColors';
 import type { StackRoutes, TabRoutes } from './routes';
 import { TabBar } from './TabBar';
@@ -48,6 +50,8 @@ export function RootNavigator(): ReactElement {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="NewProject" component={NewProjectScreen} options={FORM_OPTIONS} />
+        <Stack.Screen name="Export" component={ExportScreen} options={FORM_OPTIONS} />
+        <Stack.Screen name="Settings" component={SettingsScreen} options={FORM_OPTIONS} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -38,6 +38,7 @@ export function ProjectsScreen(): ReactElement {
         overline="Tactus"
         title="Projects"
         status={projectCount > 0 ? `${projectCount} on this phone` : 'Nothing here yet'}
+        actions={[{ icon: 'settings', label: 'Settings', onPress: () => navigation.navigate('Settings') }]}
       />
       {projectCount > 0 ? (
         <>

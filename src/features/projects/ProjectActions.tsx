@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { formatByteCount } from '../../core/byteSizes';
 import type { ProjectSummary } from '../../project/summary';
 import { useRuntime } from '../../runtime/RuntimeContext';
+import { RETENTION_DAYS } from '../../runtime/storage/createRecentlyDeleted';
 import { MenuSheet, type MenuAction } from '../controls/ActionList';
 import { ConfirmDialog } from '../controls/ConfirmDialog';
 import { RenameSheet } from '../controls/TextEntrySheet';
@@ -10,7 +11,7 @@ import { ProjectThumbnail } from '../studio/ProjectThumbnail';
 import { formatTimeSignature } from '../tempo/TimeSignaturePicker';
 import { formatModifiedDate } from './projectText';
 
-export type ProjectDialog = Readonly<{ kind: 'menu' | 'rename' | 'delete'; projectId: string }>;
+export type ProjectDialog = Readonly<{ kind: 'menu' | 'rename' | 'delete' | 'discard'; projectId: string }>;
 
 type ProjectActionsProps = Readonly<{
   kind: ProjectDialog['kind'];
@@ -54,13 +55,33 @@ export function ProjectActions({
 
   async function deleteProject(): Promise<void> {
     const itemId = await runTask(projectId, projects.deleteProject(projectId));
-    if (itemId === undefined) return;
+    if (itemId === undefined) {
+      if (projects.autosave.getUnsaved(projectId)) onNavigate({ kind: 'discard', projectId });
+      return;
+    }
     messages.showToast('Project deleted', {
       label: 'Undo',
       run: () => messages.attempt(recentlyDeleted.restoreItem(itemId)),
     });
   }
 
+  async function discardAndDelete(): Promise<void> {
+    await runTask(projectId, projects.discardChanges(projectId));
+    await deleteProject();
+  }
+
+  if (kind === 'discard') {
+    return (
+      <ConfirmDialog
+        title="Discard unsaved changes?"
+        message={`The latest changes to ${name} could not be saved. Deleting it now loses them for good, and moves its last saved version to Recently deleted.`}
+        graphic={graphic}
+        confirmLabel="Discard"
+        onConfirm={discardAndDelete}
+        onClose={close}
+      />
+    );
+  }
   if (kind === 'rename') {
     return (
       <RenameSheet
@@ -76,7 +97,7 @@ export function ProjectActions({
     return (
       <ConfirmDialog
         title={`Delete ${name}?`}
-        message="Its patterns, arrangement and takes move to Recently deleted."
+        message={`Its patterns, arrangement and takes move to Recently deleted in Settings, where you can restore them for ${RETENTION_DAYS} days.`}
         graphic={graphic}
         confirmLabel="Delete"
         onConfirm={deleteProject}

@@ -1,6 +1,7 @@
 // The frame of a studio tab, for use below a ProjectGate: header, view selector, content and TransportBar.
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAppNavigation } from '../../navigation/routes';
 import { useRuntime, useSession } from '../../runtime/RuntimeContext';
 import { SPACING } from '../../theme/metrics';
 import { MenuSheet, type MenuAction } from '../controls/ActionList';
@@ -39,8 +40,15 @@ type StudioMenuProps = Readonly<{
 function StudioMenu({ title, items, onOpenSettings, onClose }: StudioMenuProps): ReactElement {
   const { session } = useRuntime();
   const projectName = useOpenProject((project) => project.name);
+  const navigation = useAppNavigation();
   const canRedo = useSession((state) => state.canRedo);
   const commonItems: MenuAction[] = [
+    {
+      icon: 'export',
+      label: 'Export',
+      note: 'WAV, stems or MIDI',
+      onPress: () => navigation.navigate('Export'),
+    },
     { icon: 'metronome', label: 'Project settings', note: 'Tempo, key and scale', onPress: onOpenSettings },
     {
       icon: 'redo',

@@ -1,0 +1,76 @@
+// The state of the Export screen: its options, their check, and the open project's job.
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useStore } from 'zustand';
+import type { ExportOptions } from '../../export/exportPlan';
+import { useAppNavigation } from '../../navigation/routes';
+import type { ExportCheck, ExportJob, Exports } from '../../runtime/export/createExports';
+import { useRuntime } from '../../runtime/RuntimeContext';
+import { useOpenProject } from '../studio/useOpenProject';
+
+type Destination = Parameters<Exports['sendFiles']>[0];
+
+export type ExportState = Readonly<{
+  options: ExportOptions;
+  /** Undefined until the first check ends. */
+  check: ExportCheck | undefined;
+  job: ExportJob | undefined;
+  isRunning: boolean;
+  /** Set while the files are packed and handed over. */
+  activeDestination: Destination | undefined;
+  changeOptions(changes: Partial<ExportOptions>): void;
+  startExport(): Promise<void>;
+  cancelExport(): void;
+  sendFiles(destination: Destination): Promise<void>;
+}>;
+
+export function useExport(): ExportState {
+  const { exports, messages, settings } = useRuntime();
+  const navigation = useAppNavigation();
+  const projectId = useOpenProject((project) => project.id);
+  const job = useStore(exports.store, (state) =>
+    state.job?.projectId === projectId && state.job.state !== 'cancelled' ? state.job : undefined,
+  );
+  const [options, setOptions] = useState(() => job?.plan.options ?? exports.getDefaultOptions());
+  const [check, setCheck] = useState<ExportCheck>();
+  const [activeDestination, setActiveDestination] = useState<Destination>();
+
+  useEffect(() => {
+    let isCurrent = true;
+    void messages
+      .attempt(exports.checkExport(options), 'The free space could not be checked.')
+      .then((result) => isCurrent && setCheck(result));
+    return () => {
+      isCurrent = false;
+    };
+  }, [exports, messages, options]);
+
+  // A running job outlives the screen; an ended one does not, as later edits would make it stale.
+  useEffect(() => exports.clearJob, [exports]);
+
+  return {
+    options,
+    check,
+    job,
+    isRunning: job?.state === 'queued' || job?.state === 'rendering',
+    activeDestination,
+    cancelExport: exports.cancelExport,
+    changeOptions(changes) {
+      exports.clearJob();
+      setOptions({ ...options, ...changes });
+      if (changes.sampleRate) settings.update({ exportSampleRate: changes.sampleRate });
+    },
+    async startExport() {
+      const endedJob = await messages.attempt(exports.startExport(options));
+      if (!endedJob || endedJob.state === 'cancelled') return;
+      const text = endedJob.state === 'failed' ? endedJob.message : 'Export finished';
+      if (navigation.isFocused()) AccessibilityInfo.announceForAccessibility(text);
+      else messages.showToast(text, { label: 'Show', run: () => navigation.navigate('Export') });
+    },
+    async sendFiles(destination) {
+      setActiveDestination(destination);
+      await messages.attempt(exports.sendFiles(destination), 'The export could not be sent.');
+      setActiveDestination(undefined);
+    },
+  };
+}
