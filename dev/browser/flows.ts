@@ -33,3 +33,27 @@ export async function programBeat(phone: Phone): Promise<void> {
   await toggleSteps(phone, 2, [13]);
   await toggleSteps(phone, 3, [1, 3, 5, 7, 9, 11, 13, 16]);
 }
+
+/** Starts on Mix and ends in the editor of the effect, which is added to the selected strip. */
+export async function addEffect(phone: Phone, name: string): Promise<void> {
+  await phone.tap('Add effect');
+  await phone.find('heading', 'Add effect').waitFor();
+  await phone.tap(name);
+  await phone.find('button', 'Move or remove').waitFor();
+}
+
+/** Starts on Mix, and leaves the new bus selected. */
+export async function addBus(phone: Phone, name: string): Promise<void> {
+  await phone.tap('New bus');
+  await phone.find('textbox', 'Name').fill(name);
+  await phone.tap('Add bus');
+  await phone.find('button', `${name} goes to, Master`).waitFor();
+}
+
+/** Starts on any studio tab. */
+export async function openExport(phone: Phone): Promise<void> {
+  await phone.tap(/ menu$/);
+  await phone.find('button', 'Project settings').waitFor();
+  await phone.tap('Export');
+  await phone.find('radio', 'WAV 24').waitFor();
+}

@@ -1,6 +1,12 @@
 // Which strip may feed which. Routes, sends and sidechains all count as edges, and they may form no cycle.
 import { findById } from '../core/arrays';
-import { findSourceStripId, isReturnStrip, listPads } from '../project/lookups';
+import {
+  findEffectOwner,
+  findKitOfPad,
+  findSourceStripId,
+  isReturnStrip,
+  listPads,
+} from '../project/lookups';
 import { DELAY_RETURN_ID, REVERB_RETURN_ID, type MixerStrip, type Project } from '../project/schema';
 
 /** By strip id, the ids of the strips that it feeds. */
@@ -51,4 +57,13 @@ export function canRouteStrip(project: Project, stripId: string, destinationId: 
   return (
     !!destination && isRouteDestination(destination) && !wouldCreateCycle(project, stripId, destinationId)
   );
+}
+
+/** Tells whether `sourceStripId` can drive the effect's sidechain without closing a loop. */
+export function canSidechainEffect(project: Project, effectId: string, sourceStripId: string): boolean {
+  const ownerId = findEffectOwner(project, effectId)?.id ?? '';
+  // A pad plays into its track's strip, or straight into its kit's bus.
+  const destinationId =
+    findSourceStripId(project, ownerId) ?? findKitOfPad(project, ownerId)?.busId ?? ownerId;
+  return !wouldCreateCycle(project, sourceStripId, destinationId);
 }

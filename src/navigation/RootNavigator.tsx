@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useLayout } from '../features/controls/useLayout';
 import { ArrangeScreen } from '../screens/ArrangeScreen';
 import { BeatScreen } from '../screens/BeatScreen';
+import { EffectScreen } from '../screens/EffectScreen';
 import { ExportScreen } from '../screens/ExportScreen';
 import { KeysScreen } from '../screens/KeysScreen';
 import { MixScreen } from '../screens/MixScreen';
@@ -50,6 +51,7 @@ export function RootNavigator(): ReactElement {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="NewProject" component={NewProjectScreen} options={FORM_OPTIONS} />
+        <Stack.Screen name="Effect" component={EffectScreen} />
         <Stack.Screen name="Export" component={ExportScreen} options={FORM_OPTIONS} />
         <Stack.Screen name="Settings" component={SettingsScreen} options={FORM_OPTIONS} />
       </Stack.Navigator>

@@ -1,12 +1,93 @@
-// The Mix tab.
-import type { ReactElement } from 'react';
+// The Mix tab: the strips, the selected strip's inspector and the Quick Controls.
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RenameSheet } from '../features/controls/TextEntrySheet';
+import { useLayout } from '../features/controls/useLayout';
+import { RouteFigure, RouteSheet } from '../features/mixer/RouteSheet';
+import { StripInspector } from '../features/mixer/StripInspector';
+import { StripList } from '../features/mixer/StripList';
+import { QuickControlBar } from '../features/quickControls/QuickControlBar';
 import { ProjectGate } from '../features/studio/ProjectGate';
 import { StudioScreen } from '../features/studio/StudioScreen';
+import { useOpenProject } from '../features/studio/useOpenProject';
+import { formatCount } from '../core/text';
+import { useAppNavigation } from '../navigation/routes';
+import { addBus, suggestBusName } from '../project/edits/mixer';
+import { isReturnStrip } from '../project/lookups';
+import type { Project } from '../project/schema';
+import { useRuntime } from '../runtime/RuntimeContext';
+
+const SIDE_PANEL_WIDTH = 370;
+
+function describeMixer({ strips }: Project): string {
+  const trackCount = strips.filter(({ type }) => type === 'track' || type === 'channel').length;
+  const busCount = strips.filter(({ id, type }) => type === 'bus' && !isReturnStrip(id)).length;
+  const soloCount = strips.filter(({ solo }) => solo).length;
+  const summary = `${formatCount(trackCount, 'track')} · ${busCount} ${busCount === 1 ? 'bus' : 'buses'}`;
+  return soloCount > 0 ? `${summary} · ${soloCount} solo` : summary;
+}
+
+function Mixer(): ReactElement {
+  const { session } = useRuntime();
+  const navigation = useAppNavigation();
+  const { isLandscape } = useLayout();
+  const status = useOpenProject(describeMixer);
+  const [routedStripId, setRoutedStripId] = useState<string>();
+  const [suggestedBusName, setSuggestedBusName] = useState<string>();
+
+  function createBus(name: string): void {
+    const result = session.applyEdit((project) => addBus(project, name));
+    if (result.isApplied) session.select({ stripId: result.value });
+  }
+
+  return (
+    <StudioScreen
+      title="Mix"
+      status={status}
+      actions={[
+        {
+          icon: 'add',
+          label: 'New bus',
+          onPress: () => setSuggestedBusName(suggestBusName(session.getProject())),
+        },
+        { icon: 'export', label: 'Export', onPress: () => navigation.navigate('Export') },
+      ]}
+    >
+      <View style={[styles.mixer, isLandscape && styles.landscapeMixer]}>
+        <StripList onShowRoute={setRoutedStripId} />
+        <View style={isLandscape && styles.sidePanel}>
+          <StripInspector onShowRoute={setRoutedStripId} />
+          <QuickControlBar />
+        </View>
+      </View>
+      {routedStripId !== undefined && (
+        <RouteSheet stripId={routedStripId} onClose={() => setRoutedStripId(undefined)} />
+      )}
+      {suggestedBusName !== undefined && (
+        <RenameSheet
+          overline="Mix"
+          title="New bus"
+          submitLabel="Add bus"
+          graphic={<RouteFigure />}
+          name={suggestedBusName}
+          onSubmit={createBus}
+          onClose={() => setSuggestedBusName(undefined)}
+        />
+      )}
+    </StudioScreen>
+  );
+}
 
 export function MixScreen(): ReactElement {
   return (
     <ProjectGate title="Mix" purpose="mix its tracks">
-      <StudioScreen title="Mix" />
+      <Mixer />
     </ProjectGate>
   );
 }
+
+const styles = StyleSheet.create({
+  mixer: { flex: 1 },
+  landscapeMixer: { flexDirection: 'row' },
+  sidePanel: { width: SIDE_PANEL_WIDTH, maxWidth: '58%', justifyContent: 'flex-end' },
+});

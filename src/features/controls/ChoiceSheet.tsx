@@ -1,12 +1,12 @@
 // A sheet that picks one value from a list, and closes.
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ActionRow } from './ActionList';
 import { BottomSheet, type BottomSheetProps } from './BottomSheet';
 import { useOverlay } from './Overlay';
 import type { Choice } from './SegmentedControl';
 
 type ChoiceListProps<Value> = Readonly<{
-  choices: readonly (Choice<Value> & Readonly<{ note?: string }>)[];
+  choices: readonly (Choice<Value> & Readonly<{ note?: string; trailing?: ReactNode }>)[];
   value: Value | undefined;
   /** Called after the sheet has closed. */
   onChange: (value: Value) => void;

@@ -22,7 +22,13 @@ const DIAL_OFFSET = 11;
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 type KnobProps = ParameterControlProps &
-  Readonly<{ size?: keyof typeof BODY_DIAMETERS; isLabelHidden?: boolean; style?: StyleProp<ViewStyle> }>;
+  Readonly<{
+    size?: keyof typeof BODY_DIAMETERS;
+    isLabelHidden?: boolean;
+    /** Puts the label and value beside the dial, which then has no ticks. */
+    isInline?: boolean;
+    style?: StyleProp<ViewStyle>;
+  }>;
 
 /** Degrees clockwise from twelve o'clock. */
 function convertPositionToDegrees(position: number): number {
@@ -52,7 +58,13 @@ function buildTickPath(center: number, radius: number): string {
   }).join('');
 }
 
-export function Knob({ size = 'regular', isLabelHidden = false, style, ...props }: KnobProps): ReactElement {
+export function Knob({
+  size = 'regular',
+  isLabelHidden = false,
+  isInline = false,
+  style,
+  ...props
+}: KnobProps): ReactElement {
   const { definition, label = definition.label, automatedPosition, isDisabled } = props;
   const colors = useColors();
   const { gesture, position, text, isHeld, originPosition, viewProps } = useParameterControl(props, {
@@ -82,14 +94,16 @@ export function Knob({ size = 'regular', isLabelHidden = false, style, ...props 
 
   return (
     <GestureDetector gesture={gesture}>
-      <View {...viewProps} style={[styles.knob, style]}>
-        <View style={{ width: 2 * center, height: 2 * center }}>
+      <View {...viewProps} style={[styles.knob, isInline && styles.inlineKnob, style]}>
+        <View style={[{ width: 2 * center, height: 2 * center }, isInline && styles.inlineDial]}>
           <Svg width={2 * center} height={2 * center} aria-hidden>
-            <Path
-              d={buildTickPath(center, radius + TICK_OFFSET)}
-              stroke={colors.textDisabled}
-              strokeWidth={0.75}
-            />
+            {!isInline && (
+              <Path
+                d={buildTickPath(center, radius + TICK_OFFSET)}
+                stroke={colors.textDisabled}
+                strokeWidth={0.75}
+              />
+            )}
             <Path d={buildArcPath(center, radius + ARC_OFFSET, 0, 1)} fill="none" stroke={colors.border} />
             <AnimatedPath animatedProps={arcProps} fill="none" stroke={ink} strokeWidth={2} />
           </Svg>
@@ -97,12 +111,20 @@ export function Knob({ size = 'regular', isLabelHidden = false, style, ...props 
             <Animated.View style={[styles.pointer, pointerStyle]} />
           </Animated.View>
         </View>
-        {!isLabelHidden && (
-          <Text variant="label" color="textSecondary" numberOfLines={1}>
-            {label}
-          </Text>
-        )}
-        <SharedText text={text} variant="smallValue" color={color} align="center" style={styles.value} />
+        <View style={isInline ? styles.inlineWords : styles.words}>
+          {!isLabelHidden && (
+            <Text variant={isInline ? 'button' : 'label'} color="textSecondary" numberOfLines={1}>
+              {label}
+            </Text>
+          )}
+          <SharedText
+            text={text}
+            variant="smallValue"
+            color={color}
+            align={isInline ? 'left' : 'center'}
+            style={styles.value}
+          />
+        </View>
       </View>
     </GestureDetector>
   );
@@ -110,6 +132,10 @@ export function Knob({ size = 'regular', isLabelHidden = false, style, ...props 
 
 const styles = StyleSheet.create({
   knob: { minWidth: TOUCH_TARGET, alignItems: 'center' },
+  inlineKnob: { flexDirection: 'row' },
+  inlineDial: { marginLeft: -6, marginRight: -2 },
+  words: { maxWidth: '100%', alignItems: 'center' },
+  inlineWords: { flex: 1 },
   body: { position: 'absolute', inset: DIAL_OFFSET, alignItems: 'center' },
   pointer: { width: 2, height: '34%', marginTop: 2 },
   value: { width: 80, maxWidth: '100%' },

@@ -25,6 +25,8 @@ type SliderProps = ParameterControlProps &
   Readonly<{
     /** `right` suits a PropertyRow; `above` adds the label, as in a Quick Control bar. */
     valuePlacement?: 'right' | 'above' | 'none';
+    /** Shown above in place of the label, which is still spoken. */
+    caption?: string;
     style?: StyleProp<ViewStyle>;
   }>;
 
@@ -35,7 +37,7 @@ function buildTickPath(width: number): string {
   }).join('');
 }
 
-export function Slider({ valuePlacement = 'right', style, ...props }: SliderProps): ReactElement {
+export function Slider({ valuePlacement = 'right', caption, style, ...props }: SliderProps): ReactElement {
   const { definition, label = definition.label, automatedPosition, isDisabled } = props;
   const styles = useStyles();
   const colors = useColors();
@@ -67,7 +69,7 @@ export function Slider({ valuePlacement = 'right', style, ...props }: SliderProp
       {valuePlacement === 'above' && (
         <View style={styles.caption}>
           <Text variant="label" color="textSecondary" numberOfLines={1} style={styles.label}>
-            {label}
+            {caption ?? label}
           </Text>
           <SharedText
             text={text}

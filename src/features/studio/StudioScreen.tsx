@@ -63,7 +63,7 @@ function StudioMenu({ title, items, onOpenSettings, onClose }: StudioMenuProps):
       overline={projectName}
       title={title}
       graphic={<OpenProjectThumbnail size={52} />}
-      items={[...items, ...commonItems]}
+      items={[...items, ...commonItems.filter(({ label }) => !items.some((item) => item.label === label))]}
       onClose={onClose}
     />
   );

@@ -1,0 +1,106 @@
+// The Mix tab, its sheets and the effect editors.
+import { addBus, addEffect, createProject, programBeat, toggleSteps } from '../../browser/flows';
+import type { Phone } from '../../browser/openPhone';
+import type { Scene } from '../Scene';
+
+const EDITOR_PRESETS = {
+  Compressor: 'Drum punch',
+  Reverb: 'Concert hall',
+  Delay: 'Ping-pong',
+  Filter: 'Wobble',
+  Distortion: 'Folded',
+  Chorus: 'Classic',
+  Bitcrusher: 'Broken radio',
+  Gate: 'Tight drums',
+};
+
+async function openMix(phone: Phone): Promise<void> {
+  await phone.tap('Mix', 'tab');
+  await phone.tap('Play');
+}
+
+async function addPreset(phone: Phone, effectName: string, presetName: string): Promise<void> {
+  await addEffect(phone, effectName);
+  await phone.tap(/^Preset, /);
+  await phone.tap(presetName, 'radio');
+  await phone.find('button', `Preset, ${presetName}`).waitFor();
+}
+
+async function addQuickControls(phone: Phone): Promise<void> {
+  await phone.tap('Add Quick Controls');
+  for (const [target, parameter] of [
+    [/Kick$/, 'Reverb send'],
+    [/Reverb return$/, 'Decay'],
+    [/Delay return$/, 'Feedback'],
+  ] as const) {
+    await phone.tap('Add a control');
+    await phone.find('heading', 'Choose a target').waitFor();
+    await phone.tap(target);
+    await phone.tap(parameter);
+    await phone.find('button', new RegExp(`^Remove .* ${parameter}$`)).waitFor();
+  }
+}
+
+export const SCENES: Scene[] = [
+  {
+    names: ['eq', 'effect-picker', 'quick-control-editor', 'mix', 'mix-routing'],
+    async run(phone, capture) {
+      await createProject(phone, 'Night Ferry', 92);
+      await programBeat(phone);
+      await openMix(phone);
+      await addPreset(phone, 'Equalizer', 'Vocal presence');
+      await phone.tap('Band 4', 'radio');
+      await capture('eq');
+      await phone.tap('Back');
+      await phone.tap('Add effect');
+      await capture('effect-picker');
+      await phone.tap('Compressor');
+      await phone.tap('Back');
+      await addQuickControls(phone);
+      await capture('quick-control-editor');
+      await phone.tap('Done');
+      await phone.tap('Mute Clap', 'switch');
+      await phone.touch.drag(phone.find('slider', 'Snare volume'), { x: 0, y: 60 });
+      await phone.touch.drag(phone.find('slider', 'Kick volume'), { x: 0, y: 25 });
+      await capture('mix');
+      await addBus(phone, 'Drums');
+      await phone.tap(/^Drums goes to/);
+      await phone.tap('New bus');
+      await phone.find('textbox', 'Name').fill('Glue');
+      await phone.tap('Add bus');
+      await phone.find('radio', 'Glue').waitFor();
+      await phone.tap('Done');
+      await phone.tap('Glue strip');
+      await phone.tap(/^Glue goes to/);
+      await capture('mix-routing');
+    },
+  },
+  {
+    names: Object.keys(EDITOR_PRESETS).map((name) => `effect-${name.toLowerCase()}`),
+    async run(phone, capture) {
+      await createProject(phone, 'Night Ferry');
+      await toggleSteps(phone, 0, [1, 5, 9, 13]);
+      await openMix(phone);
+      for (const [effectName, presetName] of Object.entries(EDITOR_PRESETS)) {
+        await addPreset(phone, effectName, presetName);
+        await capture(`effect-${effectName.toLowerCase()}`);
+        await phone.tap('Back');
+      }
+    },
+  },
+  ...(['small', 'landscape'] as const).map((viewport): Scene => ({
+    names: [`mix-${viewport}`, `eq-${viewport}`],
+    options: { viewport },
+    async run(phone, capture) {
+      await createProject(phone, 'Night Ferry');
+      await phone.tap(/, step 1, /);
+      await openMix(phone);
+      await addPreset(phone, 'Equalizer', 'Kick punch');
+      await capture(`eq-${viewport}`);
+      await phone.tap('Back');
+      await addQuickControls(phone);
+      await phone.tap('Done');
+      await capture(`mix-${viewport}`);
+    },
+  })),
+];

@@ -1,0 +1,115 @@
+// The scrolling strips between the dB scale and the pinned master, under one meter canvas.
+import { useEffect, useEffectEvent, useMemo, useRef, type ReactElement } from 'react';
+import { View, type FlatList } from 'react-native';
+import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+import { SILENCE_DB } from '../../core/decibels';
+import { layOutStrips, type StripColumn } from '../../mixer/stripLayout';
+import { MASTER_STRIP_ID } from '../../project/schema';
+import { useSelection } from '../../runtime/RuntimeContext';
+import { RULE_WIDTH, SPACING } from '../../theme/metrics';
+import { createThemedStyles } from '../../theme/useColors';
+import { formatNumber } from '../controls/parameterText';
+import { Text } from '../controls/Text';
+import { useMeasuredSize } from '../controls/useMeasuredSize';
+import { useDerivedProjectData } from '../studio/useOpenProject';
+import { LevelMeters } from './LevelMeters';
+import {
+  BOTTOM_GAP,
+  BRACKET_HEIGHT,
+  CAP_HEIGHT,
+  FADER_TOP,
+  FIXED_STRIP_HEIGHT,
+  getLevelY,
+  MASTER_GAP,
+  SCALE_LEVELS_DB,
+  SCALE_WIDTH,
+  STRIP_WIDTH,
+} from './mixerMetrics';
+import { Strip } from './Strip';
+
+const MASTER_COLUMN: StripColumn = { stripId: MASTER_STRIP_ID, hasSources: false, brackets: [] };
+const MINIMUM_FADER_HEIGHT = 2 * CAP_HEIGHT;
+/** A shorter fader labels only these levels. */
+const FULL_SCALE_HEIGHT = 180;
+const SHORT_SCALE_LEVELS_DB = [0, -12, -24, SILENCE_DB];
+const LABEL_HEIGHT = 14;
+
+function LevelScale({ height }: Readonly<{ height: number }>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.scale}>
+      {(height < FULL_SCALE_HEIGHT ? SHORT_SCALE_LEVELS_DB : SCALE_LEVELS_DB).map((levelDb) => (
+        <Text
+          key={levelDb}
+          variant="scale"
+          color="textSecondary"
+          maxFontSizeMultiplier={1}
+          style={[styles.scaleLabel, { top: FADER_TOP + getLevelY(levelDb, height) - LABEL_HEIGHT / 2 }]}
+        >
+          {levelDb === SILENCE_DB ? '−∞' : formatNumber(levelDb, 0, true)}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+export function StripList({
+  onShowRoute,
+}: Readonly<{ onShowRoute: (stripId: string) => void }>): ReactElement {
+  const styles = useStyles();
+  const columns = useDerivedProjectData((project) => layOutStrips(project.strips));
+  const stripIds = useMemo(() => columns.map((column) => column.stripId), [columns]);
+  const selectedIndex = useSelection(({ stripId = '' }) => stripIds.indexOf(stripId));
+  const [{ width: listWidth, height }, handleLayout] = useMeasuredSize();
+  const faderHeight = Math.max(MINIMUM_FADER_HEIGHT, height - FIXED_STRIP_HEIGHT);
+  const list = useRef<FlatList<StripColumn>>(null);
+  const scrollX = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler((event) => scrollX.set(event.contentOffset.x));
+
+  const revealStrip = useEffectEvent((index: number) => {
+    const left = index * STRIP_WIDTH;
+    const offset = Math.min(left, Math.max(scrollX.get(), left + STRIP_WIDTH - listWidth));
+    if (index >= 0 && listWidth > 0) list.current?.scrollToOffset({ offset });
+  });
+  useEffect(() => revealStrip(selectedIndex), [selectedIndex]);
+
+  return (
+    <View style={styles.strips}>
+      <LevelScale height={faderHeight} />
+      <View testID="strip-list" onLayout={handleLayout} style={styles.list}>
+        <Animated.FlatList
+          ref={list}
+          horizontal
+          data={columns}
+          keyExtractor={(column) => column.stripId}
+          getItemLayout={(_, index) => ({ index, length: STRIP_WIDTH, offset: index * STRIP_WIDTH })}
+          renderItem={({ item }) => (
+            <Strip column={item} faderHeight={faderHeight} onShowRoute={onShowRoute} />
+          )}
+          windowSize={5}
+          onScroll={handleScroll}
+          showsHorizontalScrollIndicator={false}
+          style={styles.scroller}
+        />
+      </View>
+      <View style={styles.rule} />
+      <Strip column={MASTER_COLUMN} faderHeight={faderHeight} onShowRoute={onShowRoute} />
+      <LevelMeters stripIds={stripIds} scrollX={scrollX} listWidth={listWidth} height={faderHeight} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  strips: { flex: 1, flexDirection: 'row', paddingRight: SPACING.sm, overflow: 'hidden' },
+  scale: { width: SCALE_WIDTH },
+  scaleLabel: { position: 'absolute', right: SPACING.xs },
+  list: { flex: 1 },
+  scroller: { position: 'absolute', inset: 0 },
+  rule: {
+    width: RULE_WIDTH,
+    marginHorizontal: (MASTER_GAP - RULE_WIDTH) / 2,
+    marginTop: BRACKET_HEIGHT,
+    marginBottom: BOTTOM_GAP,
+    backgroundColor: colors.border,
+  },
+}));

@@ -1,0 +1,78 @@
+// The editor of one effect, with the TransportBar so that its changes can be heard.
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Screen } from '../features/controls/Screen';
+import { ScreenHeader } from '../features/controls/ScreenHeader';
+import { INSTRUMENT_TEXT_SCALE, TextScaleContext } from '../features/controls/Text';
+import { useLayout } from '../features/controls/useLayout';
+import { EffectActionsSheet } from '../features/effects/EffectActionsSheet';
+import { EffectEditor } from '../features/effects/EffectEditor';
+import { useEffectPosition } from '../features/effects/useEffectPosition';
+import { ProjectGate } from '../features/studio/ProjectGate';
+import { ProjectSettingsSheet } from '../features/studio/ProjectSettingsSheet';
+import { TransportBar } from '../features/studio/TransportBar';
+import { getEffectName } from '../mixer/parameterGroups';
+import { useAppNavigation, type StackScreenProps } from '../navigation/routes';
+import { setEffectBypass } from '../project/edits/effects';
+import { useRuntime } from '../runtime/RuntimeContext';
+
+function EffectPage({ effectId }: Readonly<{ effectId: string }>): ReactElement | null {
+  const { session } = useRuntime();
+  const navigation = useAppNavigation();
+  const { isLandscape } = useLayout();
+  const position = useEffectPosition(effectId);
+  const [openSheet, setOpenSheet] = useState<'actions' | 'settings'>();
+  const closeSheet = (): void => setOpenSheet(undefined);
+  const isRemoved = position === undefined;
+
+  useEffect(() => {
+    if (isRemoved) navigation.goBack();
+  }, [isRemoved, navigation]);
+
+  if (!position) return null;
+  const { effect, ownerId, overline } = position;
+  const transportBar = <TransportBar onTempoPress={() => setOpenSheet('settings')} />;
+  return (
+    <Screen>
+      <TextScaleContext value={INSTRUMENT_TEXT_SCALE}>
+        <View style={styles.header}>
+          <View style={styles.heading}>
+            <ScreenHeader
+              overline={overline}
+              title={getEffectName(effect)}
+              status={effect.bypass ? 'Bypassed' : 'On'}
+              onBack={navigation.goBack}
+              actions={[
+                {
+                  icon: 'power',
+                  label: effect.bypass ? 'Turn on' : 'Bypass',
+                  onPress: () =>
+                    session.applyEdit((project) => setEffectBypass(project, effectId, !effect.bypass)),
+                },
+                { icon: 'more', label: 'Move or remove', onPress: () => setOpenSheet('actions') },
+              ]}
+            />
+          </View>
+          {isLandscape && transportBar}
+        </View>
+        <EffectEditor effect={effect} ownerId={ownerId} />
+        {!isLandscape && transportBar}
+      </TextScaleContext>
+      {openSheet === 'actions' && <EffectActionsSheet effectId={effectId} onClose={closeSheet} />}
+      {openSheet === 'settings' && <ProjectSettingsSheet onClose={closeSheet} />}
+    </Screen>
+  );
+}
+
+export function EffectScreen({ route }: StackScreenProps<'Effect'>): ReactElement {
+  return (
+    <ProjectGate title="Effect" purpose="edit its effects">
+      <EffectPage key={route.params.effectId} effectId={route.params.effectId} />
+    </ProjectGate>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center' },
+  heading: { flex: 1 },
+});
