@@ -12,6 +12,7 @@ import { KeysScreen } from '../screens/KeysScreen';
 import { MixScreen } from '../screens/MixScreen';
 import { NewProjectScreen } from '../screens/NewProjectScreen';
 import { ProjectsScreen } from '../screens/ProjectsScreen';
+import { RecordScreen } from '../screens/RecordScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { useColors } from '../theme/useColors';
 import type { StackRoutes, TabRoutes } from './routes';
@@ -54,6 +55,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Effect" component={EffectScreen} />
         <Stack.Screen name="Export" component={ExportScreen} options={FORM_OPTIONS} />
         <Stack.Screen name="Settings" component={SettingsScreen} options={FORM_OPTIONS} />
+        <Stack.Screen name="Record" component={RecordScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

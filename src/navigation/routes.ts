@@ -13,6 +13,7 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   NewProject: undefined;
+  Record: { channelId?: string } | undefined;
   Effect: { effectId: string };
   Export: undefined;
   Settings: undefined;

@@ -2,6 +2,7 @@
 import type { ReactElement } from 'react';
 import { FormScreen } from '../features/controls/FormScreen';
 import { PropertyBreak } from '../features/controls/PropertyList';
+import { RecordingOffsetSettings } from '../features/recording/RecordingOffsetSettings';
 import { AboutSettings, APP_VERSION } from '../features/settings/AboutSettings';
 import { AppMark } from '../features/settings/AppMark';
 import { BitDepthSetting, BufferSetting } from '../features/settings/AudioSettings';
@@ -28,6 +29,8 @@ export function SettingsScreen(): ReactElement {
       onClose={navigation.goBack}
     >
       <BufferSetting />
+      <GroupBreak />
+      <RecordingOffsetSettings />
       <GroupBreak />
       <BitDepthSetting />
       <GroupBreak />

@@ -18,7 +18,7 @@ constexpr int kShortestTrackerWindow = 96;
 constexpr float kVoicingSimilarity = 0.75f;
 constexpr float kContinuingSimilarity = 0.5f;
 // The shortest period this near the best one wins, which keeps the estimate from dropping an octave.
-constexpr float kPeakSimilarityShare = 0.95f;
+constexpr float kPeakSimilarityShare = 0.9f;
 constexpr float kContinuityBonus = 0.08f;
 // -70 dBFS.
 constexpr float kSilentTrackerPower = 1e-7f;

@@ -2,6 +2,7 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getStepsPerBar } from '../../core/ticks';
+import { useAppNavigation } from '../../navigation/routes';
 import { findKitOfPad } from '../../project/lookups';
 import { useSelection } from '../../runtime/RuntimeContext';
 import { SPACING } from '../../theme/metrics';
@@ -33,6 +34,7 @@ type OpenSheet = Readonly<
 >;
 
 export function StepsView({ selector, menuItems }: BeatViewProps): ReactElement {
+  const navigation = useAppNavigation();
   const { isLandscape, margin } = useLayout();
   const slot = usePatternSlot();
   const trackId = useSelection((selection) => selection.trackId);
@@ -114,6 +116,7 @@ export function StepsView({ selector, menuItems }: BeatViewProps): ReactElement 
     <StudioScreen
       title={`Pattern ${slot}`}
       status={<PatternStatus />}
+      actions={[{ icon: 'microphone', label: 'Record audio', onPress: () => navigation.navigate('Record') }]}
       selector={selector}
       record={record}
       menuItems={[...menuItems, ...ownMenuItems]}

@@ -31,6 +31,8 @@ export type ActionFooterProps = Readonly<{
   isBusy?: boolean;
   /** Draws the icon's square as an outline, as for Cancel. */
   isOutlined?: boolean;
+  /** Draws the icon's square in the accent colour, for an action that records. */
+  isLive?: boolean;
   /** Starts the rules at the margin, on a screen that has no axis. */
   isFullWidth?: boolean;
   secondary?: SecondaryAction;
@@ -62,6 +64,7 @@ export function ActionFooter({
   isDisabled,
   isBusy,
   isOutlined,
+  isLive,
   isFullWidth,
   secondary,
 }: ActionFooterProps): ReactElement {
@@ -102,6 +105,7 @@ export function ActionFooter({
               style={[
                 styles.square,
                 isOutlined && styles.outlinedSquare,
+                isLive && styles.liveSquare,
                 isDisabled && styles.disabledSquare,
               ]}
             >
@@ -136,5 +140,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.text,
   },
   outlinedSquare: { backgroundColor: 'transparent', borderWidth: RULE_WIDTH, borderColor: colors.text },
+  liveSquare: { backgroundColor: colors.accent },
   disabledSquare: { backgroundColor: colors.surface, borderWidth: 0 },
 }));

@@ -14,6 +14,7 @@ export type Peaks = ArrayLike<number>;
 
 /** Returns a closed SVG path, which Skia's Path also accepts. */
 export function buildWaveformPath(peaks: Peaks, width: number, height: number, gain = 1): string {
+  'worklet';
   const binCount = Math.floor(peaks.length / 2);
   if (binCount === 0) return '';
   const middle = height / 2;

@@ -10,6 +10,7 @@ import {
   GATE_DRAWING,
   LIMITER_DRAWING,
 } from './drawings/transferDrawings';
+import { PITCH_CORRECTION_DRAWING, VOCAL_DRAWING } from './drawings/vocalDrawings';
 
 export const EFFECT_DRAWINGS: Readonly<Partial<Record<EffectType, EffectDrawing>>> = {
   eq: EQUALIZER_DRAWING,
@@ -22,4 +23,6 @@ export const EFFECT_DRAWINGS: Readonly<Partial<Record<EffectType, EffectDrawing>
   distortion: DISTORTION_DRAWING,
   chorus: CHORUS_DRAWING,
   bitcrusher: BITCRUSHER_DRAWING,
+  pitchCorrect: PITCH_CORRECTION_DRAWING,
+  vocal: VOCAL_DRAWING,
 };

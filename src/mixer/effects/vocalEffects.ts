@@ -11,6 +11,9 @@ const SCALE = defineChoice(
   SCALE_IDS.map((id) => SCALES[id].label),
 );
 
+export const STRENGTH = definePercent('strength', 'Strength', 1);
+export const RETUNE = defineQuadratic('retune', 'Retune', 'ms', [0, 400], 0);
+
 /** Bit n of a mask is set when the scale holds the note n semitones above its root. */
 const SCALE_MASKS: ParameterValues = Object.fromEntries(
   SCALE_IDS.map((id, index) => [
@@ -28,12 +31,7 @@ export const PITCH_CORRECTION: EffectDefinition = {
   label: 'Pitch correction',
   shortLabel: 'Tune',
   hasSidechain: false,
-  parameters: [
-    KEY,
-    SCALE,
-    definePercent('strength', 'Strength', 1),
-    defineQuadratic('retune', 'Retune', 'ms', [0, 400], 0),
-  ],
+  parameters: [KEY, SCALE, STRENGTH, RETUNE],
   constants: SCALE_MASKS,
   presets: [
     { id: 'hard', label: 'Hard tune', params: {} },

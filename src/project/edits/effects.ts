@@ -2,6 +2,7 @@
 import { findById, moveItem, removeWhere } from '../../core/arrays';
 import { UserError } from '../../core/errors';
 import type { EffectPreset } from '../../mixer/effects/effectDefinition';
+import { getKeyParams } from '../../mixer/effects/vocalEffects';
 import { canSidechainEffect } from '../../mixer/routing';
 import { createEffect } from '../defaults';
 import { MAXIMUM_EFFECTS_PER_CHAIN } from '../limits';
@@ -18,6 +19,7 @@ import { MASTER_STRIP_ID, type Effect, type EffectType, type PadRole, type Proje
 import { removeDanglingReferences } from './removal';
 
 const TYPES_WET_ON_RETURNS: readonly EffectType[] = ['reverb', 'delay'];
+const TYPES_WITH_KEY: readonly EffectType[] = ['pitchCorrect', 'vocal'];
 
 function getEffect(project: Project, effectId: string): Effect {
   return requireEntity(findEffect(project, effectId), 'effect');
@@ -49,7 +51,8 @@ export function addEffect(project: Project, ownerId: string, type: EffectType): 
     throw new UserError(`A chain holds at most ${MAXIMUM_EFFECTS_PER_CHAIN} effects. Remove one first.`);
   }
   const hasFinalLimiter = ownerId === MASTER_STRIP_ID && effects[effects.length - 1]?.type === 'limiter';
-  const effect = createEffect(type, resolvePresetParams(ownerId, type, {}));
+  const keyParams = TYPES_WITH_KEY.includes(type) ? getKeyParams(project.key, project.scale) : {};
+  const effect = createEffect(type, resolvePresetParams(ownerId, type, keyParams));
   effects.splice(effects.length - Number(hasFinalLimiter), 0, effect);
   return effect.id;
 }
@@ -88,11 +91,13 @@ function getSidechainStripId(project: Project, effectId: string, role: PadRole):
   throw new UserError(`This preset needs a ${role === 'closedHat' ? 'hi-hat' : role} on another track.`);
 }
 
-/** Replaces every value and the sidechain. */
+/** Replaces the sidechain and every value but the key and scale. */
 export function applyEffectPreset(project: Project, effectId: string, preset: EffectPreset): void {
   const effect = getEffect(project, effectId);
   const { id: ownerId } = requireEntity(findEffectOwner(project, effectId), 'effect');
-  effect.params = resolvePresetParams(ownerId, effect.type, preset.params);
+  const { key = 0, scale = 0 } = effect.params;
+  const keyParams: Effect['params'] = TYPES_WITH_KEY.includes(effect.type) ? { key, scale } : {};
+  effect.params = resolvePresetParams(ownerId, effect.type, { ...keyParams, ...preset.params });
   setEffectSidechain(
     project,
     effectId,

@@ -36,6 +36,8 @@ export type TakeSender = Readonly<{
   sendTake(takeId: string, destination: TakeDestination): Promise<string | undefined>;
   /** Plays the song from the take's start with the take on its channel, without changing the project. */
   auditionTake(takeId: string, destination: TakeDestination): void;
+  /** Stops playback if it is auditioning this take. */
+  endAudition(takeId: string): void;
 }>;
 
 type Services = Readonly<{ session: Session; playback: Playback; library: LibraryService }>;
@@ -47,6 +49,8 @@ export function createTakeSender(
   { audioEngine, fileSystem, sweeper }: ServiceContext,
   { session, playback, library }: Services,
 ): TakeSender {
+  let auditionedTakeId: string | undefined;
+
   async function sendToLibrary(
     project: Project,
     takeId: string,
@@ -98,6 +102,7 @@ export function createTakeSender(
 
   return {
     sendTake,
+    endAudition: (takeId) => (takeId === auditionedTakeId ? playback.stop() : undefined),
     auditionTake(takeId, destination) {
       playback.stop();
       const channelId = destination.kind === 'channel' ? destination.channelId : undefined;
@@ -110,9 +115,11 @@ export function createTakeSender(
       playback.setMode('song');
       playback.seek(getTake(session.getProject(), takeId).startTick);
       playback.play();
+      auditionedTakeId = takeId;
       const unsubscribe = playback.store.subscribe(({ phase }) => {
         if (phase !== 'stopped') return;
         unsubscribe();
+        auditionedTakeId = undefined;
         session.clearPreview();
         playback.setMode(mode);
         playback.seek(startTick);

@@ -1,0 +1,81 @@
+// What a screen that listens shows while the microphone permission is denied.
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, G, Path } from 'react-native-svg';
+import { useRuntime } from '../../runtime/RuntimeContext';
+import { ICONS } from '../../theme/icons';
+import { FORM_ROW_HEIGHT, SPACING } from '../../theme/metrics';
+import { useColors } from '../../theme/useColors';
+import { ActionFooter } from '../controls/ActionFooter';
+import { PropertyList, PropertyRow } from '../controls/PropertyList';
+import { Text } from '../controls/Text';
+import { useLayout } from '../controls/useLayout';
+
+const FIGURE_SIZE = 210;
+const COMPACT_FIGURE_SIZE = 110;
+const TICK_COUNT = 60;
+const STEPS = ['Open your phone’s settings', 'Allow the microphone', 'Come back and record'];
+
+/** In a box from -105 to 105. Every fifth tick is longer. */
+const TICK_PATH = Array.from({ length: TICK_COUNT }, (_, index) => {
+  const angle = (2 * Math.PI * index) / TICK_COUNT;
+  const getPoint = (radius: number): string =>
+    `${(radius * Math.cos(angle)).toFixed(1)} ${(radius * Math.sin(angle)).toFixed(1)}`;
+  return `M${getPoint(92)}L${getPoint(index % 5 === 0 ? 104 : 97)}`;
+}).join('');
+
+function Figure(): ReactElement {
+  const colors = useColors();
+  const size = useLayout().isCompactHeight ? COMPACT_FIGURE_SIZE : FIGURE_SIZE;
+  return (
+    <Svg width={size} height={size} viewBox="-105 -105 210 210" aria-hidden>
+      <Path d={TICK_PATH} stroke={colors.textDisabled} />
+      <Circle r={76} fill={colors.surface} />
+      <G transform="scale(3.2) translate(-12 -12)">
+        <Path d={`${ICONS.microphone.stroke}M3 3L21 21`} fill="none" stroke={colors.text} strokeWidth={0.5} />
+      </G>
+    </Svg>
+  );
+}
+
+export function MicrophoneDenied({ onDismiss }: Readonly<{ onDismiss: () => void }>): ReactElement {
+  const { audioInput } = useRuntime().ports;
+  return (
+    <>
+      <PropertyList>
+        <View style={styles.explanation}>
+          <Figure />
+          <Text accessibilityRole="header" variant="title" style={styles.centered}>
+            The microphone is off
+          </Text>
+          <Text color="textSecondary" style={styles.centered}>
+            Tactus needs it to record takes, pads and ideas. Recordings stay on this phone.
+          </Text>
+        </View>
+        {STEPS.map((step, index) => (
+          <PropertyRow key={step} label={String(index + 1)}>
+            <Text variant="item">{step}</Text>
+          </PropertyRow>
+        ))}
+      </PropertyList>
+      <ActionFooter
+        label="Open settings"
+        note="Your project is saved"
+        onPress={audioInput.openSystemSettings}
+        secondary={{ label: 'Not now', icon: 'close', onPress: onDismiss }}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  explanation: {
+    flexGrow: 20,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.lg,
+    paddingVertical: SPACING.xl,
+    paddingHorizontal: FORM_ROW_HEIGHT - SPACING.md,
+  },
+  centered: { textAlign: 'center' },
+});

@@ -1,0 +1,78 @@
+// One take's name, timing and deletion.
+import { useState, type ReactElement } from 'react';
+import { defineInteger } from '../../core/parameterBuilders';
+import type { Sample, Take } from '../../project/schema';
+import { renameTake, setTakeOffset } from '../../recording/takeEdits';
+import { useRuntime } from '../../runtime/RuntimeContext';
+import { RETENTION_DAYS } from '../../runtime/storage/createRecentlyDeleted';
+import { BottomSheet } from '../controls/BottomSheet';
+import { PropertyBreak, PropertyLink, PropertyRow } from '../controls/PropertyList';
+import { Slider } from '../controls/Slider';
+import { Text } from '../controls/Text';
+import { RenameSheet } from '../controls/TextEntrySheet';
+import { useEditHandlers } from '../studio/useEditHandlers';
+import { formatPosition } from '../studio/TransportPosition';
+import { useOpenProject } from '../studio/useOpenProject';
+
+const TIMING = defineInteger('timing', 'Timing', 'ms', [-300, 300], 0);
+
+type TakeSheetProps = Readonly<{ take: Take; sample: Sample; onClose: () => void }>;
+
+export function TakeSheet({ take, sample, onClose }: TakeSheetProps): ReactElement {
+  const { session, messages, recentlyDeleted } = useRuntime();
+  const getEditHandlers = useEditHandlers();
+  const timeSig = useOpenProject((project) => project.timeSig);
+  const [initialOffsetMs] = useState(take.offsetMs);
+  const [isRenaming, setIsRenaming] = useState(false);
+
+  async function deleteTake(): Promise<void> {
+    const itemId = await messages.attempt(
+      recentlyDeleted.deleteTake(take.id),
+      'The take could not be deleted.',
+    );
+    if (itemId === undefined) return;
+    const restore = (): void => void messages.attempt(recentlyDeleted.restoreItem(itemId));
+    messages.showToast(`“${sample.name}” is in Recently deleted for ${RETENTION_DAYS} days.`, {
+      label: 'Restore',
+      run: restore,
+    });
+  }
+
+  return (
+    <BottomSheet
+      overline="Take"
+      title={sample.name}
+      status={`Recorded at ${formatPosition(take.startTick, timeSig)}`}
+      footer={{
+        label: 'Done',
+        note: 'The recording is untouched',
+        icon: 'check',
+        secondary: { label: 'Delete', icon: 'delete', onPress: () => void deleteTake() },
+      }}
+      onClose={onClose}
+    >
+      <PropertyBreak />
+      <PropertyLink label="Name" value={sample.name} onPress={() => setIsRenaming(true)} />
+      <PropertyRow label="Timing">
+        <Slider
+          definition={TIMING}
+          value={Math.round(initialOffsetMs - take.offsetMs)}
+          {...getEditHandlers((project, shiftMs) =>
+            setTakeOffset(project, take.id, initialOffsetMs - shiftMs),
+          )}
+        />
+        <Text variant="note" color="textSecondary">
+          If the take sounds late, move it left. Its clips follow.
+        </Text>
+      </PropertyRow>
+      {isRenaming && (
+        <RenameSheet
+          overline="Take"
+          name={sample.name}
+          onSubmit={(name) => session.applyEdit((project) => renameTake(project, take.id, name))}
+          onClose={() => setIsRenaming(false)}
+        />
+      )}
+    </BottomSheet>
+  );
+}
