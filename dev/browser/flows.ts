@@ -1,5 +1,6 @@
 // Steps that many end-to-end tests and screenshot scenes begin with.
 import type { Phone } from './openPhone';
+import { getPoint } from './touch';
 
 /** Starts on any tab and ends on Beat. */
 export async function createProject(phone: Phone, name: string, tempoBpm?: number): Promise<void> {
@@ -56,4 +57,19 @@ export async function openExport(phone: Phone): Promise<void> {
   await phone.find('button', 'Project settings').waitFor();
   await phone.tap('Export');
   await phone.find('radio', 'WAV 24').waitFor();
+}
+
+/** Starts on any tab and ends on Keys. `engineName` is as the list shows it, such as "Virtual analog". */
+export async function addInstrument(phone: Phone, engineName: string): Promise<void> {
+  await phone.tap('Keys', 'tab');
+  await phone.tap('Add instrument');
+  await phone.tap(engineName, 'radio');
+  await phone.page.getByText('Choose its engine').waitFor({ state: 'detached' });
+  await phone.find('button', 'Octave up').waitFor();
+}
+
+/** Puts one finger on each key, such as "C4", and leaves them down. */
+export async function pressKeys(phone: Phone, keyNames: readonly string[]): Promise<void> {
+  const points = await Promise.all(keyNames.map((name) => getPoint(phone.find('button', name), 0.5, 0.8)));
+  await phone.touch.press(...points);
 }

@@ -43,7 +43,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
             accessibilityLabel={name}
             aria-selected={isSelected}
             pressedColor="surface"
-            onPress={() => navigation.navigate(name)}
+            onPress={() => navigation.navigate(name, undefined, { merge: true })}
             style={styles.tab}
           >
             <Icon name={TAB_ICONS[name as keyof TabRoutes]} size={22} color={color} />

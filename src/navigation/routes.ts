@@ -2,9 +2,11 @@
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
+export type BeatViewName = 'Steps' | 'Notes';
+
 export type TabRoutes = {
   Projects: undefined;
-  Beat: undefined;
+  Beat: { view?: BeatViewName } | undefined;
   Keys: undefined;
   Arrange: undefined;
   Mix: undefined;

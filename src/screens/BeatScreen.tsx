@@ -1,16 +1,21 @@
 // The Beat tab. Each of its views renders its own StudioScreen around the shared selector.
-import { useState, type ComponentType, type ReactElement } from 'react';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { ComponentType, ReactElement } from 'react';
 import { BeatSelector, type BeatShortcut, type BeatViewProps } from '../features/beat/BeatSelector';
 import { StepsView } from '../features/beat/StepsView';
+import { NotesView } from '../features/pianoRoll/NotesView';
 import { ProjectGate } from '../features/studio/ProjectGate';
+import type { BeatViewName, TabRoutes } from '../navigation/routes';
 
-const VIEWS = { Steps: StepsView } satisfies Record<string, ComponentType<BeatViewProps>>;
-type ViewName = keyof typeof VIEWS;
+const VIEWS: Readonly<Record<BeatViewName, ComponentType<BeatViewProps>>> = {
+  Steps: StepsView,
+  Notes: NotesView,
+};
 
-const VIEW_CHOICES = (Object.keys(VIEWS) as ViewName[]).map((name) => ({ value: name, label: name }));
+const VIEW_CHOICES = (Object.keys(VIEWS) as BeatViewName[]).map((name) => ({ value: name, label: name }));
 
-export function BeatScreen(): ReactElement {
-  const [viewName, setViewName] = useState<ViewName>('Steps');
+export function BeatScreen({ route, navigation }: BottomTabScreenProps<TabRoutes, 'Beat'>): ReactElement {
+  const viewName = route.params?.view ?? 'Steps';
   const SelectedView = VIEWS[viewName];
   const shortcuts: BeatShortcut[] = [];
   return (
@@ -20,7 +25,7 @@ export function BeatScreen(): ReactElement {
           <BeatSelector
             choices={VIEW_CHOICES}
             value={viewName}
-            onChange={setViewName}
+            onChange={(view) => navigation.setParams({ view })}
             shortcuts={shortcuts}
           />
         }

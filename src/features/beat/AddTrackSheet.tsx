@@ -30,7 +30,9 @@ function listUnusedSources(project: Project, slot: number): SourceChoice[] {
   return [...instruments, ...pads].filter(({ value }) => !usedIds.has(value));
 }
 
-export function AddTrackSheet({ onClose }: Readonly<{ onClose: () => void }>): ReactElement {
+type AddTrackSheetProps = Readonly<{ onAddInstrument: () => void; onClose: () => void }>;
+
+export function AddTrackSheet({ onAddInstrument, onClose }: AddTrackSheetProps): ReactElement {
   const { session } = useRuntime();
   const { playSoundIfStopped } = useAudition();
   const slot = usePatternSlot();
@@ -43,7 +45,7 @@ export function AddTrackSheet({ onClose }: Readonly<{ onClose: () => void }>): R
     playSoundIfStopped(sourceId);
   }
 
-  const status = choices.length > 0 ? 'Choose its sound' : 'Every sound has a track. Add a kit for more.';
+  const status = choices.length > 0 ? 'Choose its sound' : 'Every sound has a track';
   return (
     <ChoiceSheet
       overline={`Pattern ${slot}`}
@@ -52,6 +54,12 @@ export function AddTrackSheet({ onClose }: Readonly<{ onClose: () => void }>): R
       choices={choices}
       value={undefined}
       onChange={addSelectedTrack}
+      footer={{
+        label: 'New instrument',
+        note: 'With its own track',
+        icon: 'keys',
+        afterClose: onAddInstrument,
+      }}
       onClose={onClose}
     />
   );

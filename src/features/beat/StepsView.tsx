@@ -9,6 +9,7 @@ import { SPACING } from '../../theme/metrics';
 import type { MenuAction } from '../controls/ActionList';
 import { EmptyState } from '../controls/EmptyState';
 import { useLayout } from '../controls/useLayout';
+import { AddInstrumentSheet } from '../keys/AddInstrumentSheet';
 import { StudioScreen } from '../studio/StudioScreen';
 import { useNoteRecording } from '../studio/useNoteRecording';
 import { useOpenProject } from '../studio/useOpenProject';
@@ -30,7 +31,7 @@ import { usePatternSlot, useSelectedPattern, useTrack } from './useBeatData';
 type OpenSheet = Readonly<
   | { kind: 'step'; index: number }
   | { kind: 'pattern'; slot: number }
-  | { kind: 'tracks' | 'addTrack' | 'kit' }
+  | { kind: 'tracks' | 'addTrack' | 'addInstrument' | 'kit' }
 >;
 
 export function StepsView({ selector, menuItems }: BeatViewProps): ReactElement {
@@ -144,7 +145,10 @@ export function StepsView({ selector, menuItems }: BeatViewProps): ReactElement 
       {sheet?.kind === 'tracks' && (
         <TrackListSheet trackId={trackId} onAddTrack={showAddTrack} onClose={closeSheet} />
       )}
-      {sheet?.kind === 'addTrack' && <AddTrackSheet onClose={closeSheet} />}
+      {sheet?.kind === 'addTrack' && (
+        <AddTrackSheet onAddInstrument={() => setSheet({ kind: 'addInstrument' })} onClose={closeSheet} />
+      )}
+      {sheet?.kind === 'addInstrument' && <AddInstrumentSheet onClose={closeSheet} />}
       {sheet?.kind === 'kit' && kitId !== undefined && <FactoryKitSheet kitId={kitId} onClose={closeSheet} />}
     </StudioScreen>
   );

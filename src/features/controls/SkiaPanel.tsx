@@ -5,10 +5,16 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import monoMediumFile from '../../../assets/fonts/IBMPlexMono-Medium.ttf';
 import monoFile from '../../../assets/fonts/IBMPlexMono-Regular.ttf';
+import serifItalicFile from '../../../assets/fonts/CMUSerif-Italic.ttf';
 import serifFile from '../../../assets/fonts/CMUSerif-Roman.ttf';
 import { useMeasuredSize, type Size } from './useMeasuredSize';
 
-const FONT_FILES = { mono: monoFile, monoMedium: monoMediumFile, serif: serifFile } as const;
+const FONT_FILES = {
+  mono: monoFile,
+  monoMedium: monoMediumFile,
+  serif: serifFile,
+  serifItalic: serifItalicFile,
+} as const;
 
 /** Returns null until the file has loaded; Skia's Text accepts that. */
 export function useSkiaFont(family: keyof typeof FONT_FILES, size: number): SkFont | null {

@@ -13,6 +13,8 @@ export type EngineDefinition = Readonly<{
   label: string;
   /** For the row of engine names. */
   shortLabel: string;
+  /** What it is good for, in a musician's words. */
+  summary: string;
   parameters: readonly ParameterDefinition[];
   /** Every parameter is in exactly one. The panel shows the first three. */
   sections: readonly EngineSection[];

@@ -36,6 +36,7 @@ function defineOperatorSection(operatorNumber: number, level: number): SectionSo
 export const FM_ENGINE = defineEngine({
   label: 'FM',
   shortLabel: 'FM',
+  summary: 'Tines, bells and metal',
   mainParameterIds: ['depth', 'op2Ratio', 'op2Decay', 'feedback', 'attack', 'decay', 'sustain', 'release'],
   sections: [
     {

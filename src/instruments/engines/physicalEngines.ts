@@ -29,6 +29,7 @@ export const MODEL = {
 export const PLUCK_ENGINE = defineEngine({
   label: 'Pluck',
   shortLabel: 'Pluck',
+  summary: 'Harps and picked strings',
   mainParameterIds: ['brightness', 'position', 'ring', 'damping', 'body', 'width', 'attack', 'release'],
   sections: [
     {
@@ -63,6 +64,7 @@ export const PLUCK_ENGINE = defineEngine({
 export const MODELLED_ENGINE = defineEngine({
   label: 'Modelled',
   shortLabel: 'Modelled',
+  summary: 'Piano, guitar, mallets, flute',
   mainParameterIds: ['hardness', 'character', 'noise', 'body', 'tremolo', 'vibrato', 'attack', 'release'],
   sections: [
     {

@@ -37,6 +37,7 @@ const WAVE_LABELS = ['Saw', 'Pulse', 'Triangle', 'Sine'];
 export const WAVETABLE_ENGINE = defineEngine({
   label: 'Wavetable',
   shortLabel: 'Wavetable',
+  summary: 'Moving, modern tones',
   mainParameterIds: [
     'position',
     'positionEnvelope',
@@ -81,6 +82,7 @@ export const WAVETABLE_ENGINE = defineEngine({
 export const ANALOG_ENGINE = defineEngine({
   label: 'Virtual analog',
   shortLabel: 'Analog',
+  summary: 'Brass, strings and leads',
   mainParameterIds: [
     'cutoff',
     'resonance',
@@ -118,6 +120,7 @@ export const ANALOG_ENGINE = defineEngine({
 export const BASS_ENGINE = defineEngine({
   label: 'Bass',
   shortLabel: 'Bass',
+  summary: '808, acid and reese',
   mainParameterIds: ['shape', 'sub', 'drive', 'glide', 'cutoff', 'resonance', 'filterEnvelope', 'decay'],
   sections: [
     {
@@ -143,6 +146,7 @@ export const BASS_ENGINE = defineEngine({
 export const PAD_ENGINE = defineEngine({
   label: 'Pad',
   shortLabel: 'Pad',
+  summary: 'Wide, slow chords',
   mainParameterIds: ['ensemble', 'movement', 'shimmer', 'air', 'cutoff', 'width', 'attack', 'release'],
   sections: [
     {
@@ -170,6 +174,7 @@ export const PAD_ENGINE = defineEngine({
 export const EXPERIMENTAL_ENGINE = defineEngine({
   label: 'Experimental',
   shortLabel: 'Experimental',
+  summary: 'Folds, vowels and grains',
   mainParameterIds: [
     'color',
     'texture',

@@ -1,0 +1,46 @@
+// Keys: its empty state, panels and sheets.
+import { addInstrument, createProject, pressKeys } from '../../browser/flows';
+import type { Scene } from '../Scene';
+
+export const SCENES: Scene[] = [
+  {
+    names: ['keys-empty', 'keys', 'keys-section', 'keys-presets', 'keys-modelled', 'keys-hybrid', 'keys-pad'],
+    async run(phone, capture) {
+      await createProject(phone, 'Night Ferry');
+      await phone.tap('Keys', 'tab');
+      await capture('keys-empty');
+      await addInstrument(phone, 'Virtual analog');
+      await pressKeys(phone, ['C4', 'E4', 'A4']);
+      await capture('keys');
+      await phone.touch.release();
+      await phone.tap('Edit Filter');
+      await capture('keys-section');
+      await phone.tap('Done');
+      await phone.tap('Harbour Brass');
+      await capture('keys-presets');
+      await phone.tap('Close');
+      await phone.tap('Modelled', 'radio');
+      await phone.tap('Expression', 'switch');
+      await phone.tap(/^Lock to/, 'switch');
+      await capture('keys-modelled');
+      await phone.tap('Hybrid', 'radio');
+      await phone.tap('Arpeggiator settings', 'switch');
+      await phone.tap('Up/down', 'radio');
+      await capture('keys-hybrid');
+      await phone.tap(/^Pad: /, 'radio');
+      await capture('keys-pad');
+    },
+  },
+  ...(['landscape', 'small'] as const).map((viewport): Scene => ({
+    names: [`keys-${viewport}`, `keys-arpeggiator-${viewport}`],
+    options: { viewport },
+    async run(phone, capture) {
+      await createProject(phone, 'Night Ferry');
+      await addInstrument(phone, 'Wavetable');
+      await capture(`keys-${viewport}`);
+      await phone.tap('Hybrid', 'radio');
+      await phone.tap('Arpeggiator settings', 'switch');
+      await capture(`keys-arpeggiator-${viewport}`);
+    },
+  })),
+];

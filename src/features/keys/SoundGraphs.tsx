@@ -1,0 +1,136 @@
+// The drawn part of an engine's panel: three sections side by side, or a hybrid's morph between its sides.
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { findById } from '../../core/arrays';
+import type { EngineSection } from '../../instruments/engines/engineDefinition';
+import { ENGINE_DEFINITIONS } from '../../instruments/engines/engineDefinitions';
+import { MORPH_PARAMETER } from '../../instruments/soundParameters';
+import { getSynthPart, type HybridSide, type SynthPart } from '../../instruments/synthParts';
+import type { Instrument } from '../../project/schema';
+import { CELL_GAP, SPACING } from '../../theme/metrics';
+import { createThemedStyles } from '../../theme/useColors';
+import { Icon } from '../controls/Icon';
+import { Slider } from '../controls/Slider';
+import { Text } from '../controls/Text';
+import { Touchable } from '../controls/Touchable';
+import type { Size } from '../controls/useMeasuredSize';
+import { useParameter } from '../mixer/useParameter';
+import { SoundCanvas } from './SoundCanvas';
+import { drawMorph, drawSection, type Drawing } from './soundDrawings';
+import { usePresets } from './usePresets';
+
+const GRAPH_COUNT = 3;
+const CAPTION_HEIGHT = 32;
+const PADDING = 10;
+
+function listShownSections({ engine }: SynthPart): readonly EngineSection[] {
+  return ENGINE_DEFINITIONS[engine].sections.slice(0, GRAPH_COUNT);
+}
+
+function listSectionDrawings(instrument: Instrument, size: Size): Drawing[] {
+  const part = getSynthPart(instrument);
+  const cellPitch = (size.width + CELL_GAP) / GRAPH_COUNT;
+  const frame = {
+    y: CAPTION_HEIGHT,
+    width: cellPitch - CELL_GAP - 2 * PADDING,
+    height: size.height - CAPTION_HEIGHT - PADDING,
+  };
+  return listShownSections(part).map((section, index) =>
+    drawSection({ ...frame, x: index * cellPitch + PADDING }, part, section),
+  );
+}
+
+function listMorphDrawings(instrument: Instrument, size: Size): Drawing[] {
+  const frame = {
+    x: PADDING,
+    y: PADDING,
+    width: size.width - 2 * PADDING,
+    height: size.height - 2 * PADDING,
+  };
+  return [drawMorph(frame, getSynthPart(instrument, 'a'), getSynthPart(instrument, 'b'), instrument.morph)];
+}
+
+type SectionGraphsProps = Readonly<{ instrument: Instrument; onOpenSection: (sectionId: string) => void }>;
+
+export function SectionGraphs({ instrument, onOpenSection }: SectionGraphsProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.sections}>
+      {listShownSections(getSynthPart(instrument)).map(({ id, label }) => (
+        <Touchable
+          key={id}
+          accessibilityLabel={`Edit ${label}`}
+          onPress={() => onOpenSection(id)}
+          style={styles.cell}
+        >
+          <Text variant="label" weight="bold" numberOfLines={1} style={styles.fill}>
+            {label}
+          </Text>
+          <Icon name="next" size={14} color="textSecondary" />
+        </Touchable>
+      ))}
+      <SoundCanvas instrumentId={instrument.id} listDrawings={listSectionDrawings} />
+    </View>
+  );
+}
+
+type MorphGraphProps = Readonly<{ instrument: Instrument; onOpenSide: (side: HybridSide) => void }>;
+
+function SideButton({
+  instrument,
+  side,
+  onOpenSide,
+}: MorphGraphProps & Readonly<{ side: HybridSide }>): ReactElement {
+  const styles = useStyles();
+  const { engine } = getSynthPart(instrument, side);
+  const name = findById(usePresets(engine), instrument.sides?.[side].presetId)?.name ?? 'Custom';
+  return (
+    <Touchable
+      accessibilityLabel={`Side ${side.toUpperCase()}, ${name}`}
+      onPress={() => onOpenSide(side)}
+      style={[styles.side, side === 'b' && styles.sideB]}
+    >
+      <Text variant="label" color="textSecondary" numberOfLines={1}>
+        {`${side} · ${ENGINE_DEFINITIONS[engine].shortLabel}`}
+      </Text>
+      <Text variant="smallName" numberOfLines={1}>
+        {name}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function MorphGraph(props: MorphGraphProps): ReactElement {
+  const styles = useStyles();
+  const morph = useParameter({ targetId: props.instrument.id, param: MORPH_PARAMETER.id });
+  return (
+    <View style={styles.fill}>
+      <View style={styles.surface}>
+        <SoundCanvas instrumentId={props.instrument.id} listDrawings={listMorphDrawings} />
+        <SideButton {...props} side="a" />
+        <SideButton {...props} side="b" />
+      </View>
+      <View style={styles.morph}>
+        <Text variant="name">A</Text>
+        <Slider {...morph} valuePlacement="none" style={styles.fill} />
+        <Text variant="name">B</Text>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  fill: { flex: 1 },
+  sections: { flex: 1, flexDirection: 'row', gap: CELL_GAP },
+  cell: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    padding: SPACING.sm,
+    backgroundColor: colors.surface,
+  },
+  surface: { flex: 1, backgroundColor: colors.surface },
+  side: { position: 'absolute', maxWidth: '50%', padding: SPACING.sm },
+  sideB: { right: 0, bottom: 0, alignItems: 'flex-end' },
+  morph: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+}));
