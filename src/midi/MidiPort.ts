@@ -29,7 +29,7 @@ export type MidiEvent = ConnectionEvent | MidiInputEvent;
 export type MidiTransportEvent =
   ConnectionEvent | (Readonly<{ type: 'packet'; bytes: Iterable<number> }> & Arrival);
 
-/** `searching` reports peripherals until it is stopped. `finished` means that the system ran its own search screen. */
+/** `searching` reports peripherals until it is stopped. `finished` means that the system shows its own screen. */
 export type BluetoothSearchOutcome =
   'searching' | 'finished' | 'permissionDenied' | 'bluetoothOff' | 'locationOff' | 'unsupported';
 
