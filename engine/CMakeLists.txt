@@ -4,7 +4,7 @@ project(TactusEngine CXX)
 
 file(GLOB_RECURSE ENGINE_SOURCES CONFIGURE_DEPENDS ${CMAKE_CURRENT_SOURCE_DIR}/*.cpp)
 list(FILTER ENGINE_SOURCES EXCLUDE REGEX "^${CMAKE_CURRENT_SOURCE_DIR}/(bindings|tests)/")
-list(APPEND ENGINE_SOURCES bindings/posix/PosixFileSystem.cpp)
+list(APPEND ENGINE_SOURCES bindings/posix/PosixFileSystem.cpp bindings/posix/ThreadPool.cpp)
 
 add_library(tactus_engine STATIC ${ENGINE_SOURCES})
 target_include_directories(tactus_engine PUBLIC ${CMAKE_CURRENT_SOURCE_DIR})

@@ -145,7 +145,7 @@ std::shared_ptr<Source> GraphModel::createSource(const Json& config) {
                          .addItem(range.isReversed)
                          .addItem(range.isLooped);
     sample =
-        getSharedTask<SampleBuffer>(files_, streams_, key.serialize(), config["path"].getString(), range);
+        getSharedTask<SampleBuffer>(samples_, streams_, key.serialize(), config["path"].getString(), range);
     instrument = std::make_unique<Sampler>(sample, range.isLooped   ? SamplerPlayMode::loop
                                                    : mode == "gate" ? SamplerPlayMode::gate
                                                                     : SamplerPlayMode::oneShot);
@@ -194,11 +194,12 @@ void GraphModel::removeUnusedParts() {
   }
   sources_.swap(usedSources);
   effects_.swap(usedEffects);
-  std::erase_if(files_, [](const auto& entry) { return entry.second.expired(); });
+  for (auto* tasks : {&samples_, &streamedFiles_})
+    std::erase_if(*tasks, [](const auto& entry) { return entry.second.expired(); });
 }
 
 std::shared_ptr<StreamedFile> GraphModel::getStreamedFile(const std::string& path) {
-  return getSharedTask<StreamedFile>(files_, streams_, path, path);
+  return getSharedTask<StreamedFile>(streamedFiles_, streams_, path, path);
 }
 
 void GraphModel::setPreview(const Json& command) {
@@ -242,9 +243,18 @@ void GraphModel::stopRecording(const std::string& path) {
 }
 
 void GraphModel::retryFiles() {
-  for (const auto& [key, weakTask] : files_) {
-    if (const std::shared_ptr<StreamTask> task = weakTask.lock()) task->clearFailure();
+  for (const auto* tasks : {&samples_, &streamedFiles_}) {
+    for (const auto& [key, weakTask] : *tasks) {
+      if (const std::shared_ptr<StreamTask> task = weakTask.lock()) task->clearFailure();
+    }
   }
+}
+
+void GraphModel::keepClipsOfNodes(size_t firstNode, size_t endNode) {
+  std::erase_if(audioClips_, [&](const auto& entry) {
+    const auto node = nodes_.find(entry.second.description["nodeId"].getString());
+    return node == nodes_.end() || node->second.index < firstNode || node->second.index >= endNode;
+  });
 }
 
 int GraphModel::getHandle(std::string_view id) const {

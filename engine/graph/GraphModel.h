@@ -56,6 +56,11 @@ class GraphModel {
   // Tries again to load the files that failed.
   void retryFiles();
 
+  // For the stages of an export. Call shareSamples before the first update, and keepClipsOfNodes after a
+  // link.
+  void shareSamples(const GraphModel& other) { samples_ = other.samples_; }
+  void keepClipsOfNodes(size_t firstNode, size_t endNode);
+
   // Wires the current objects into a new graph.
   std::unique_ptr<Graph> linkGraph();
 
@@ -98,7 +103,8 @@ class GraphModel {
   IdMap<AudioClipModel> audioClips_;
   IdMap<LaneModel> lanes_;
   // Sample ranges and streamed files, shared by everything that plays them.
-  IdMap<std::weak_ptr<StreamTask>> files_;
+  IdMap<std::weak_ptr<StreamTask>> samples_;
+  IdMap<std::weak_ptr<StreamTask>> streamedFiles_;
   std::shared_ptr<const Preview> preview_;
   std::vector<Recording> recordings_;
   std::string spectrumTapId_;

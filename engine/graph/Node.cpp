@@ -75,9 +75,7 @@ bool Node::collectInputs(const NodeWiring& wiring, const NodeContext& context) {
   if (const AudioBlock* clips = wiring.clipPlayer ? wiring.clipPlayer->finishBlock() : nullptr)
     addInput(*clips, 1, 1);
   if (wiring.monitorsInput && context.input != nullptr) addInput(*context.input, 1, 1);
-  const bool hasInput = hasInput_;
-  hasInput_ = false;
-  return hasInput;
+  return takeInput() != nullptr;
 }
 
 void Node::processBlock(const NodeWiring& wiring, const NodeContext& context) {
@@ -85,8 +83,7 @@ void Node::processBlock(const NodeWiring& wiring, const NodeContext& context) {
   // A compressor follows its sidechain through silence, so that it is already ducking when sound arrives.
   const bool hasSidechain =
       std::any_of(wiring.effects.begin(), wiring.effects.end(), [this](const ChainedEffect& effect) {
-        return effect.sidechain != nullptr && effect.sidechain != this && effect.sidechain->isAwake_ &&
-               effect.sidechain->silentFrames_ == 0;
+        return effect.sidechain != nullptr && effect.sidechain != this && effect.sidechain->isSounding();
       });
   if (!hasInput && !hasSidechain && !isAwake_) {
     output_ = nullptr;

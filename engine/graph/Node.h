@@ -1,6 +1,8 @@
 // One strip of the graph: it sums its inputs, runs its effects, applies fader and pan, and feeds other nodes.
 #pragma once
 
+#include <utility>
+
 #include "dsp/StereoGain.h"
 #include "graph/ClipPlayer.h"
 #include "graph/EffectSlot.h"
@@ -75,6 +77,17 @@ class Node {
   void processBlock(const NodeWiring& wiring, const NodeContext& context);
   // The post-fader signal of the last block, or null when the node was silent.
   const AudioBlock* getOutput() const { return output_; }
+
+  // As a sidechain: whether the last block had sound, and that block before the fader.
+  bool isSounding() const { return isAwake_ && silentFrames_ == 0; }
+  const AudioBlock& getSidechain() const { return sidechainBlock_; }
+
+  // For a node that another engine renders. takeInput returns the sum added so far, or null, and clears it.
+  const AudioBlock* takeInput() { return std::exchange(hasInput_, false) ? &block_ : nullptr; }
+  void setSidechain(const AudioBlock& block, bool isSounding) {
+    sidechainBlock_ = block;
+    isAwake_ = isSounding;
+  }
 
   // A rewired node fades out before the new graph takes over, and fades in after.
   void setFadedOut(bool isFadedOut) { fadeTarget_ = isFadedOut ? 0 : 1; }

@@ -42,11 +42,12 @@ class Renderer {
   // Takes a new graph and the queued events, and schedules the block's notes, clips and automation.
   void prepareBlock();
   void renderNodes(size_t firstIndex, size_t endIndex, const AudioBlock* input = nullptr);
+  // Asks for the audio that `request` starts with. Returns true once it has loaded.
+  bool isReadyToPlay(const PlayRequest& request);
 
  private:
   void adoptGraph(const Graph& graph);
   void applyEvents(uint32_t eventCount);
-  bool isReadyToPlay(const PlayRequest& request);
   void playSongParts();
   void clearAutomation();
   void mixOutput(AudioBlock& output);

@@ -5,6 +5,7 @@
 
 #include "api/Json.h"
 #include "files/AudioFileReader.h"
+#include "jobs/TaskPool.h"
 
 namespace tactus {
 
@@ -18,6 +19,8 @@ class Job {
   // A few milliseconds of work. Returns `pending` while there is more, and `none` once `result` is complete.
   virtual ErrorCode runStep() = 0;
 
+  // Set before startJob. Null when the host has no threads to lend.
+  TaskPool* taskPool = nullptr;
   // 0-1.
   double progress = 0;
   Json result = Json::createObject();

@@ -16,6 +16,7 @@ ErrorCode JobRunner::startJob() {
   type_ = request["type"].getString();
   job_ = createJob(type_);
   if (!job_) return ErrorCode::invalidRequest;
+  job_->taskPool = taskPool_;
   TACTUS_RETURN_ON_ERROR(job_->startJob(request, files_));
   return ErrorCode::pending;
 }

@@ -9,8 +9,13 @@ namespace tactus {
 // One thread at a time. Different runners may run on different threads.
 class JobRunner {
  public:
-  JobRunner(int jobId, std::string requestJson, FileSystem& files, NotificationSink& sink)
-      : jobId_(jobId), requestJson_(std::move(requestJson)), files_(files), sink_(sink) {}
+  JobRunner(int jobId, std::string requestJson, FileSystem& files, NotificationSink& sink,
+            TaskPool* taskPool = nullptr)
+      : jobId_(jobId),
+        requestJson_(std::move(requestJson)),
+        files_(files),
+        sink_(sink),
+        taskPool_(taskPool) {}
 
   // Returns false once the job has posted `jobDone` or `jobFailed`.
   bool runJobStep();
@@ -27,6 +32,7 @@ class JobRunner {
   std::string type_;
   FileSystem& files_;
   NotificationSink& sink_;
+  TaskPool* taskPool_;
   std::unique_ptr<Job> job_;
   double reportedProgress_ = 0;
 };

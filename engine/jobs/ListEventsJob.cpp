@@ -10,7 +10,8 @@ namespace {
 class ListEventsJob : public Job {
  public:
   ErrorCode startJob(const Json& request, FileSystem& /*files*/) override {
-    TACTUS_RETURN_ON_ERROR(engine_.loadRequest(request));
+    TACTUS_RETURN_ON_ERROR(engine_.loadGraph(request["graph"]));
+    TACTUS_RETURN_ON_ERROR(engine_.requestScope(request["scope"]));
     engine_.renderer.getPerformance().startRequestedPlayback(engine_.getGraph());
     return ErrorCode::none;
   }

@@ -2,12 +2,24 @@
 
 namespace tactus {
 
-ErrorCode OfflineEngine::loadRequest(const Json& request) {
-  if (!model.applyUpdate(request["graph"]).empty()) return ErrorCode::invalidRequest;
+void OfflineEngine::adoptModel() {
   renderer.getGraphs().submitGraph(model.linkGraph());
   renderer.prepareBlock();
+}
 
-  const Json& scope = request["scope"];
+ErrorCode OfflineEngine::loadGraph(const Json& graph) {
+  if (!model.applyUpdate(graph).empty()) return ErrorCode::invalidRequest;
+  adoptModel();
+  return ErrorCode::none;
+}
+
+void OfflineEngine::keepClipsOfNodes(size_t firstNode, size_t endNode) {
+  model.keepClipsOfNodes(firstNode, endNode);
+  adoptModel();
+  renderer.getGraphs().freeRetiredGraphs();
+}
+
+ErrorCode OfflineEngine::requestScope(const Json& scope) {
   playRequest = {.isSong = scope["type"].getString() == "song",
                  .startTick = scope["startTick"].getNumber(),
                  .endTick = scope["endTick"].getNumber()};

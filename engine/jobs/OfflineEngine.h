@@ -10,18 +10,23 @@ class OfflineEngine {
  public:
   explicit OfflineEngine(float sampleRate) : model(sampleRate, streams), renderer(sampleRate) {}
 
-  // Loads the request's `graph` and asks to play its `scope` once.
-  ErrorCode loadRequest(const Json& request);
+  ErrorCode loadGraph(const Json& graph);
+  // Drops the audio clips of every node outside the range, which another engine renders.
+  void keepClipsOfNodes(size_t firstNode, size_t endNode);
+  // Asks to play `scope` once.
+  ErrorCode requestScope(const Json& scope);
   // A missing file plays as silence, as it does live; any other failure ends the export.
   ErrorCode serviceStreams(FileSystem& files);
 
   const Graph& getGraph() { return renderer.getGraphs().getGraph(); }
-  bool isWaitingForAudio() { return renderer.getPerformance().getPlayRequest().has_value(); }
 
   StreamScheduler streams;
   GraphModel model;
   Renderer renderer;
   PlayRequest playRequest;
+
+ private:
+  void adoptModel();
 };
 
 }  // namespace tactus

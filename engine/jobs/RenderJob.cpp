@@ -1,12 +1,10 @@
 // Renders a scope of a graph to WAV files, one for each requested node, in one pass.
 #include "jobs/Job.h"
-#include "jobs/OfflineEngine.h"
-#include "jobs/RenderOutput.h"
+#include "jobs/RenderPipeline.h"
 
 namespace tactus {
 namespace {
 
-constexpr int kRenderBlocksPerStep = 64;
 // A tail that is still sounding after this long is faded out.
 constexpr double kMaximumTailSeconds = 30;
 constexpr double kTailFadeSeconds = 1;
@@ -23,12 +21,12 @@ class RenderJob : public Job {
     const int bitDepth = request["bitDepth"].getInt();
     if (sampleRate_ < 8000 || sampleRate_ > 384000 || (bitDepth != 16 && bitDepth != 24 && bitDepth != 32))
       return ErrorCode::invalidRequest;
-    engine_ = std::make_unique<OfflineEngine>(static_cast<float>(sampleRate_));
-    TACTUS_RETURN_ON_ERROR(engine_->loadRequest(request));
+    TACTUS_RETURN_ON_ERROR(pipeline_.loadRequest(request, sampleRate_, files, taskPool));
 
-    const Timing& timing = engine_->getGraph().song.timing;
-    scopeFrames_ = convertToFrames((engine_->playRequest.endTick - engine_->playRequest.startTick) * 60 /
-                                   (timing.tempoBpm * kTicksPerQuarter));
+    const Timing& timing = pipeline_.getEngine().getGraph().song.timing;
+    scopeFrames_ = convertToFrames(
+        (pipeline_.getEngine().playRequest.endTick - pipeline_.getEngine().playRequest.startTick) * 60 /
+        (timing.tempoBpm * kTicksPerQuarter));
     hasTail_ = request["tailMode"].getString() != "cut";
     isWrapped_ = request["tailMode"].getString() == "wrap";
     if (isWrapped_ && scopeFrames_ > convertToFrames(kMaximumWrapSeconds)) return ErrorCode::tooLong;
@@ -36,16 +34,18 @@ class RenderJob : public Job {
   }
 
   ErrorCode runStep() override {
-    TACTUS_RETURN_ON_ERROR(engine_->serviceStreams(*files_));
-    for (int block = 0; block < kRenderBlocksPerStep; ++block) {
-      engine_->renderer.prepareBlock();
-      if (engine_->isWaitingForAudio()) return ErrorCode::pending;
-      engine_->renderer.renderNodes(0, engine_->getGraph().nodes.size());
-      for (const auto& output : outputs_) output->file.addBlock(output->node->getOutput());
-      renderedFrames_ += kBlockFrames;
-    }
+    return pipeline_.runStep([](void* job) { return static_cast<RenderJob*>(job)->writeStep(); }, this);
+  }
 
-    const int64_t availableFrames = renderedFrames_ - engine_->getGraph().getLatencyFrames();
+ private:
+  struct NodeOutputFile {
+    std::string path;
+    RenderOutput file;
+  };
+
+  ErrorCode writeStep() {
+    const int64_t availableFrames =
+        pipeline_.getRenderedFrames() - pipeline_.getEngine().getGraph().getLatencyFrames();
     const int64_t capFrame = scopeFrames_ + convertToFrames(kMaximumTailSeconds);
     const int64_t endFrame = hasTail_ ? std::max(scopeFrames_, getAudibleEndFrame()) : scopeFrames_;
     if (availableFrames >= endFrame + (hasTail_ ? getQuietFrames() : 0) && (!hasTail_ || !hasActiveVoices()))
@@ -60,23 +60,16 @@ class RenderJob : public Job {
     return ErrorCode::pending;
   }
 
- private:
-  struct NodeOutputFile {
-    const Node* node = nullptr;
-    std::string path;
-    RenderOutput file;
-  };
-
   int64_t convertToFrames(double seconds) const { return std::llround(seconds * sampleRate_); }
-  bool hasActiveVoices() const { return engine_->renderer.getStatus().activeVoiceCount > 0; }
+  bool hasActiveVoices() const { return pipeline_.getActivity().voiceCount > 0; }
 
   ErrorCode createOutputs(const Json& descriptions, WavSettings settings) {
     for (const Json& description : descriptions.getItems()) {
-      const auto model = engine_->model.getNodes().find(description["nodeId"].getString());
-      if (model == engine_->model.getNodes().end()) return ErrorCode::invalidRequest;
+      const auto model = pipeline_.getEngine().model.getNodes().find(description["nodeId"].getString());
+      if (model == pipeline_.getEngine().model.getNodes().end()) return ErrorCode::invalidRequest;
       const NodeWiring& wiring = model->second.wiring;
       NodeOutputFile& output = *outputs_.emplace_back(std::make_unique<NodeOutputFile>());
-      output.node = wiring.node.get();
+      pipeline_.addOutput(model->second.index, output.file);
       output.path = description["path"].getString();
       // Stems that shared one dither would add it up coherently.
       ++settings.ditherSeed;
@@ -93,13 +86,8 @@ class RenderJob : public Job {
     return frame;
   }
 
-  // The longest gap between two echoes.
   int64_t getQuietFrames() const {
-    int64_t frames = convertToFrames(kMinimumQuietSeconds);
-    for (const NodeWiring& wiring : engine_->getGraph().nodes) {
-      if (wiring.node->isAwake()) frames = std::max<int64_t>(frames, wiring.getMemoryFrames());
-    }
-    return frames;
+    return std::max<int64_t>(convertToFrames(kMinimumQuietSeconds), pipeline_.getActivity().memoryFrames);
   }
 
   ErrorCode finishFiles(int64_t endFrame, int64_t fadeFrames) {
@@ -130,11 +118,10 @@ class RenderJob : public Job {
   }
 
   FileSystem* files_ = nullptr;
-  std::unique_ptr<OfflineEngine> engine_;
+  RenderPipeline pipeline_;
   std::vector<std::unique_ptr<NodeOutputFile>> outputs_;
   int sampleRate_ = 0;
   int64_t scopeFrames_ = 0;
-  int64_t renderedFrames_ = 0;
   bool hasTail_ = false;
   bool isWrapped_ = false;
 };
