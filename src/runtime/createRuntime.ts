@@ -6,12 +6,15 @@ import type { Ports } from '../platform/Ports';
 import { createAudioSweeper, type AudioSweeper } from '../storage/audioSweeper';
 import { discardPath } from '../storage/files';
 import { TEMPORARY_DIRECTORY } from '../storage/layout';
+import { followAudioDemand } from './audioLifecycle/followAudioDemand';
 import { suggestBufferOnUnderrun } from './bufferSuggestion';
 import { createExports, type Exports } from './export/createExports';
 import { createPackages, type Packages } from './export/createPackages';
+import { importIncomingFiles } from './importIncomingFiles';
 import { createImporter, type Importer } from './library/createImporter';
 import { createLibrary, type LibraryService } from './library/createLibrary';
 import { createMessages, type Messages } from './messages';
+import { createMidi, type Midi } from './midi/createMidi';
 import { createPerformance, type Performance } from './performance/createPerformance';
 import { createPlayback, type Playback } from './playback/createPlayback';
 import { createProjects, type Projects } from './projects/createProjects';
@@ -29,6 +32,7 @@ export type Runtime = Recording &
     session: Session;
     playback: Playback;
     performance: Performance;
+    midi: Midi;
     projects: Projects;
     factorySounds: FactorySounds;
     library: LibraryService;
@@ -63,6 +67,10 @@ export function createRuntime(ports: Ports): Runtime {
   const library = createLibrary(context);
   const recentlyDeleted = createRecentlyDeleted(context, { session, projects, library });
   const recording = createRecording(context, { session, playback, projects, library });
+  const midi = createMidi(context, session, performance);
+  const importer = createImporter(context, library);
+  const exportService = createExports(context, session);
+  const packages = createPackages(context, projects, library);
   const autosaves = [projects.autosave, library.autosave];
 
   sweeper.addRoots(session.listAudioPaths);
@@ -88,11 +96,12 @@ export function createRuntime(ports: Ports): Runtime {
     projects,
     factorySounds,
     library,
-    importer: createImporter(context, library),
+    midi,
+    importer,
     peaks: createPeaks(audioEngine),
-    exports: createExports(context, session),
+    exports: exportService,
     storageUsage: createStorageUsage(context, { session, projects, library }),
-    packages: createPackages(context, projects, library),
+    packages,
     recentlyDeleted,
     sweeper,
     async start() {
@@ -102,6 +111,11 @@ export function createRuntime(ports: Ports): Runtime {
         library.load(),
       ]);
       await recording.recorder.recoverRecordings();
+      midi.startListening();
+      subscriptions.push(
+        followAudioDemand(context, { playback, performance, exports: exportService }),
+        importIncomingFiles(context, { importer, packages }),
+      );
       void messages.attempt(
         recentlyDeleted.deleteExpiredItems(),
         'Recently deleted could not be cleaned up.',

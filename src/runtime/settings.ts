@@ -25,6 +25,7 @@ const settingsSchema = z.object({
   isScaleLocked: z.boolean().catch(false),
   /** By audio route id. */
   recordingOffsets: z.record(z.string(), recordingOffsetSchema).catch({}),
+  disabledMidiDeviceNames: z.array(z.string()).catch([]),
   lastProjectId: z.string().optional().catch(undefined),
 });
 

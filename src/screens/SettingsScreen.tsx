@@ -2,6 +2,7 @@
 import type { ReactElement } from 'react';
 import { FormScreen } from '../features/controls/FormScreen';
 import { PropertyBreak } from '../features/controls/PropertyList';
+import { MidiSettings } from '../features/midi/MidiSettings';
 import { RecordingOffsetSettings } from '../features/recording/RecordingOffsetSettings';
 import { AboutSettings, APP_VERSION } from '../features/settings/AboutSettings';
 import { AppMark } from '../features/settings/AppMark';
@@ -31,6 +32,8 @@ export function SettingsScreen(): ReactElement {
       <BufferSetting />
       <GroupBreak />
       <RecordingOffsetSettings />
+      <GroupBreak />
+      <MidiSettings />
       <GroupBreak />
       <BitDepthSetting />
       <GroupBreak />

@@ -18,6 +18,7 @@ import { IconButton } from '../controls/IconButton';
 import { PropertyRow } from '../controls/PropertyList';
 import { Text } from '../controls/Text';
 import { useMeasuredSize } from '../controls/useMeasuredSize';
+import { MidiLearnButton } from '../midi/MidiLearnButton';
 import { useOpenProject } from '../studio/useOpenProject';
 
 const MOVE_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -78,6 +79,7 @@ export function SlotRow({ slot, index, slotCount, drag }: SlotRowProps): ReactEl
           <Text variant="item" numberOfLines={1} style={styles.name}>
             {parameterName}
           </Text>
+          <MidiLearnButton slot={slot} name={name} />
           <IconButton
             icon="close"
             size={16}

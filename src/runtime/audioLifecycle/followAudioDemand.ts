@@ -2,13 +2,18 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import type { AudioDemand, AudioOutputEvent } from '../../platform/AudioOutput';
 import type { Exports } from '../export/createExports';
+import type { Performance } from '../performance/createPerformance';
 import type { Playback } from '../playback/createPlayback';
 import type { ServiceContext } from '../ServiceContext';
 
 /** Returns the function that unsubscribes. */
 export function followAudioDemand(
   { appLifecycle, audioEngine, audioOutput, messages, settings }: ServiceContext,
-  { playback, exports }: Readonly<{ playback: Playback; exports: Exports }>,
+  {
+    playback,
+    performance,
+    exports,
+  }: Readonly<{ playback: Playback; performance: Performance; exports: Exports }>,
 ): () => void {
   let isForeground = true;
   let demand: AudioDemand | undefined;
@@ -41,7 +46,7 @@ export function followAudioDemand(
       return;
     }
     playback.stop();
-    audioEngine.releaseAllNotes();
+    performance.releaseAllNotes();
     audioEngine.stopPreview();
     if (event === 'outputFailed')
       messages.showToast('Sound is not available. A call or another app may be using it.');

@@ -9,6 +9,7 @@ import { writeBackupPackage, writeProjectPackage } from '../../export/packages/w
 import { mergeItems } from '../../library/edits';
 import { LIBRARY_FORMAT } from '../../library/libraryFormat';
 import { listLibrarySamples } from '../../library/queries';
+import type { PickedFile } from '../../platform/FilePicker';
 import type { ShareOutcome } from '../../platform/ShareSheet';
 import { copyProject } from '../../project/copyProject';
 import { PROJECT_FORMAT } from '../../project/projectFormat';
@@ -38,7 +39,9 @@ export type Packages = Readonly<{
   sendPackage(path: string, destination: 'share' | 'save'): Promise<ShareOutcome>;
   /** Takes a project package or a backup. */
   importPackage(archivePath: string): Promise<PackageImport>;
-  /** Opens the picker, imports, and shows the result as a message. Resolves with undefined after a cancel. */
+  /** Imports, deletes the picked copy and shows the result as a message. */
+  importPickedPackage(file: PickedFile): Promise<PackageImport>;
+  /** importPickedPackage for the file of the picker. Resolves with undefined after a cancel. */
   pickAndImportPackage(): Promise<PackageImport | undefined>;
 }>;
 
@@ -175,8 +178,15 @@ export function createPackages(
     return path;
   }
 
+  async function importPickedPackage(file: PickedFile): Promise<PackageImport> {
+    const result = await importPackage(file.path).finally(() => discardPath(fileSystem, file.path));
+    messages.showToast(describeImport(result));
+    return result;
+  }
+
   return {
     importPackage,
+    importPickedPackage,
     exportBackup: () => runProtected(exportBackup),
     exportProject: (projectId) =>
       runProtected(async () => writeProjectPackage(context, await projects.readProject(projectId))),
@@ -186,10 +196,7 @@ export function createPackages(
         : shareSheet.saveFile(path, PACKAGE_MIME_TYPE),
     async pickAndImportPackage() {
       const [file] = await filePicker.pickFiles({ kind: 'package', allowsMultiple: false });
-      if (!file) return undefined;
-      const result = await importPackage(file.path).finally(() => discardPath(fileSystem, file.path));
-      messages.showToast(describeImport(result));
-      return result;
+      return file && importPickedPackage(file);
     },
   };
 }

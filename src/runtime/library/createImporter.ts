@@ -31,7 +31,9 @@ export type Importer = Readonly<{
   store: StoreApi<ImportState>;
   /** Deletes the picked copies. A refused file does not stop the batch. */
   importFiles(files: readonly PickedFile[], folderId?: string): Promise<ImportResult>;
-  /** Opens the picker, imports, and shows any failure as a message. Never rejects. */
+  /** Imports, and shows any failure as a message. Never rejects. */
+  importAndReport(files: readonly PickedFile[], folderId?: string): Promise<readonly Sample[]>;
+  /** importAndReport for the files of the picker. */
   pickAndImportAudio(
     options: Readonly<{ allowsMultiple: boolean; folderId?: string }>,
   ): Promise<readonly Sample[]>;
@@ -111,19 +113,26 @@ export function createImporter(context: ServiceContext, library: LibraryService)
     );
   }
 
+  async function importAndReport(
+    files: readonly PickedFile[],
+    folderId?: string,
+  ): Promise<readonly Sample[]> {
+    if (files.length === 0) return [];
+    messages.dismiss(FAILURE_MESSAGE_ID);
+    const result = await messages.attempt(importFiles(files, folderId));
+    if (result?.failures.length) messages.showFailure(FAILURE_MESSAGE_ID, summarizeFailures(result.failures));
+    return result?.samples ?? [];
+  }
+
   return {
     store,
     importFiles,
+    importAndReport,
     cancelImport: () => runningBatch?.abort(),
     async pickAndImportAudio({ allowsMultiple, folderId }) {
       const picking = filePicker.pickFiles({ kind: 'audio', allowsMultiple });
       const files = (await messages.attempt(picking, 'That file could not be opened.')) ?? [];
-      if (files.length === 0) return [];
-      messages.dismiss(FAILURE_MESSAGE_ID);
-      const result = await messages.attempt(importFiles(files, folderId));
-      if (result?.failures.length)
-        messages.showFailure(FAILURE_MESSAGE_ID, summarizeFailures(result.failures));
-      return result?.samples ?? [];
+      return importAndReport(files, folderId);
     },
   };
 }
