@@ -1,8 +1,11 @@
 // The Mix tab: the strips, the selected strip's inspector and the Quick Controls.
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatCount } from '../core/text';
+import { SegmentedControl } from '../features/controls/SegmentedControl';
 import { RenameSheet } from '../features/controls/TextEntrySheet';
 import { useLayout } from '../features/controls/useLayout';
+import { BRACKET_HEIGHT } from '../features/mixer/mixerMetrics';
 import { RouteFigure, RouteSheet } from '../features/mixer/RouteSheet';
 import { StripInspector } from '../features/mixer/StripInspector';
 import { StripList } from '../features/mixer/StripList';
@@ -10,7 +13,6 @@ import { QuickControlBar } from '../features/quickControls/QuickControlBar';
 import { ProjectGate } from '../features/studio/ProjectGate';
 import { StudioScreen } from '../features/studio/StudioScreen';
 import { useOpenProject } from '../features/studio/useOpenProject';
-import { formatCount } from '../core/text';
 import { useAppNavigation } from '../navigation/routes';
 import { addBus, suggestBusName } from '../project/edits/mixer';
 import { isReturnStrip } from '../project/lookups';
@@ -18,6 +20,11 @@ import type { Project } from '../project/schema';
 import { useRuntime } from '../runtime/RuntimeContext';
 
 const SIDE_PANEL_WIDTH = 370;
+/** In landscape the inspector takes the room of seven strips, so it can be hidden. */
+const LANDSCAPE_VIEWS = [
+  { value: 'strips', label: 'Strips' },
+  { value: 'details', label: 'Details' },
+] as const;
 
 function describeMixer({ strips }: Project): string {
   const trackCount = strips.filter(({ type }) => type === 'track' || type === 'channel').length;
@@ -32,6 +39,7 @@ function Mixer(): ReactElement {
   const navigation = useAppNavigation();
   const { isLandscape } = useLayout();
   const status = useOpenProject(describeMixer);
+  const [landscapeView, setLandscapeView] = useState<'strips' | 'details'>('strips');
   const [routedStripId, setRoutedStripId] = useState<string>();
   const [suggestedBusName, setSuggestedBusName] = useState<string>();
 
@@ -44,6 +52,16 @@ function Mixer(): ReactElement {
     <StudioScreen
       title="Mix"
       status={status}
+      selector={
+        isLandscape && (
+          <SegmentedControl
+            label="View"
+            choices={LANDSCAPE_VIEWS}
+            value={landscapeView}
+            onChange={setLandscapeView}
+          />
+        )
+      }
       actions={[
         {
           icon: 'add',
@@ -55,10 +73,12 @@ function Mixer(): ReactElement {
     >
       <View style={[styles.mixer, isLandscape && styles.landscapeMixer]}>
         <StripList onShowRoute={setRoutedStripId} />
-        <View style={isLandscape && styles.sidePanel}>
-          <StripInspector onShowRoute={setRoutedStripId} />
-          <QuickControlBar />
-        </View>
+        {(!isLandscape || landscapeView === 'details') && (
+          <View style={isLandscape && styles.sidePanel}>
+            <StripInspector onShowRoute={setRoutedStripId} />
+            <QuickControlBar />
+          </View>
+        )}
       </View>
       {routedStripId !== undefined && (
         <RouteSheet stripId={routedStripId} onClose={() => setRoutedStripId(undefined)} />
@@ -89,5 +109,5 @@ export function MixScreen(): ReactElement {
 const styles = StyleSheet.create({
   mixer: { flex: 1 },
   landscapeMixer: { flexDirection: 'row' },
-  sidePanel: { width: SIDE_PANEL_WIDTH, maxWidth: '58%', justifyContent: 'flex-end' },
+  sidePanel: { width: SIDE_PANEL_WIDTH, maxWidth: '58%', paddingTop: BRACKET_HEIGHT },
 });

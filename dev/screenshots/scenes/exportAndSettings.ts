@@ -20,7 +20,7 @@ export const SCENES: Scene[] = [
       await phone.find('button', 'Play export').waitFor();
       await capture('export-done');
       await phone.page.evaluate(
-        (byteCount) => window.previewEngine.worker.setFreeBytes(byteCount),
+        (byteCount) => window.previewEngine?.worker.setFreeBytes(byteCount),
         LOW_FREE_BYTES,
       );
       await phone.tap('WAV 16', 'radio');
@@ -38,6 +38,7 @@ export const SCENES: Scene[] = [
       await phone.waitForText('Delete Marigold?');
       await phone.tap('Delete');
       await phone.waitForText('Project deleted');
+      await phone.reload();
       await phone.tap('Settings');
       await phone.waitForText('Recordings');
       await capture('settings');

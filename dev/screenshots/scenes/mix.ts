@@ -95,6 +95,10 @@ export const SCENES: Scene[] = [
       await createProject(phone, 'Night Ferry');
       await phone.tap(/, step 1, /);
       await openMix(phone);
+      if (viewport === 'landscape') {
+        await capture('mix-landscape-strips');
+        await phone.tap('Details', 'radio');
+      }
       await addPreset(phone, 'Equalizer', 'Kick punch');
       await capture(`eq-${viewport}`);
       await phone.tap('Back');

@@ -180,13 +180,14 @@ export function useParameterControl(
     onActivate: () => scheduleOnRN(handleTap),
   });
   const longPress = useLongPressGesture({
-    enabled: !isDisabled && onLongPress !== undefined,
+    enabled: !isDisabled,
     minDuration: LONG_PRESS_MS,
     onActivate: () => scheduleOnRN(handleLongPress),
   });
 
   return {
-    gesture: useCompetingGestures(drag, tap, longPress),
+    // In a browser, attaching a disabled gesture lets the page scroll, which cancels the drag.
+    gesture: useCompetingGestures(drag, tap, ...(onLongPress ? [longPress] : [])),
     shownValue,
     position: useDerivedValue(() => convertValueToPosition(definition, shownValue.get())),
     text: useDerivedValue(() => formatValue(definition, shownValue.get())),

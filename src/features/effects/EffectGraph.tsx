@@ -56,7 +56,7 @@ function ReductionText({ readout }: Pick<GraphSignals, 'readout'>): ReactElement
       <Text variant="label" color="textSecondary">
         Reduction
       </Text>
-      <SharedText text={text} variant="readout" align="right" testID="gain-reduction" />
+      <SharedText text={text} variant="readout" align="right" />
     </View>
   );
 }

@@ -66,7 +66,7 @@ function PlayButton({ path }: Readonly<{ path: string }>): ReactElement {
   return (
     <TextButton
       icon={isPlaying ? 'stop' : 'play'}
-      label={isPlaying ? 'Stop export' : 'Play export'}
+      label={isPlaying ? 'Stop playing' : 'Play export'}
       onPress={() => setIsPlaying(!isPlaying)}
     />
   );

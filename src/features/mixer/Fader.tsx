@@ -21,6 +21,8 @@ import {
 
 const MINOR_LEVELS_DB = [3, -3, -9, -18, -36];
 const DOT_SIZE = 7;
+/** A short fader moves more slowly than the finger, so that it can still be set to half a dB. */
+const MINIMUM_DRAG_TRAVEL = 160;
 
 type FaderProps = ParameterControlProps & Readonly<{ height: number; isDimmed: boolean }>;
 
@@ -37,7 +39,7 @@ export function Fader({ height, isDimmed, ...props }: FaderProps): ReactElement 
   const travel = height - CAP_HEIGHT;
   const { gesture, shownValue, position, isHeld, viewProps } = useParameterControl(props, {
     direction: 'vertical',
-    travel,
+    travel: Math.max(travel, MINIMUM_DRAG_TRAVEL),
   });
   const levelText = useDerivedValue(() => formatBareDecibels(shownValue.get()));
   const capStyle = useAnimatedStyle(() => ({

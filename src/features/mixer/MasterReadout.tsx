@@ -43,14 +43,13 @@ export function MasterReadout(): ReactElement {
           variant="smallValue"
           color={hasClipped ? 'accent' : 'text'}
           align="center"
-          testID="master-peak"
         />
       </View>
       <View style={styles.figure}>
         <Text variant="label" color="textSecondary">
           RMS
         </Text>
-        <SharedText text={rmsText} variant="smallValue" align="center" />
+        <SharedText testID="master-rms" text={rmsText} variant="smallValue" align="center" />
       </View>
     </Touchable>
   );

@@ -17,7 +17,7 @@ const PAN_WIDTH = 42;
 const CAPTION_HEIGHT = 14;
 const PAN_DOT_RADIUS = 3;
 /** Longer names take two lines in a smaller size. */
-const LONGEST_SHORT_NAME = 7;
+const LONGEST_SHORT_NAME = 6;
 
 type StripNameProps = Readonly<{
   strip: MixerStrip;

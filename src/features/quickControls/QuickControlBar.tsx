@@ -26,11 +26,11 @@ function QuickSlider({ targetId, param }: ParameterAddress): ReactElement {
       <Slider
         {...control}
         label={`${ownerName} ${parameterName}`}
-        caption={ownerName}
+        caption={control.isDisabled ? parameterName : control.definition.label}
         valuePlacement="above"
       />
-      <Text aria-hidden variant="button" color="textSecondary" numberOfLines={1} style={styles.parameterName}>
-        {parameterName}
+      <Text aria-hidden variant="button" color="textSecondary" numberOfLines={1} style={styles.ownerName}>
+        {ownerName}
       </Text>
     </View>
   );
@@ -83,6 +83,6 @@ const styles = StyleSheet.create({
   emptyBar: { flex: 1 },
   slots: { flex: 1, flexDirection: 'row', gap: SPACING.md, paddingVertical: 6, paddingRight: SPACING.sm },
   slot: { flex: 1 },
-  parameterName: { marginTop: -SPACING.sm, pointerEvents: 'none' },
+  ownerName: { marginTop: -SPACING.sm, pointerEvents: 'none' },
   button: { flexGrow: 0, flexBasis: TOUCH_TARGET, backgroundColor: 'transparent' },
 });

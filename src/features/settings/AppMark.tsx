@@ -8,7 +8,7 @@ import { ProjectThumbnail } from '../studio/ProjectThumbnail';
 const MARK_SIZE = 72;
 const DOT_SIZE = 10;
 const SILENCE = [0, 0, 0, 0, 0, 0, 0, 0, 0];
-const VOICES: ThumbnailVoices = { kick: [0, 0, 1, 0, 0, 0.7, 0, 0, 0.85], snare: SILENCE, hat: SILENCE };
+const VOICES: ThumbnailVoices = { kick: [0, 0, 127, 0, 0, 90, 0, 0, 110], snare: SILENCE, hat: SILENCE };
 
 export function AppMark(): ReactElement {
   const styles = useStyles();

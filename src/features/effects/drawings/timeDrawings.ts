@@ -87,7 +87,7 @@ export const REVERB_DRAWING: EffectDrawing = {
 
 export const DELAY_DRAWING: EffectDrawing = {
   buildPaths: buildDelayPaths,
-  caption: 'Echoes, beats after the sound',
+  caption: 'Echoes, in quarter notes',
   xMarks: [1, 2, 3, 4, 5, 6, 7].map((quarter) => ({
     ratio: quarter / SHOWN_QUARTERS,
     label: String(quarter),
