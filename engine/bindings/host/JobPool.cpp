@@ -10,7 +10,7 @@ JobPool::~JobPool() {
 void JobPool::startJob(int jobId, std::string requestJson) {
   const std::lock_guard lock(mutex_);
   isCancelledByJobId_[jobId] = false;
-  scheduleStep(jobId, std::make_shared<JobRunner>(jobId, std::move(requestJson), files_, sink_));
+  scheduleStep(jobId, std::make_shared<RunningJob>(jobId, std::move(requestJson), files_, sink_));
 }
 
 void JobPool::cancelJob(int jobId) {
@@ -23,12 +23,12 @@ bool JobPool::isJobCancelled(int jobId) {
   return isCancelledByJobId_[jobId];
 }
 
-void JobPool::scheduleStep(int jobId, const std::shared_ptr<JobRunner>& runner) {
-  workers_.addTask([this, jobId, runner] {
+void JobPool::scheduleStep(int jobId, const std::shared_ptr<RunningJob>& job) {
+  workers_.addTask([this, jobId, job] {
     if (isJobCancelled(jobId)) {
-      runner->cancelJob();
-    } else if (runner->runJobStep()) {
-      return scheduleStep(jobId, runner);
+      job->runner.cancelJob();
+    } else if (job->runner.runJobStep()) {
+      return scheduleStep(jobId, job);
     }
     const std::lock_guard lock(mutex_);
     isCancelledByJobId_.erase(jobId);

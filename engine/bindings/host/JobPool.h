@@ -1,9 +1,11 @@
 // Runs jobs on worker threads. Jobs take turns step by step, so a long export delays no short job.
 #pragma once
 
+#include <algorithm>
 #include <map>
 
 #include "bindings/host/TaskQueue.h"
+#include "bindings/posix/ThreadPool.h"
 #include "jobs/JobRunner.h"
 
 namespace tactus {
@@ -22,7 +24,16 @@ class JobPool {
   // Fewer than a phone has cores, which leaves room for the audio, JavaScript and UI threads.
   static constexpr int kThreadCount = 3;
 
-  void scheduleStep(int jobId, const std::shared_ptr<JobRunner>& runner);
+  struct RunningJob {
+    RunningJob(int jobId, std::string requestJson, FileSystem& files, NotificationSink& sink)
+        : runner(jobId, std::move(requestJson), files, sink, &helpers) {}
+
+    // For a step that the job splits across cores.
+    ThreadPool helpers{std::clamp(static_cast<int>(std::thread::hardware_concurrency()), 1, kThreadCount)};
+    JobRunner runner;
+  };
+
+  void scheduleStep(int jobId, const std::shared_ptr<RunningJob>& job);
   bool isJobCancelled(int jobId);
 
   FileSystem& files_;

@@ -21,6 +21,7 @@ import { createThemedStyles, useColors } from '../../theme/useColors';
 import type { ReadableValue } from '../controls/ReadableValue';
 import { Text } from '../controls/Text';
 import { useMeasuredSize } from '../controls/useMeasuredSize';
+import { GestureExclusionArea } from '../studio/GestureExclusionArea';
 import { useDerivedProjectData } from '../studio/useOpenProject';
 import { createHeldKeys } from './heldKeys';
 import { findKeyPress, listKeyFrames, type KeyFrame, type KeyPress } from './keyboardLayout';
@@ -130,6 +131,7 @@ export function Keyboard({ sourceId, lowestPitch, octaveCount, height }: Keyboar
   return (
     <GestureDetector gesture={gesture}>
       <View testID="keyboard" collapsable={false} onLayout={handleLayout} style={{ height }}>
+        <GestureExclusionArea />
         {keys.map((frame) => (
           <Key
             key={frame.pitch - lowestPitch}

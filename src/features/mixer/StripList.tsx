@@ -11,6 +11,7 @@ import { createThemedStyles } from '../../theme/useColors';
 import { formatNumber } from '../controls/parameterText';
 import { Text } from '../controls/Text';
 import { useMeasuredSize } from '../controls/useMeasuredSize';
+import { GestureExclusionArea } from '../studio/GestureExclusionArea';
 import { useDerivedProjectData } from '../studio/useOpenProject';
 import { LevelMeters } from './LevelMeters';
 import {
@@ -75,6 +76,7 @@ export function StripList({
 
   return (
     <View style={styles.strips}>
+      <GestureExclusionArea />
       <LevelScale height={faderHeight} />
       <View testID="strip-list" onLayout={handleLayout} style={styles.list}>
         <Animated.FlatList

@@ -1,0 +1,33 @@
+// Parses the Kotlin and Objective-C. No parser reads Objective-C++, so the .mm files only forward calls.
+import { Language, Parser } from 'web-tree-sitter';
+import { IOS_DIRECTORY, KOTLIN_DIRECTORY, listFiles, readText } from './sourceFiles.mjs';
+
+/** The grammar cannot expand Foundation's annotation macros. */
+const ANNOTATION_MACROS = /NS_ASSUME_NONNULL_(BEGIN|END)|NS_SWIFT_NAME\(.*\)/g;
+
+function findErrorRow(node) {
+  const child = node.children.find((candidate) => candidate.hasError);
+  return child ? findErrorRow(child) : node.startPosition.row;
+}
+
+async function checkFiles(grammarPath, paths) {
+  const parser = new Parser().setLanguage(await Language.load(grammarPath));
+  return paths.flatMap((path) => {
+    const { rootNode } = parser.parse(readText(path).replace(ANNOTATION_MACROS, ''));
+    return rootNode.hasError ? [`${path}:${findErrorRow(rootNode) + 1}: syntax error`] : [];
+  });
+}
+
+export async function checkSyntax() {
+  await Parser.init();
+  return [
+    ...(await checkFiles(
+      'node_modules/@tree-sitter-grammars/tree-sitter-kotlin/tree-sitter-kotlin.wasm',
+      listFiles(KOTLIN_DIRECTORY, /\.kt$/),
+    )),
+    ...(await checkFiles(
+      'node_modules/tree-sitter-objc/tree-sitter-objc.wasm',
+      listFiles(IOS_DIRECTORY, /\.[hm]$/),
+    )),
+  ];
+}
