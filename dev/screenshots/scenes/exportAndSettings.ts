@@ -40,7 +40,7 @@ export const SCENES: Scene[] = [
       await phone.waitForText('Project deleted');
       await phone.reload();
       await phone.tap('Settings');
-      await phone.waitForText('Recordings');
+      await phone.waitForText('Unused and cached');
       await capture('settings');
       await phone.tap('Recently deleted');
       await capture('settings-recently-deleted');

@@ -126,7 +126,8 @@ export function RecentlyDeletedSettings({ storage }: StorageProps): ReactElement
     <>
       <PropertyLink
         value="Recently deleted"
-        hint={itemCount > 0 ? formatCount(itemCount, 'item') : 'Empty'}
+        hint={storage.report && (itemCount > 0 ? formatCount(itemCount, 'item') : 'Empty')}
+        isDisabled={!storage.report}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && <RecentlyDeletedSheet storage={storage} onClose={() => setIsOpen(false)} />}
