@@ -14,9 +14,9 @@ constexpr double kFixedFrameScale = 4294967296.0;
 constexpr int kInterpolatorMarginFrames = 8;
 
 enum class InterpolationQuality {
-  // 8 taps: images stay below -60 dB up to 12 kHz at 44.1 kHz. For the many voices of the sampler.
+  // 8 taps: errors stay below -60 dB up to 10 kHz at 44.1 kHz. For the many voices of the sampler.
   voice,
-  // 16 taps: below -80 dB up to 15 kHz. For clips, which may be whole mixes.
+  // 16 taps: below -70 dB up to 14 kHz. For clips, which may be whole mixes.
   clip,
 };
 

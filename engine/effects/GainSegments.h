@@ -25,6 +25,7 @@ inline Float4 measureSegmentPeaks(const AudioBlock& block) {
 
 // The gain moves linearly from `startGain` through `endGains`, one for the end of each segment.
 inline void applySegmentGains(AudioBlock& block, float startGain, Float4 endGains) {
+  if (startGain == 1 && getMaximumLane(abs4(endGains - 1.0f)) == 0) return;
   for (int channel = 0; channel < block.channelCount; ++channel) {
     float* samples = block.channels[channel];
     for (int segment = 0; segment < kLaneCount; ++segment) {

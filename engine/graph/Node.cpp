@@ -87,7 +87,7 @@ void Node::processBlock(const NodeWiring& wiring, const NodeContext& context) {
       });
   if (!hasInput && !hasSidechain && !isAwake_) {
     output_ = nullptr;
-    if (wiring.isMetered) meter_.addSilence();
+    if (wiring.isMetered && context.updatesMeters) meter_.addSilence();
     return;
   }
 
@@ -103,6 +103,7 @@ void Node::processBlock(const NodeWiring& wiring, const NodeContext& context) {
   const bool isSilent = inspectBlock(wiring);
   if (wiring.feedsSidechain) sidechainBlock_ = block_;
   feedOutputs(wiring, fadeStart);
+  if (wiring.isMetered && context.updatesMeters) meter_.addBlock(*output_);
   updateSleep(wiring, isSilent && !hasInput);
 }
 
@@ -169,7 +170,6 @@ void Node::feedOutputs(const NodeWiring& wiring, float fadeStart) {
     fader_.applyGain(block_, faderBlock_, wiring.keepsMono);
     output_ = &faderBlock_;
   }
-  if (wiring.isMetered) meter_.addBlock(*output_);
   // The master has no connection to fade, so its output is faded instead.
   if (!wiring.outputs[kRouteOutput] && (fadeStart < 1 || fadeLevel_ < 1)) {
     faderBlock_ = *output_;

@@ -60,6 +60,8 @@ struct NodeContext {
   ProcessContext process;
   BlockWindow window;
   SpectrumAnalyser* spectrum;
+  // An export has nobody to read its meters.
+  bool updatesMeters;
   // Null while no input is flowing.
   const AudioBlock* input;
 };

@@ -9,7 +9,7 @@ constexpr int kReadAheadIntervalBlocks = 32;
 
 void Renderer::renderBlock(const AudioBlock* input, AudioBlock& output) {
   prepareBlock();
-  renderNodes(0, graphs_.getGraph().nodes.size(), input);
+  renderNodes(0, graphs_.getGraph().nodes.size(), /*updatesMeters=*/true, input);
   for (const Recording& recording : graphs_.getGraph().recordings) {
     if (!recording.recorder->hasEnded()) performance_.getTransport().runPastEnd();
     recording.recorder->addBlock(recording.node ? recording.node->getOutput() : input,
@@ -111,11 +111,12 @@ void Renderer::clearAutomation() {
   }
 }
 
-void Renderer::renderNodes(size_t firstIndex, size_t endIndex, const AudioBlock* input) {
+void Renderer::renderNodes(size_t firstIndex, size_t endIndex, bool updatesMeters, const AudioBlock* input) {
   const Transport& transport = performance_.getTransport();
   const NodeContext context{{transport.getTempoBpm(), transport.getPositionTick(), transport.isRunning()},
                             transport.getWindow(),
                             &spectrum_,
+                            updatesMeters,
                             input};
   const std::vector<NodeWiring>& nodes = graphs_.getGraph().nodes;
   for (size_t index = firstIndex; index < endIndex; ++index)

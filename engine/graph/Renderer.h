@@ -41,7 +41,7 @@ class Renderer {
   void renderBlock(const AudioBlock* input, AudioBlock& output);
   // Takes a new graph and the queued events, and schedules the block's notes, clips and automation.
   void prepareBlock();
-  void renderNodes(size_t firstIndex, size_t endIndex, const AudioBlock* input = nullptr);
+  void renderNodes(size_t firstIndex, size_t endIndex, bool updatesMeters, const AudioBlock* input);
   // Asks for the audio that `request` starts with. Returns true once it has loaded.
   bool isReadyToPlay(const PlayRequest& request);
 

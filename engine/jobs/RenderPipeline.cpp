@@ -109,7 +109,7 @@ void RenderPipeline::renderBlock(Stage& stage, int blockIndex, std::span<const S
     if (signal.kind == SignalKind::sidechain) node.setSidechain(signal.block, signal.isSounding);
     if (signal.kind != SignalKind::input && handoff != nullptr) handoff->signals.push_back(signal);
   }
-  renderer.renderNodes(stage.firstNode, stage.endNode);
+  renderer.renderNodes(stage.firstNode, stage.endNode, /*updatesMeters=*/false, nullptr);
   if (handoff != nullptr) {
     handOnSignals(stage, blockIndex, *handoff);
     return;

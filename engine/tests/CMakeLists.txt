@@ -11,6 +11,10 @@ endif()
 add_subdirectory(.. engine)
 
 file(GLOB TEST_SOURCES CONFIGURE_DEPENDS *.cpp)
+# It needs the sanitizers' allocator hooks, and is too slow under emulation.
+if(NOT SANITIZERS)
+  list(FILTER TEST_SOURCES EXCLUDE REGEX RealtimeTest.cpp)
+endif()
 add_executable(engine_tests ${TEST_SOURCES})
-target_compile_options(engine_tests PRIVATE -O1 -Wall -Wextra)
+target_compile_options(engine_tests PRIVATE -O1 -Wall -Wextra -idirafter /usr/include)
 target_link_libraries(engine_tests PRIVATE tactus_engine pthread)
