@@ -1,4 +1,5 @@
 // Pitch bend, modulation, sustain and scale lock. The first three rest again when the panel closes.
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { defineLinear, definePercent } from '../../core/parameterBuilders';
@@ -14,6 +15,7 @@ const MODULATION = definePercent('modulation', 'Modulation', 0);
 
 export function ExpressionPanel({ sourceId }: Readonly<{ sourceId: string }>): ReactElement {
   const { performance, settings } = useRuntime();
+  const isFocused = useIsFocused();
   const isScaleLocked = useStore(settings.store, (values) => values.isScaleLocked);
   const scaleName = useOpenProject(({ key, scale }) => `${key} ${SCALES[scale].label.toLowerCase()}`);
   const [modulation, setModulation] = useState(0);
@@ -23,10 +25,10 @@ export function ExpressionPanel({ sourceId }: Readonly<{ sourceId: string }>): R
   useEffect(() => () => performance.setExpression(sourceId, 0, 0), [performance, sourceId]);
 
   useEffect(() => {
-    if (!isSustained) return undefined;
+    if (!isSustained || !isFocused) return undefined;
     performance.setSustain(sourceId, true);
     return () => performance.setSustain(sourceId, false);
-  }, [isSustained, performance, sourceId]);
+  }, [isFocused, isSustained, performance, sourceId]);
 
   function sendExpression(changes: Partial<typeof expression.current>): void {
     expression.current = { ...expression.current, ...changes };

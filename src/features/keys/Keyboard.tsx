@@ -80,7 +80,6 @@ function Key({ frame, isOutsideScale, heldPitches, soundingPitches, onActivate }
 type KeyboardProps = Readonly<{ sourceId: string; lowestPitch: number; octaveCount: number; height: number }>;
 
 export function Keyboard({ sourceId, lowestPitch, octaveCount, height }: KeyboardProps): ReactElement {
-  const styles = useStyles();
   const { performance, settings } = useRuntime();
   const isFocused = useIsFocused();
   const [{ width }, handleLayout] = useMeasuredSize();

@@ -23,6 +23,7 @@ const NARROWEST_LABELLED_NOTE = 20;
 /** From the middle of a line of 10-point capitals to its baseline. */
 const BASELINE_OFFSET = 3.5;
 const CHORD_CHARACTER_WIDTH = 10;
+const VELOCITY_LABEL_WIDTH = 28;
 const LOUD_VELOCITY = 88;
 const MEDIUM_VELOCITY = 68;
 
@@ -182,7 +183,8 @@ function drawVelocityLane(pen: Pen, scene: RollScene): void {
   for (const note of notes) drawStem(pen, scene, note, note.isSelected ? colors.text : colors.textDisabled);
   const selected = notes.find((note) => note.isSelected);
   if (!selected) return;
-  const x = Math.min(convertTickToX(viewport, selected.startTick) + 9, frame.width - 20);
+  const stemX = Math.max(KEY_COLUMN_WIDTH, convertTickToX(viewport, selected.startTick));
+  const x = stemX + VELOCITY_LABEL_WIDTH > frame.width ? stemX - VELOCITY_LABEL_WIDTH : stemX + 9;
   fillText(pen, colors.text, String(selected.velocity), x, convertVelocityToY(frame, selected.velocity));
 }
 
