@@ -11,6 +11,7 @@
 #include <optional>
 #include <sstream>
 #include <thread>
+#include <utility>
 
 #include "bindings/host/AudioCallbacks.h"
 #include "bindings/turbo/AudioEngineModule.h"
@@ -65,6 +66,8 @@ class ThreadDevice {
     tactusStopOutput();
   }
 
+  // The frames between the last two rising zero crossings of the left channel.
+  int getPeriodFrames() const { return periodFrames_; }
   float takePeak() { return peak_.exchange(0); }
 
  private:
@@ -79,11 +82,21 @@ class ThreadDevice {
     for (const float sample : samples) {
       if (std::abs(sample) > peak_) peak_ = std::abs(sample);
     }
+    for (int index = 0; index < 2 * kBufferFrames; index += 2) measurePeriod(samples[index]);
     std::this_thread::sleep_for(std::chrono::milliseconds(4));
+  }
+
+  void measurePeriod(float sample) {
+    ++framesSinceCrossing_;
+    if (previousSample_ < 0 && sample >= 0) periodFrames_ = std::exchange(framesSinceCrossing_, 0);
+    previousSample_ = sample;
   }
 
   std::atomic<bool> isRunning_{false};
   std::atomic<float> peak_{0};
+  std::atomic<int> periodFrames_{0};
+  int framesSinceCrossing_ = 0;
+  float previousSample_ = 0;
   std::thread thread_;
 };
 
@@ -109,6 +122,8 @@ void defineDeviceFunctions(jsi::Runtime& runtime, ThreadDevice& device) {
     return jsi::Value();
   });
   defineFunction(runtime, "takeOutputPeak", [&](const jsi::Value&) { return jsi::Value(device.takePeak()); });
+  defineFunction(runtime, "getOutputPeriodFrames",
+                 [&](const jsi::Value&) { return jsi::Value(device.getPeriodFrames()); });
   defineFunction(runtime, "setOutputLatency", [](const jsi::Value& seconds) {
     tactusSetOutputLatency(seconds.asNumber());
     return jsi::Value();

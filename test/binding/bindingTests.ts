@@ -14,6 +14,7 @@ declare function createModule(): Spec;
 declare function startDevice(sampleRate: number): void;
 declare function stopDevice(): void;
 declare function takeOutputPeak(): number;
+declare function getOutputPeriodFrames(): number;
 declare function setOutputLatency(seconds: number): void;
 declare function reportUnderrun(): void;
 declare function printLine(text: string): void;
@@ -155,6 +156,12 @@ const TESTS: Record<string, () => Promise<void>> = {
     await waitUntil(() => events.filter((event) => event.type === 'reset').length === 20);
     assertEqual(engine.pollStatus().sampleRate, 96000);
     await waitForAudibleNote();
+  },
+  async 'a note is in tune at a new sample rate'() {
+    startDevice(44100);
+    await waitUntil(() => hasEvent('reset'));
+    engine.noteOn(instrument.id, 69, 100);
+    await waitUntil(() => getOutputPeriodFrames() === Math.round(44100 / 440));
   },
   async 'a host can be replaced while the device runs, as in a reload'() {
     const reloadedEngine = createAudioEngine(createEngineBinding(createModule(), rootDirectory));
