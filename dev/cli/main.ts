@@ -2,6 +2,7 @@
 import { describeError } from '../../src/runtime/errorMessages';
 import { UsageError, type Command } from './Command';
 import { correctPitchCommand } from './commands/correctPitch';
+import { detectDrumsCommand, detectMelodyCommand } from './commands/detectIdeas';
 import { detectOnsetsCommand } from './commands/detectOnsets';
 import { importAudioCommand } from './commands/importAudio';
 import { listPresetsCommand } from './commands/listPresets';
@@ -18,6 +19,8 @@ const COMMANDS = new Map<string, Command>([
   ['stretch-audio', stretchAudioCommand],
   ['detect-onsets', detectOnsetsCommand],
   ['correct-pitch', correctPitchCommand],
+  ['detect-melody', detectMelodyCommand],
+  ['detect-drums', detectDrumsCommand],
 ]);
 
 function reportFailure(message: string): void {

@@ -47,5 +47,7 @@ std::unique_ptr<Job> createSynthesizeDrumJob();
 std::unique_ptr<Job> createStretchJob();
 std::unique_ptr<Job> createDetectOnsetsJob();
 std::unique_ptr<Job> createEditAudioJob();
+std::unique_ptr<Job> createVoiceFeaturesJob();
+std::unique_ptr<Job> createHitFeaturesJob();
 
 }  // namespace tactus

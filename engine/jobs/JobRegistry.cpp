@@ -13,6 +13,8 @@ std::unique_ptr<Job> createJob(std::string_view type) {
   if (type == "stretchAudio") return createStretchJob();
   if (type == "detectOnsets") return createDetectOnsetsJob();
   if (type == "editAudio") return createEditAudioJob();
+  if (type == "extractVoiceFeatures") return createVoiceFeaturesJob();
+  if (type == "extractHitFeatures") return createHitFeaturesJob();
   return nullptr;
 }
 

@@ -72,6 +72,9 @@ export type EngineJobs = {
     };
     result: AudioFileInfo;
   };
+  /** src/transcription/ reads the `values` of these two. */
+  extractVoiceFeatures: { request: { path: string; maximumSeconds: number }; result: AudioFileInfo };
+  extractHitFeatures: { request: { path: string; frames: readonly number[] }; result: AudioFileInfo };
   synthesizeDrum: { request: { recipe: object; outputPath: string }; result: AudioFileInfo };
 };
 
