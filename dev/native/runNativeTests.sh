@@ -6,7 +6,7 @@ directory=$PWD/.cache/native
 mkdir -p "$directory"
 
 check_format() {
-  find engine dev android/app/src -name '*.cpp' -o -name '*.h' | xargs clang-format-16 --dry-run --Werror
+  find engine dev test android/app/src -name '*.cpp' -o -name '*.h' | xargs clang-format-16 --dry-run --Werror
 }
 
 # One unit a directory, as the WebAssembly build has, because each unit parses the standard headers anew.

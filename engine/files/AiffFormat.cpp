@@ -52,7 +52,7 @@ ErrorCode readAiffFormat(File& file, AudioFormat& format) {
   while (format.channelCount == 0 || format.dataOffset == 0) {
     if (offset + Chunk::kHeaderBytes > file.getByteCount()) return ErrorCode::truncatedFile;
     TACTUS_RETURN_ON_ERROR(chunk.readAt(file, offset));
-    if (chunk.getId() == "COMM") {
+    if (chunk.getId() == "COMM" && format.channelCount == 0) {
       if (chunk.bodyByteCount > file.getByteCount() - chunk.bodyOffset) return ErrorCode::truncatedFile;
       TACTUS_RETURN_ON_ERROR(readCommonChunk(chunk, format));
     } else if (chunk.getId() == "SSND") {

@@ -103,7 +103,9 @@ ErrorCode readWavFormat(File& file, bool isBigEndian, AudioFormat& format) {
       format.dataByteCount = byteCount;
     }
     if (byteCount > file.getByteCount() - chunk.bodyOffset) return ErrorCode::truncatedFile;
-    if (chunk.getId() == "fmt ") TACTUS_RETURN_ON_ERROR(readFormatChunk(chunk, format));
+    // The first format chunk counts: fields of two would not describe one layout.
+    if (chunk.getId() == "fmt " && format.channelCount == 0)
+      TACTUS_RETURN_ON_ERROR(readFormatChunk(chunk, format));
     if (chunk.getId() == "ds64") largeDataBytes = static_cast<int64_t>(chunk.getBodyInteger(8, 8));
     if (chunk.getId() == "fact") factFrameCount = static_cast<int64_t>(chunk.getBodyInteger(0, 4));
     TACTUS_RETURN_ON_ERROR(findNextChunk(file, chunk.bodyOffset + byteCount, offset));

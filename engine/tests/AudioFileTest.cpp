@@ -130,6 +130,20 @@ TEST_CASE("a file that declares its length and is cut off anywhere is refused") 
   }
 }
 
+TEST_CASE("a second format chunk does not change how a WAV file is read") {
+  const TestFile monoFile{Container::wav, 1, 1, {}};
+  const TestFile stereoFile{Container::wav, 2, 2, {}};
+  Bytes body{'W', 'A', 'V', 'E'};
+  appendChunk(body, "fmt ", createFormatBody(monoFile), false);
+  appendChunk(body, "fmt ", createFormatBody(stereoFile), false);
+  appendChunk(body, "data", {128, 192, 128, 64}, false);
+  Bytes bytes;
+  appendChunk(bytes, "RIFF", body, false);
+  std::vector<float> samples;
+  REQUIRE(readSamples(bytes, samples) == ErrorCode::none);
+  CHECK((samples == std::vector<float>{0, 0.5f, 0, -0.5f}));
+}
+
 TEST_CASE("a file with a damaged header is refused or gives finite samples") {
   std::mt19937 random(3);
   for (int round = 0; round < 3000; ++round) {
