@@ -1,6 +1,7 @@
 // The names and parameters of every screen. RootNavigator registers their components.
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ParameterAddress } from '../project/schema';
 
 export type BeatViewName = 'Steps' | 'Notes';
 
@@ -8,7 +9,8 @@ export type TabRoutes = {
   Projects: undefined;
   Beat: { view?: BeatViewName } | undefined;
   Keys: undefined;
-  Arrange: undefined;
+  /** `automated` opens that parameter's lane, after adding one if it has none. */
+  Arrange: { automated?: ParameterAddress } | undefined;
   Mix: undefined;
 };
 

@@ -7,6 +7,7 @@ import { createAudioSweeper, type AudioSweeper } from '../storage/audioSweeper';
 import { discardPath } from '../storage/files';
 import { TEMPORARY_DIRECTORY } from '../storage/layout';
 import { followAudioDemand } from './audioLifecycle/followAudioDemand';
+import { createAutomation, type Automation } from './automation/createAutomation';
 import { suggestBufferOnUnderrun } from './bufferSuggestion';
 import { createExports, type Exports } from './export/createExports';
 import { createPackages, type Packages } from './export/createPackages';
@@ -32,6 +33,7 @@ export type Runtime = Recording &
     session: Session;
     playback: Playback;
     performance: Performance;
+    automation: Automation;
     midi: Midi;
     projects: Projects;
     factorySounds: FactorySounds;
@@ -62,6 +64,7 @@ export function createRuntime(ports: Ports): Runtime {
   const session = createSession(messages, haptics);
   const playback = createPlayback(context, session);
   const performance = createPerformance(context, session, playback);
+  const automation = createAutomation(messages, session, playback);
   const factorySounds = createFactorySounds(context);
   const projects = createProjects(context, session, factorySounds);
   const library = createLibrary(context);
@@ -79,6 +82,7 @@ export function createRuntime(ports: Ports): Runtime {
     playback.dispose,
     recording.input.dispose,
     performance.dispose,
+    automation.dispose,
     suggestBufferOnUnderrun(audioEngine, settings, messages),
     appLifecycle.subscribe((state) => {
       [taskRunner, ...autosaves].forEach((worker) => worker.setBackgrounded(state === 'background'));
@@ -93,6 +97,7 @@ export function createRuntime(ports: Ports): Runtime {
     session,
     playback,
     performance,
+    automation,
     projects,
     factorySounds,
     library,

@@ -2,6 +2,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../core/text';
+import { useAutomationRecording } from '../features/automation/useAutomationRecording';
 import { SegmentedControl } from '../features/controls/SegmentedControl';
 import { RenameSheet } from '../features/controls/TextEntrySheet';
 import { useLayout } from '../features/controls/useLayout';
@@ -38,6 +39,7 @@ function Mixer(): ReactElement {
   const { session } = useRuntime();
   const navigation = useAppNavigation();
   const { isLandscape } = useLayout();
+  const record = useAutomationRecording();
   const status = useOpenProject(describeMixer);
   const [landscapeView, setLandscapeView] = useState<'strips' | 'details'>('strips');
   const [routedStripId, setRoutedStripId] = useState<string>();
@@ -52,6 +54,7 @@ function Mixer(): ReactElement {
     <StudioScreen
       title="Mix"
       status={status}
+      record={record}
       selector={
         isLandscape && (
           <SegmentedControl

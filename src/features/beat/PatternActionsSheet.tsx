@@ -6,6 +6,7 @@ import { MAXIMUM_PATTERN_STEPS } from '../../project/limits';
 import { getPattern, isPatternEmpty } from '../../project/lookups';
 import { getThumbnailVoices } from '../../project/summary';
 import { useRuntime } from '../../runtime/RuntimeContext';
+import { useAddToSong } from '../arrange/useAddToSong';
 import { MenuSheet, type MenuAction } from '../controls/ActionList';
 import { ProjectThumbnail } from '../studio/ProjectThumbnail';
 import { useDerivedProjectData, useOpenProject } from '../studio/useOpenProject';
@@ -19,6 +20,7 @@ export function PatternActionsSheet({ slot, onClose }: PatternActionsSheetProps)
   const pattern = useOpenProject((project) => getPattern(project, slot));
   const voices = useDerivedProjectData((project) => getThumbnailVoices(project, pattern));
   const copiedPattern = useStore(session.clipboard, (clipboard) => clipboard.pattern);
+  const addToSong = useAddToSong(slot);
   const canDouble = canDoublePattern(pattern);
   const isEmpty = isPatternEmpty(pattern);
 
@@ -33,6 +35,7 @@ export function PatternActionsSheet({ slot, onClose }: PatternActionsSheetProps)
   }
 
   const items: MenuAction[] = [
+    { ...addToSong, isDisabled: isEmpty },
     { icon: 'duplicate', label: 'Copy', onPress: copyPattern },
     {
       icon: 'paste',

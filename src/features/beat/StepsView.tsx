@@ -7,6 +7,7 @@ import { findKitOfPad } from '../../project/lookups';
 import { useSelection } from '../../runtime/RuntimeContext';
 import { SPACING } from '../../theme/metrics';
 import type { MenuAction } from '../controls/ActionList';
+import { useAddToSong } from '../arrange/useAddToSong';
 import { EmptyState } from '../controls/EmptyState';
 import { useLayout } from '../controls/useLayout';
 import { AddInstrumentSheet } from '../keys/AddInstrumentSheet';
@@ -42,6 +43,7 @@ export function StepsView({ selector, menuItems }: BeatViewProps): ReactElement 
   const selectedKitId = useSelection((selection) => selection.kitId);
   const kitId =
     useTrack(trackId ?? '', (track, project) => findKitOfPad(project, track.sourceId)?.id) ?? selectedKitId;
+  const addToSong = useAddToSong(slot);
   const record = useNoteRecording(
     useTrack(trackId ?? '', (track) => (track.kind === 'instrument' ? track.sourceId : undefined)),
   );
@@ -117,7 +119,10 @@ export function StepsView({ selector, menuItems }: BeatViewProps): ReactElement 
     <StudioScreen
       title={`Pattern ${slot}`}
       status={<PatternStatus />}
-      actions={[{ icon: 'microphone', label: 'Record audio', onPress: () => navigation.navigate('Record') }]}
+      actions={[
+        { icon: 'microphone', label: 'Record audio', onPress: () => navigation.navigate('Record') },
+        addToSong,
+      ]}
       selector={selector}
       record={record}
       menuItems={[...menuItems, ...ownMenuItems]}

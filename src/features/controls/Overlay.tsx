@@ -1,8 +1,10 @@
 // The modal layer under sheets and dialogs: scrim, entrance and exit, Android's back button and the keyboard.
+import { NavigationContext } from '@react-navigation/native';
 import {
   createContext,
   useContext,
   useEffect,
+  useEffectEvent,
   useRef,
   useState,
   type ReactElement,
@@ -74,6 +76,11 @@ export function Overlay({ onClose, children }: OverlayProps): ReactElement {
       withTiming(0, isMotionReduced ? TIMINGS.reducedFade : TIMINGS.sheetOut, () => scheduleOnRN(hideModal)),
     );
   }
+
+  // A toast's action may show another screen while this overlay is open.
+  const navigation = useContext(NavigationContext);
+  const handleBlur = useEffectEvent(() => dismiss());
+  useEffect(() => navigation?.addListener('blur', () => handleBlur()), [navigation]);
 
   function handleScrimPress(): void {
     // The second tap of a double tap on the opening control must not close the overlay again.

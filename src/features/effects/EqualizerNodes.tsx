@@ -9,13 +9,14 @@ import { defineFrequency } from '../../core/parameterBuilders';
 import type { ParameterValues } from '../../core/parameters';
 import { EQ_BAND_TYPE, getEqBandParameterIds } from '../../mixer/effects/equalizer';
 import { readEqBands, type EqBand } from '../../mixer/effects/filterResponse';
+import type { ParameterChange } from '../../runtime/automation/createAutomation';
 import { SPACING, TOUCH_TARGET } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/useColors';
 import { formatDecibels, formatNumber, formatParameterValue } from '../controls/parameterText';
 import type { ReadableValue } from '../controls/ReadableValue';
 import { SharedText } from '../controls/SharedText';
 import { Text } from '../controls/Text';
-import { useParameterWriter, type ParameterChange } from '../mixer/useParameter';
+import { useParameterWriter } from '../mixer/useParameter';
 import type { DrawingFrame } from './drawings/effectDrawing';
 import {
   convertGainToRatio,

@@ -5,6 +5,7 @@ import { formatPitch } from '../../core/pitches';
 import { formatCount } from '../../core/text';
 import { TICKS_PER_STEP } from '../../core/ticks';
 import { ROOT_PITCH } from '../../sequencer/trackEvents';
+import { getActionProps } from '../controls/accessibilityActions';
 import { formatNumber } from '../controls/parameterText';
 import type { NoteEditor } from './useNoteEditor';
 
@@ -46,10 +47,6 @@ export function getRollAccessibilityProps(editor: NoteEditor): ViewProps {
     accessibilityRole: 'adjustable',
     accessibilityLabel: 'Piano roll',
     'aria-valuetext': describeNotes(editor),
-    accessibilityActions: [
-      ...Object.keys(swipes).map((name) => ({ name })),
-      ...Object.keys(edits).map((name) => ({ name, label: name })),
-    ],
-    onAccessibilityAction: ({ nativeEvent: { actionName } }) => (swipes[actionName] ?? edits[actionName])?.(),
+    ...getActionProps(swipes, edits),
   };
 }

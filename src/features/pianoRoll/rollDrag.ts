@@ -1,5 +1,6 @@
 // What one finger's drag does in the Piano Roll. Every function is a worklet.
 import { applyNoteChange, limitMove, snapTick, type NoteChange } from './noteChanges';
+import type { Point } from '../controls/pinch';
 import {
   convertVelocityToY,
   findDraggedNote,
@@ -7,7 +8,6 @@ import {
   isOnResizeHandle,
   KEY_COLUMN_WIDTH,
   RULER_HEIGHT,
-  type Point,
   type RollFrame,
   type ShownNote,
   type Viewport,

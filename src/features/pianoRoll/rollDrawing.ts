@@ -1,9 +1,10 @@
 // Draws the Piano Roll on the UI thread. Every function is a worklet.
-import { ClipOp, Skia, type SkCanvas, type SkFont, type SkPaint } from '@shopify/react-native-skia';
+import type { SkFont } from '@shopify/react-native-skia';
 import { formatPitch, getPitchClassName, isBlackKey, SEMITONES_PER_OCTAVE } from '../../core/pitches';
 import { getTicksPerBar, getTicksPerBeat, type TimeSignature } from '../../core/ticks';
 import type { ChordLabel } from '../../sequencer/chordNames';
 import type { Colors } from '../../theme/colors';
+import { clipCanvas, fillRect, fillText, type DrawingContext } from '../controls/canvasDrawing';
 import type { RollView } from './rollDrag';
 import {
   convertPitchToY,
@@ -20,55 +21,15 @@ const BLACK_KEY_WIDTH = 22;
 const MINIMUM_LINE_SPACING = 7;
 const SMALLEST_LABELLED_ROW = 13;
 const NARROWEST_LABELLED_NOTE = 20;
-/** From the middle of a line of 10-point capitals to its baseline. */
-const BASELINE_OFFSET = 3.5;
 const CHORD_CHARACTER_WIDTH = 10;
 const VELOCITY_LABEL_WIDTH = 28;
 const LOUD_VELOCITY = 88;
 const MEDIUM_VELOCITY = 68;
 
-export type Pen = Readonly<{
-  canvas: SkCanvas;
-  paint: SkPaint;
-  colors: Colors;
-  labelFont: SkFont | null;
-  chordFont: SkFont | null;
-}>;
+type Pen = DrawingContext & Readonly<{ chordFont: SkFont | null }>;
 /** `view.notes` holds only the visible notes. */
 export type RollScene = RollView &
   Readonly<{ timeSig: TimeSignature; pitchClasses: readonly number[]; chords: readonly ChordLabel[] }>;
-
-function fillRect(
-  { canvas, paint }: Pen,
-  color: string,
-  x: number,
-  y: number,
-  width: number,
-  height: number,
-): void {
-  'worklet';
-  paint.setColor(Skia.Color(color));
-  canvas.drawRect({ x, y, width, height }, paint);
-}
-
-function fillText(
-  pen: Pen,
-  color: string,
-  text: string,
-  x: number,
-  middleY: number,
-  font = pen.labelFont,
-): void {
-  'worklet';
-  pen.paint.setColor(Skia.Color(color));
-  if (font) pen.canvas.drawText(text, x, middleY + BASELINE_OFFSET, pen.paint, font);
-}
-
-function clipCanvas({ canvas }: Pen, left: number, top: number, right: number, bottom: number): void {
-  'worklet';
-  canvas.save();
-  canvas.clipRect({ x: left, y: top, width: right - left, height: bottom - top }, ClipOp.Intersect, false);
-}
 
 function getNoteColor(colors: Colors, { velocity, isSelected }: ShownNote): string {
   'worklet';

@@ -2,6 +2,7 @@
 import { clampNumber } from '../../core/numbers';
 import { HIGHEST_PITCH } from '../../core/pitches';
 import type { NoteValues } from '../../project/edits/notes';
+import { getPinchScale, type FingerPair, type Point } from '../controls/pinch';
 
 export const KEY_COLUMN_WIDTH = 38;
 export const RULER_HEIGHT = 24;
@@ -15,10 +16,7 @@ const LANE_PADDING = 10;
 const RESIZE_ZONE_WIDTH = 14;
 /** How far from a selected note, or from a velocity stem, a finger still takes it. */
 const TOUCH_SLOP = 14;
-/** Fingers closer than this along an axis do not zoom it. */
-const MINIMUM_PINCH_SPAN = 48;
 
-export type Point = Readonly<{ x: number; y: number }>;
 /** The grid lies below the ruler and above `gridBottom`; the velocity lane fills the rest. */
 export type RollFrame = Readonly<{ width: number; height: number; gridBottom: number; patternTicks: number }>;
 /** The row of pitch p spans p + 1 (top) to p (bottom), and `topPitch` is the grid's top edge on that scale. */
@@ -89,14 +87,6 @@ export function scrollViewport(frame: RollFrame, viewport: Viewport, offset: Poi
     startTick: viewport.startTick - offset.x / viewport.pointsPerTick,
     topPitch: viewport.topPitch + offset.y / viewport.rowHeight,
   });
-}
-
-export type FingerPair = readonly [Point, Point];
-
-function getPinchScale(from: FingerPair, to: FingerPair, axis: 'x' | 'y'): number {
-  'worklet';
-  const fromSpan = Math.max(MINIMUM_PINCH_SPAN, Math.abs(from[0][axis] - from[1][axis]));
-  return Math.max(MINIMUM_PINCH_SPAN, Math.abs(to[0][axis] - to[1][axis])) / fromSpan;
 }
 
 /** Zooms each axis by the fingers' spread along it, and keeps what lies between them under them. */

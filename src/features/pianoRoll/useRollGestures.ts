@@ -16,6 +16,7 @@ import {
   type RollTool,
   type RollView,
 } from './rollDrag';
+import type { FingerPair, Point } from '../controls/pinch';
 import {
   convertXToTick,
   convertYToPitch,
@@ -25,8 +26,6 @@ import {
   pinchViewport,
   RULER_HEIGHT,
   scrollViewport,
-  type FingerPair,
-  type Point,
   type RollFrame,
   type ShownNote,
   type Viewport,
