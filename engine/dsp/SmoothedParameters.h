@@ -1,6 +1,8 @@
 // The named parameters of one processor, which glide to new values over a few blocks.
 #pragma once
 
+#include <cmath>
+
 #include "dsp/AudioBlock.h"
 #include "dsp/FastMath.h"
 #include "dsp/Processor.h"
@@ -51,7 +53,7 @@ class SmoothedParameters {
   float operator[](int index) const { return values_[index]; }
   float getPrevious(int index) const { return previousValues_[index]; }
   float getTarget(int index) const { return targets_[index]; }
-  int getChoice(int index) const { return static_cast<int>(targets_[index] + 0.5f); }
+  int getChoice(int index) const { return static_cast<int>(std::lround(targets_[index])); }
   Ramp4 getRamp(int index, float scale = 1) const {
     return {previousValues_[index] * scale, values_[index] * scale, kBlockFrames};
   }

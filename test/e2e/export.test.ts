@@ -1,22 +1,16 @@
-import { mkdtempSync, readFileSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { createProject, openExport, toggleSteps } from '../../dev/browser/flows';
-import { createSine, decodeEngineWav, measureFrequencyHz } from '../support/signals';
+import { createProject, toggleSteps } from '../../dev/browser/flows';
+import { createSine, measureFrequencyHz } from '../support/signals';
 import { encodeWav } from '../../dev/storage/wavBytes';
+import { exportAudio } from './exportAudio';
 import { setUpPhones } from './setUpPhones';
 
 const SAMPLE_RATE = 48000;
 const FRAMES_PER_BEAT = SAMPLE_RATE / 2;
 
 const startPhone = setUpPhones();
-
-async function exportPattern(phone) {
-  await openExport(phone);
-  await phone.tap('Export');
-  await phone.find('button', 'Play export').waitFor();
-  return decodeEngineWav(readFileSync(await phone.receiveFile(() => phone.tap('Share'))));
-}
 
 /** The frame near `expectedFrame` at which the signal first jumps. The previous kick's tail moves far more slowly. */
 function findOnsetNear(samples, expectedFrame) {
@@ -32,7 +26,7 @@ test('four kicks at 120 BPM are exported within one frame of each beat, and the 
   await toggleSteps(phone, 0, [1, 5, 9, 13]);
   await phone.tap('Play');
   await phone.find('button', 'Stop').waitFor();
-  const { left } = await exportPattern(phone);
+  const { left } = await exportAudio(phone);
   for (const beatFrame of [0, 1, 2, 3].map((beat) => beat * FRAMES_PER_BEAT)) {
     expect(Math.abs(findOnsetNear(left, beatFrame) - beatFrame)).toBeLessThanOrEqual(1);
   }
@@ -51,6 +45,6 @@ test('a 24-bit WAV file on a pad is heard in the export', async () => {
   await phone.find('button', 'Move Tone down').waitFor();
   await phone.tap('Done');
   await toggleSteps(phone, 0, [1]);
-  const { left } = await exportPattern(phone);
+  const { left } = await exportAudio(phone);
   expect(measureFrequencyHz(left.subarray(4800, 43200))).toBeCloseTo(660, 0);
 });

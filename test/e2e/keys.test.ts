@@ -1,8 +1,8 @@
-import { readFileSync } from 'node:fs';
-import { addInstrument, createProject, openExport, pressKeys } from '../../dev/browser/flows';
+import { addInstrument, createProject, pressKeys } from '../../dev/browser/flows';
 import { getPoint } from '../../dev/browser/touch';
 import { convertPitchToHz, measureToneDb, sliceSeconds } from '../support/signalMeasurements';
-import { decodeEngineWav, findOnsets } from '../support/signals';
+import { findOnsets } from '../support/signals';
+import { exportAudio } from './exportAudio';
 import { setUpPhones } from './setUpPhones';
 
 const HOLD_MS = 700;
@@ -49,11 +49,7 @@ test('a three-finger chord is recorded, edited in the Piano Roll and exported', 
   await phone.tap('Done');
   await phone.waitForText('D#4 selected');
 
-  await openExport(phone);
-  await phone.tap('Export');
-  await phone.find('button', 'Play export').waitFor();
-  const filePath = await phone.receiveFile(() => phone.tap('Share'));
-  const { left } = decodeEngineWav(readFileSync(filePath));
+  const { left } = await exportAudio(phone);
   const chord = sliceSeconds(left.subarray(findOnsets(left)[0]), 0, HOLD_MS / 1000);
   const measureLevelDb = (pitch) => measureToneDb(chord, convertPitchToHz(pitch));
   for (const pitch of [60, 63, 67])

@@ -7,6 +7,8 @@ import {
   exportOpenProject,
   importPackageBytes,
 } from '../../../test/support/packageFixtures';
+import { createSine } from '../../../test/support/signals';
+import { connectInput, runAudio } from '../../../test/support/simulatedInput';
 import { findMissingSamples } from '../../library/sampleRecords';
 import { setTempo } from '../../project/edits/settings';
 
@@ -55,6 +57,28 @@ describe.each(FAULT_MODES)('with a %s at each file operation', (mode) => {
       },
     });
     expect(names).toEqual(new Set(['Tone', 'New']));
+  });
+
+  test('a recording leaves no take or one whose audio is whole', async () => {
+    const takeCounts = new Set<number>();
+    await runWithEachFault({
+      mode,
+      initial: await createToneStudio(),
+      async runAction(runtime) {
+        runtime.settings.update({ countInBars: 0 });
+        await runtime.input.openInput();
+        connectInput(runtime, [createSine(440, 1)]);
+        const recording = runtime.recorder.recordTakes();
+        await runAudio(runtime, 0.7);
+        runtime.recorder.stopRecording();
+        await runAudio(runtime, 0.3);
+        await recording;
+      },
+      async checkRestarted(runtime) {
+        takeCounts.add((await readWholeProjects(runtime))[0]!.takes.length);
+      },
+    });
+    expect(takeCounts).toEqual(new Set([0, 1]));
   });
 
   test('a package import leaves no project or the whole one', async () => {

@@ -1,0 +1,37 @@
+// Needs ../shared/audio and ffmpeg. The networks were trained on these recordings, so these tests guard the path from
+// a file to its events; `npm run train` gives the scores for unseen performers.
+import { execFileSync } from 'node:child_process';
+import path from 'node:path';
+
+const AUDIO_DIRECTORY = path.join(__dirname, '../../../shared/audio');
+const TIMEOUT_MS = 600_000;
+
+function scoreCommand(setName: string, commandName: string) {
+  const command = `npx tsx ${path.join(__dirname, '../../dev/cli/main.ts')} ${commandName} {}`;
+  const scoreArguments = [
+    path.join(AUDIO_DIRECTORY, 'score.mjs'),
+    setName,
+    AUDIO_DIRECTORY,
+    '--run',
+    command,
+  ];
+  const headline = execFileSync('node', scoreArguments, { encoding: 'utf8' }).trim().split('\n').at(-1)!;
+  process.stderr.write(`${headline}\n`);
+  return Number(/\d\.\d+/.exec(headline)![0]);
+}
+
+test(
+  'sung notes score an F-measure of at least 0.70',
+  () => {
+    expect(scoreCommand('melody', 'detect-melody')).toBeGreaterThanOrEqual(0.7);
+  },
+  TIMEOUT_MS,
+);
+
+test(
+  'labelled beatbox hits score an F-measure of at least 0.75',
+  () => {
+    expect(scoreCommand('beatbox', 'detect-drums')).toBeGreaterThanOrEqual(0.75);
+  },
+  TIMEOUT_MS,
+);
