@@ -4,6 +4,7 @@ import { UsageError, type Command } from './Command';
 import { correctPitchCommand } from './commands/correctPitch';
 import { detectDrumsCommand, detectMelodyCommand } from './commands/detectIdeas';
 import { detectOnsetsCommand } from './commands/detectOnsets';
+import { exportDemoCommand } from './commands/exportDemo';
 import { importAudioCommand } from './commands/importAudio';
 import { listPresetsCommand } from './commands/listPresets';
 import { renderNoteCommand } from './commands/renderNote';
@@ -13,6 +14,7 @@ import { withWorkspace } from './workspace';
 
 const COMMANDS = new Map<string, Command>([
   ['render-project', renderProjectCommand],
+  ['export-demo', exportDemoCommand],
   ['import-audio', importAudioCommand],
   ['list-presets', listPresetsCommand],
   ['render-note', renderNoteCommand],

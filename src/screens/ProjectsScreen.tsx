@@ -2,20 +2,25 @@
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { ActionFooter, type ActionFooterProps } from '../features/controls/ActionFooter';
+import { MenuSheet } from '../features/controls/ActionList';
 import { EmptyState } from '../features/controls/EmptyState';
 import { Screen } from '../features/controls/Screen';
 import { ScreenHeader } from '../features/controls/ScreenHeader';
+import { TextButton } from '../features/controls/TextButton';
 import { ProjectList } from '../features/projects/ProjectList';
 import { BarFigure } from '../features/studio/BarFigure';
-import { useAppNavigation } from '../navigation/routes';
+import { useAppNavigation, useShowTab } from '../navigation/routes';
 import { DEFAULT_TEMPO_BPM } from '../project/defaults';
 import { useRuntime } from '../runtime/RuntimeContext';
 
 export function ProjectsScreen(): ReactElement {
-  const { projects, packages, messages } = useRuntime();
+  const { projects, packages, playback, messages } = useRuntime();
   const navigation = useAppNavigation();
   const projectCount = useStore(projects.store, ({ summaries }) => summaries.length);
   const [isImporting, setIsImporting] = useState(false);
+  const [isOpeningDemo, setIsOpeningDemo] = useState(false);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const showTab = useShowTab();
 
   async function importPackage(): Promise<void> {
     setIsImporting(true);
@@ -23,6 +28,24 @@ export function ProjectsScreen(): ReactElement {
     setIsImporting(false);
   }
 
+  async function openDemoSong(): Promise<void> {
+    setIsOpeningDemo(true);
+    const projectId = await messages.attempt(
+      projects.openDemoProject(),
+      'The demo song could not be opened.',
+    );
+    setIsOpeningDemo(false);
+    if (projectId === undefined) return;
+    playback.setMode('song');
+    showTab('Arrange');
+  }
+
+  const demoAction = {
+    icon: 'play',
+    label: 'Open the demo song',
+    isDisabled: isOpeningDemo,
+    onPress: openDemoSong,
+  } as const;
   const footer: ActionFooterProps = {
     label: 'New project',
     note: `${DEFAULT_TEMPO_BPM} BPM · 4/4`,
@@ -38,7 +61,10 @@ export function ProjectsScreen(): ReactElement {
         overline="Tactus"
         title="Projects"
         status={projectCount > 0 ? `${projectCount} on this phone` : 'Nothing here yet'}
-        actions={[{ icon: 'settings', label: 'Settings', onPress: () => navigation.navigate('Settings') }]}
+        actions={[
+          { icon: 'settings', label: 'Settings', onPress: () => navigation.navigate('Settings') },
+          { icon: 'more', label: 'More', onPress: () => setIsMenuOpen(true) },
+        ]}
       />
       {projectCount > 0 ? (
         <>
@@ -51,6 +77,16 @@ export function ProjectsScreen(): ReactElement {
           title="Create your first project"
           message="Start with four beats and build from there. Everything you make stays on this phone."
           action={footer}
+        >
+          <TextButton {...demoAction} />
+        </EmptyState>
+      )}
+      {isMenuOpen && (
+        <MenuSheet
+          overline="Tactus"
+          title="Projects"
+          items={[{ ...demoAction, note: 'A finished track to play and take apart' }]}
+          onClose={() => setIsMenuOpen(false)}
         />
       )}
     </Screen>

@@ -13,9 +13,11 @@ type EmptyStateProps = Readonly<{
   title: string;
   message: string;
   action?: ActionFooterProps;
+  /** A lesser action, under the message. */
+  children?: ReactNode;
 }>;
 
-export function EmptyState({ figure, title, message, action }: EmptyStateProps): ReactElement {
+export function EmptyState({ figure, title, message, action, children }: EmptyStateProps): ReactElement {
   const { isLandscape } = useLayout();
   return (
     <>
@@ -28,6 +30,7 @@ export function EmptyState({ figure, title, message, action }: EmptyStateProps):
           <Text color="textSecondary" style={styles.centered}>
             {message}
           </Text>
+          {children && <View style={styles.lesserAction}>{children}</View>}
         </View>
       </ScrollView>
       {action && <ActionFooter isFullWidth {...action} />}
@@ -45,5 +48,6 @@ const styles = StyleSheet.create({
   },
   sideBySide: { flexDirection: 'row', paddingVertical: 0 },
   words: { maxWidth: MAXIMUM_TEXT_WIDTH, gap: SPACING.sm },
+  lesserAction: { alignItems: 'center' },
   centered: { textAlign: 'center' },
 });

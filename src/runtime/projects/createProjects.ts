@@ -4,6 +4,8 @@ import { findById } from '../../core/arrays';
 import { applyRecipe } from '../../core/drafts';
 import { UserError } from '../../core/errors';
 import { createSerialQueue } from '../../core/serialQueue';
+import { createDemoProject } from '../../demo/createDemoProject';
+import { DEMO_SETTINGS } from '../../demo/demoScore';
 import type { FactorySounds } from '../../library/factorySounds';
 import { describeMissingSamples, findMissingSamples } from '../../library/sampleRecords';
 import { copyProject } from '../../project/copyProject';
@@ -31,6 +33,8 @@ export type Projects = Readonly<{
   load(): Promise<void>;
   /** Opens the new project and returns its id. `factoryKitId` defaults to the first factory kit. */
   createProject(options: ProjectOptions & Readonly<{ factoryKitId?: string }>): Promise<string>;
+  /** Adds a new copy of the demo song, opens it and returns its id. */
+  openDemoProject(): Promise<string>;
   openProject(projectId: string): Promise<void>;
   /** Returns the latest state of a project without opening it. */
   readProject(projectId: string): Promise<Project>;
@@ -201,6 +205,13 @@ export function createProjects(
         setOpenProject(project);
         autosave.scheduleSave(project.id, project);
         await autosave.flush();
+        return project.id;
+      }),
+    openDemoProject: () =>
+      runExclusively(async () => {
+        const project = createDemoProject(await factorySounds.loadKit(DEMO_SETTINGS.kitId));
+        await addProject(project);
+        await openProject(project.id);
         return project.id;
       }),
     duplicateProject: (projectId) =>
