@@ -42,6 +42,10 @@ export const ICONS = {
   },
   search: { stroke: 'M4.5 10.5a6 6 0 1 0 12 0a6 6 0 1 0 -12 0M15 15l5.5 5.5' },
   favorite: { stroke: 'M12 3.5l2.5 5.9l6.4.5l-4.9 4.2l1.5 6.2L12 17l-5.5 3.3L8 14.1L3.1 9.9l6.4-.5z' },
+  favoriteFilled: {
+    stroke: 'M12 3.5l2.5 5.9l6.4.5l-4.9 4.2l1.5 6.2L12 17l-5.5 3.3L8 14.1L3.1 9.9l6.4-.5z',
+    fill: 'M12 3.5l2.5 5.9l6.4.5l-4.9 4.2l1.5 6.2L12 17l-5.5 3.3L8 14.1L3.1 9.9l6.4-.5z',
+  },
   folder: { stroke: 'M3 5.5h6.5l2 2.5H21v11H3z' },
   generate: {
     stroke: 'M4 4h16v16H4z',

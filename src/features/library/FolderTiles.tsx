@@ -1,0 +1,108 @@
+// The open folder and its subfolders, as a scrolling row of tiles.
+import { useMemo, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { findById } from '../../core/arrays';
+import { formatCount } from '../../core/text';
+import { getFolderContents, listSubfolders } from '../../library/queries';
+import type { Folder } from '../../library/schema';
+import { SPACING } from '../../theme/metrics';
+import { createThemedStyles } from '../../theme/useColors';
+import { Icon } from '../controls/Icon';
+import { INSTRUMENT_TEXT_SCALE, Text, TextScaleContext } from '../controls/Text';
+import { Touchable, type LongPressAction } from '../controls/Touchable';
+import { useLayout } from '../controls/useLayout';
+import { useLibrary } from './useLibrary';
+
+type TileProps = Readonly<{
+  folder: Folder;
+  isOpen: boolean;
+  onPress: () => void;
+  longPress?: LongPressAction;
+}>;
+
+function FolderTile({ folder, isOpen, onPress, longPress }: TileProps): ReactElement {
+  const styles = useStyles();
+  const library = useLibrary();
+  const sampleCount = useMemo(
+    () => getFolderContents(library, folder.id).samples.length,
+    [library, folder.id],
+  );
+  return (
+    <View>
+      <View style={[styles.tab, isOpen && styles.open]} />
+      <Touchable
+        accessibilityLabel={`${isOpen ? 'Leave' : 'Open'} folder ${folder.name}`}
+        accessibilityHint={formatCount(sampleCount, 'sample')}
+        pressedColor={isOpen ? 'textSecondary' : 'surfaceActive'}
+        onPress={onPress}
+        longPress={longPress}
+        style={[styles.tile, isOpen && styles.open]}
+      >
+        <View style={styles.name}>
+          {isOpen && <Icon name="back" size={16} color="background" />}
+          <Text
+            variant="smallName"
+            color={isOpen ? 'background' : 'text'}
+            numberOfLines={1}
+            style={styles.text}
+          >
+            {folder.name}
+          </Text>
+        </View>
+        <Text variant="scale" color={isOpen ? 'background' : 'textSecondary'}>
+          {sampleCount}
+        </Text>
+      </Touchable>
+    </View>
+  );
+}
+
+type FolderTilesProps = Readonly<{
+  folderId: string | undefined;
+  onOpen: (folderId: string | undefined) => void;
+  onShowOptions?: (folder: Folder) => void;
+}>;
+
+export function FolderTiles({ folderId, onOpen, onShowOptions }: FolderTilesProps): ReactElement | null {
+  const styles = useStyles();
+  const { margin } = useLayout();
+  const library = useLibrary();
+  const openFolder = findById(library.folders, folderId);
+  const folders = [...(openFolder ? [openFolder] : []), ...listSubfolders(library, folderId)];
+  if (folders.length === 0) return null;
+  return (
+    <TextScaleContext value={INSTRUMENT_TEXT_SCALE}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={[styles.row, { paddingHorizontal: margin }]}
+      >
+        {folders.map((folder) => (
+          <FolderTile
+            key={folder.id}
+            folder={folder}
+            isOpen={folder === openFolder}
+            onPress={() => onOpen(folder === openFolder ? folder.parentId : folder.id)}
+            longPress={onShowOptions && { label: 'Folder options', onPress: () => onShowOptions(folder) }}
+          />
+        ))}
+      </ScrollView>
+    </TextScaleContext>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { gap: SPACING.xs, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
+  tab: { width: 38, height: 6, backgroundColor: colors.surface },
+  tile: {
+    minWidth: 96,
+    maxWidth: 180,
+    minHeight: 52,
+    paddingHorizontal: SPACING.md,
+    justifyContent: 'center',
+    backgroundColor: colors.surface,
+  },
+  open: { backgroundColor: colors.text },
+  name: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xxs },
+  text: { flexShrink: 1 },
+}));
