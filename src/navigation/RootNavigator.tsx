@@ -9,10 +9,12 @@ import { BeatScreen } from '../screens/BeatScreen';
 import { EffectScreen } from '../screens/EffectScreen';
 import { ExportScreen } from '../screens/ExportScreen';
 import { KeysScreen } from '../screens/KeysScreen';
+import { LibraryScreen } from '../screens/LibraryScreen';
 import { MixScreen } from '../screens/MixScreen';
 import { NewProjectScreen } from '../screens/NewProjectScreen';
 import { ProjectsScreen } from '../screens/ProjectsScreen';
 import { RecordScreen } from '../screens/RecordScreen';
+import { SampleEditorScreen } from '../screens/SampleEditorScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { useColors } from '../theme/useColors';
 import type { StackRoutes, TabRoutes } from './routes';
@@ -52,6 +54,8 @@ export function RootNavigator(): ReactElement {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="NewProject" component={NewProjectScreen} options={FORM_OPTIONS} />
+        <Stack.Screen name="Library" component={LibraryScreen} />
+        <Stack.Screen name="SampleEditor" component={SampleEditorScreen} />
         <Stack.Screen name="Effect" component={EffectScreen} />
         <Stack.Screen name="Export" component={ExportScreen} options={FORM_OPTIONS} />
         <Stack.Screen name="Settings" component={SettingsScreen} options={FORM_OPTIONS} />

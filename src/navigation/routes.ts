@@ -2,8 +2,9 @@
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ParameterAddress } from '../project/schema';
+import type { EditorTarget } from '../runtime/library/createSampleEditor';
 
-export type BeatViewName = 'Steps' | 'Notes';
+export type BeatViewName = 'Steps' | 'Pads' | 'Notes';
 
 export type TabRoutes = {
   Projects: undefined;
@@ -19,6 +20,8 @@ export type StackRoutes = {
   NewProject: undefined;
   Record: { channelId?: string } | undefined;
   Effect: { effectId: string };
+  Library: undefined;
+  SampleEditor: EditorTarget;
   Export: undefined;
   Settings: undefined;
 };
@@ -33,4 +36,9 @@ export function useAppNavigation(): NativeStackNavigationProp<StackRoutes> {
 export function useShowTab(): (name: keyof TabRoutes) => void {
   const navigation = useAppNavigation();
   return (name) => navigation.navigate('Tabs', { screen: name }, { pop: true });
+}
+
+export function useShowPads(): () => void {
+  const navigation = useAppNavigation();
+  return () => navigation.navigate('Tabs', { screen: 'Beat', params: { view: 'Pads' } }, { pop: true });
 }

@@ -2,6 +2,7 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createSerialQueue } from '../core/serialQueue';
+import { NOTE_RATES } from '../core/ticks';
 import type { KeyValueStore } from '../platform/KeyValueStore';
 import type { Messages } from './messages';
 
@@ -23,6 +24,8 @@ const settingsSchema = z.object({
   countInBars: z.literal([0, 1, 2]).catch(1),
   isRecordQuantized: z.boolean().catch(true),
   isScaleLocked: z.boolean().catch(false),
+  isPadVelocityFixed: z.boolean().catch(true),
+  noteRepeatRate: z.enum(NOTE_RATES).catch('1/16'),
   /** By audio route id. */
   recordingOffsets: z.record(z.string(), recordingOffsetSchema).catch({}),
   disabledMidiDeviceNames: z.array(z.string()).catch([]),

@@ -3,12 +3,14 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { ComponentType, ReactElement } from 'react';
 import { BeatSelector, type BeatShortcut, type BeatViewProps } from '../features/beat/BeatSelector';
 import { StepsView } from '../features/beat/StepsView';
+import { PadsView } from '../features/pads/PadsView';
 import { NotesView } from '../features/pianoRoll/NotesView';
 import { ProjectGate } from '../features/studio/ProjectGate';
 import type { BeatViewName, TabRoutes } from '../navigation/routes';
 
 const VIEWS: Readonly<Record<BeatViewName, ComponentType<BeatViewProps>>> = {
   Steps: StepsView,
+  Pads: PadsView,
   Notes: NotesView,
 };
 

@@ -85,7 +85,15 @@ export function ProjectsScreen(): ReactElement {
         <MenuSheet
           overline="Tactus"
           title="Projects"
-          items={[{ ...demoAction, note: 'A finished track to play and take apart' }]}
+          items={[
+            {
+              icon: 'library',
+              label: 'Library',
+              note: 'Samples and kits',
+              onPress: () => navigation.navigate('Library'),
+            },
+            { ...demoAction, note: 'A finished track to play and take apart' },
+          ]}
           onClose={() => setIsMenuOpen(false)}
         />
       )}

@@ -1,4 +1,5 @@
 // Mark-and-sweep of the audio directory: the only code that deletes audio which a document has used.
+import { removeWhere } from '../core/arrays';
 import { UserError } from '../core/errors';
 import { getFileName } from '../core/paths';
 import { parseJson } from '../core/slicedJson';
@@ -16,8 +17,8 @@ import {
 const AUDIO_PATH_PATTERN = /audio\/[\w-]+\.wav/g;
 
 export type AudioSweeper = Readonly<{
-  /** Registers audio that is in use but in no document on disk, such as that of the undo history. */
-  addRoots(listPaths: () => Iterable<string>): void;
+  /** Registers audio that is in use but in no document, such as an undo history's, until the result is called. */
+  addRoots(listPaths: () => Iterable<string>): () => void;
   /** Wrap any work that writes audio before a document names it, or moves documents. No audio is deleted meanwhile. */
   protectAudio<Result>(operation: () => Promise<Result>): Promise<Result>;
   /** Rejects with a UserError while a document is unreadable. */
@@ -72,6 +73,7 @@ export function createAudioSweeper(context: StorageContext): AudioSweeper {
     findUnusedAudio,
     addRoots(listPaths) {
       rootListers.push(listPaths);
+      return () => removeWhere(rootListers, (lister) => lister === listPaths);
     },
     async protectAudio(operation) {
       startedOperationCount += 1;

@@ -11,6 +11,7 @@ import { SPACING, TOUCH_TARGET } from '../../theme/metrics';
 import { Text } from '../controls/Text';
 import { ToolButton, ToolRow } from '../controls/ToolButton';
 import { useLayout } from '../controls/useLayout';
+import { ResampleButton } from '../pads/ResampleButton';
 import { ArpeggiatorPanel } from './ArpeggiatorPanel';
 import { ExpressionPanel } from './ExpressionPanel';
 import { Keyboard } from './Keyboard';
@@ -106,6 +107,7 @@ export function PlayingSurface({
         onPress={() => togglePanel('expression')}
       />
       <ToolButton label="Edit notes" caption="Notes" icon="notes" onPress={showNotes} />
+      <ResampleButton />
     </ToolRow>
   );
   const hasRoomAbovePanel = !isCompactHeight && panel === 'expression' && instrument?.engine !== 'hybrid';

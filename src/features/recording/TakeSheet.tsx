@@ -1,10 +1,12 @@
 // One take's name, timing and deletion.
 import { useState, type ReactElement } from 'react';
 import { defineInteger } from '../../core/parameterBuilders';
+import { useAppNavigation } from '../../navigation/routes';
 import type { Sample, Take } from '../../project/schema';
 import { renameTake, setTakeOffset } from '../../recording/takeEdits';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { RETENTION_DAYS } from '../../runtime/storage/createRecentlyDeleted';
+import { ActionList } from '../controls/ActionList';
 import { BottomSheet } from '../controls/BottomSheet';
 import { PropertyBreak, PropertyLink, PropertyRow } from '../controls/PropertyList';
 import { Slider } from '../controls/Slider';
@@ -20,6 +22,7 @@ type TakeSheetProps = Readonly<{ take: Take; sample: Sample; onClose: () => void
 
 export function TakeSheet({ take, sample, onClose }: TakeSheetProps): ReactElement {
   const { session, messages, recentlyDeleted } = useRuntime();
+  const navigation = useAppNavigation();
   const getEditHandlers = useEditHandlers();
   const timeSig = useOpenProject((project) => project.timeSig);
   const [initialOffsetMs] = useState(take.offsetMs);
@@ -65,6 +68,16 @@ export function TakeSheet({ take, sample, onClose }: TakeSheetProps): ReactEleme
           If the take sounds late, move it left. Its clips follow.
         </Text>
       </PropertyRow>
+      <ActionList
+        items={[
+          {
+            icon: 'edit',
+            label: 'Edit sample',
+            note: 'Chop it, or edit a copy',
+            onPress: () => navigation.navigate('SampleEditor', { kind: 'take', id: take.id }),
+          },
+        ]}
+      />
       {isRenaming && (
         <RenameSheet
           overline="Take"

@@ -13,11 +13,11 @@ import { addSample, assertPadAudioFits } from './samples';
 import { addStrip } from './strips';
 
 /** A sidechain names a strip of one project, so a copy has none. */
-function copyEffects(effects: readonly Effect[]): Effect[] {
+export function copyEffects(effects: readonly Effect[]): Effect[] {
   return effects.map(({ type, bypass, params }) => ({ id: createId(), type, bypass, params: { ...params } }));
 }
 
-function copyPad(project: Project, template: KitTemplate, pad: PadSlot, id: string): PadSlot {
+function copyTemplatePad(project: Project, template: KitTemplate, pad: PadSlot, id: string): PadSlot {
   const sample = findById(template.samples, pad.sampleId);
   return {
     ...pad,
@@ -51,7 +51,7 @@ export function addKit(project: Project, template: KitTemplate): string {
     id,
     name: createUniqueName(template.name, usedNames),
     busId: addStrip(project, 'bus', { effects: copyEffects(template.effects) }),
-    pads: template.pads.map((pad) => copyPad(project, template, pad, createId())),
+    pads: template.pads.map((pad) => copyTemplatePad(project, template, pad, createId())),
   });
   assertPadAudioFits(project);
   return id;
@@ -63,7 +63,7 @@ export function swapKit(project: Project, kitId: string, template: KitTemplate):
   const usedNames = project.kits.filter((other) => other.id !== kitId).map((other) => other.name);
   kit.name = createUniqueName(template.name, usedNames);
   kit.pads = template.pads.map((pad, index) =>
-    copyPad(project, template, pad, kit.pads[index]?.id ?? createId()),
+    copyTemplatePad(project, template, pad, kit.pads[index]?.id ?? createId()),
   );
   if (template.effects.length > 0) {
     requireEntity(findById(project.strips, kit.busId), 'bus').effects = copyEffects(template.effects);

@@ -26,9 +26,10 @@ export type PadRecorder = Readonly<{
   store: StoreApi<PadRecorderState>;
   /**
    * Records until stopRecording, then trims the leading silence and selects the pad. Without `padId` it takes an
-   * empty pad, in a new kit if need be. Open the input first for `input`. Never rejects.
+   * empty pad, in a new kit if need be. Open the input first for `input`. Never rejects; resolves with
+   * the id of the pad that took the recording, if one did.
    */
-  recordToPad(kind: PadRecordingKind, padId?: string): Promise<void>;
+  recordToPad(kind: PadRecordingKind, padId?: string): Promise<string | undefined>;
   stopRecording(): void;
 }>;
 
@@ -43,25 +44,34 @@ export function createPadRecorder(
   let capture: Capture | undefined;
   let isStopRequested = false;
 
-  /** Returns false when the project or the pad has changed since `before`, or the pad refuses the audio. */
-  function assignToPad(before: Project, padId: string | undefined, sample: Sample, startMs: number): boolean {
+  /** Returns the pad's id, or undefined when the project or the pad has changed since `before`, or the pad refuses the audio. */
+  function assignToPad(
+    before: Project,
+    padId: string | undefined,
+    sample: Sample,
+    startMs: number,
+  ): string | undefined {
     const project = session.store.getState().project;
-    if (project?.id !== before.id) return false;
+    if (project?.id !== before.id) return undefined;
     if (
       padId !== undefined &&
       (!findPad(project, padId) || findPad(project, padId)?.sampleId !== findPad(before, padId)?.sampleId)
     )
-      return false;
+      return undefined;
     const result = session.applyEdit((draft) => {
       const targetId = padId ?? reserveEmptyPad(draft, session.selection.getState().kitId);
       putRecordingOnPad(draft, targetId, sample, startMs);
       return targetId;
     });
-    if (result.isApplied) session.select({ padId: result.value });
-    return result.isApplied;
+    if (!result.isApplied) return undefined;
+    session.select({ padId: result.value });
+    return result.value;
   }
 
-  async function recordSample(kind: PadRecordingKind, padId: string | undefined): Promise<void> {
+  async function recordSample(
+    kind: PadRecordingKind,
+    padId: string | undefined,
+  ): Promise<string | undefined> {
     const project = session.getProject();
     const path = getAudioPath(RECORDING_FILE_PREFIX + createId());
     const isMono = kind === 'input' && input.store.getState().channels !== 'stereo';
@@ -76,31 +86,35 @@ export function createPadRecorder(
     const audio = await capture.ended;
     if (audio.peak === 0 || audio.frameCount === 0) {
       await discardPath(fileSystem, path);
-      return messages.showToast(
+      messages.showToast(
         kind === 'resample'
           ? 'Nothing played, so nothing was resampled.'
           : 'Nothing was heard, so the pad is unchanged.',
       );
+      return undefined;
     }
     const sample = createSample(kind === 'resample' ? 'Resample' : 'Recording', path, audio);
-    if (assignToPad(project, padId, sample, await findSoundStartMs(audioEngine, sample))) return;
+    const filledPadId = assignToPad(project, padId, sample, await findSoundStartMs(audioEngine, sample));
+    if (filledPadId !== undefined) return filledPadId;
     if (library.applyEdit((draft) => void addLibrarySample(draft, sample)).isApplied) {
       messages.showToast('The pad could not take the recording, so it is in the Library.');
     }
+    return undefined;
   }
 
   return {
     store,
     async recordToPad(kind, padId) {
-      if (store.getState().kind !== undefined) return;
+      if (store.getState().kind !== undefined) return undefined;
       isStopRequested = false;
       store.setState({ kind, startedAtMs: Date.now() });
-      await messages.attempt(
+      const filledPadId = await messages.attempt(
         sweeper.protectAudio(() => recordSample(kind, padId)),
         'The recording could not be saved.',
       );
       capture = undefined;
       store.setState({ kind: undefined });
+      return filledPadId;
     },
     stopRecording() {
       isStopRequested = true;

@@ -1,0 +1,149 @@
+// The Sample Editor for one sample: header, waveform, tools and auto-chop.
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import type { FrameRange } from '../../library/slicing';
+import { getFrameRange, type SampleEditor } from '../../runtime/library/createSampleEditor';
+import { useAudition } from '../beat/useAudition';
+import { ActionFooter } from '../controls/ActionFooter';
+import { formatNumber } from '../controls/parameterText';
+import { PropertyBreak, PropertyList } from '../controls/PropertyList';
+import { ScreenHeader } from '../controls/ScreenHeader';
+import { useLayout } from '../controls/useLayout';
+import { formatChannels, formatDuration } from '../library/sampleText';
+import { useAudioPreview } from '../library/useAudioPreview';
+import { ChopRows } from './ChopRows';
+import { RangeControls } from './RangeControls';
+import { useChop } from './useChop';
+import { useSlices } from './useSlices';
+import { PitchRow, WarpRows } from './WarpRows';
+import { WaveformEditor } from './WaveformEditor';
+
+const WAVEFORM_HEIGHT = 270;
+const COMPACT_WAVEFORM_HEIGHT = 190;
+
+/** Shows the whole sample again whenever its length changes. */
+function useView(frameCount: number): readonly [FrameRange, (view: FrameRange) => void] {
+  const wholeView = useMemo(() => ({ startFrame: 0, endFrame: frameCount }), [frameCount]);
+  const [chosen, setChosen] = useState<Readonly<{ frameCount: number; view: FrameRange }>>();
+  return [
+    chosen?.frameCount === frameCount ? chosen.view : wholeView,
+    (view) => setChosen({ frameCount, view }),
+  ];
+}
+
+export function SampleEditorView({
+  editor,
+  onBack,
+}: Readonly<{ editor: SampleEditor; onBack: () => void }>): ReactElement {
+  const { isLandscape, isCompactHeight } = useLayout();
+  const { history, runningEdit } = useStore(editor.store);
+  const [originalPath] = useState(history.present.sample.filePath);
+  const sound = history.present;
+  const { sample } = sound;
+  const range = getFrameRange(sound);
+  const isBusy = runningEdit !== undefined;
+  const [view, setView] = useView(sample.frameCount);
+  const slices = useSlices(sample, range);
+  const chop = useChop(sound, slices.edges);
+  const preview = useAudioPreview();
+  const { playSound } = useAudition();
+
+  function playFrames(startFrame = 0, endFrame = 0): void {
+    const { filePath: path, sampleRate } = sample;
+    preview.playPreview({ path, startSeconds: startFrame / sampleRate, endSeconds: endFrame / sampleRate });
+  }
+
+  function playSelection(): void {
+    // Only the pad itself plays with its pitch and warp.
+    if (sound.pitch !== 0 || sound.warp) playSound(editor.target.id);
+    else playFrames(range.startFrame, range.endFrame);
+  }
+
+  function changeSelection([startFrame = 0, ...laterEdges]: readonly number[]): void {
+    editor.changeSound({
+      start: startFrame / sample.frameCount,
+      end: (laterEdges.at(-1) ?? 0) / sample.frameCount,
+    });
+  }
+
+  function changeEdges(edges: readonly number[]): void {
+    if (edges[0] === range.startFrame && edges.at(-1) === range.endFrame) slices.moveMarkers(edges);
+    else changeSelection(edges);
+  }
+
+  function getStatus(): string {
+    if (isBusy) return 'Writing audio';
+    const duration = formatDuration(sample.durationMs / 1000);
+    if (editor.target.kind !== 'pad' && sample.filePath !== originalPath)
+      return `${duration} · Copy in Library`;
+    return `${duration} · ${formatNumber(sample.sampleRate / 1000, 2)} kHz · ${formatChannels(sample)}`;
+  }
+
+  const header = (
+    <ScreenHeader
+      overline="Sample"
+      title={sample.name}
+      status={getStatus()}
+      onBack={onBack}
+      actions={[
+        {
+          icon: 'undo',
+          label: 'Undo',
+          isDisabled: isBusy || history.past.length === 0,
+          onPress: editor.undo,
+        },
+        {
+          icon: 'redo',
+          label: 'Redo',
+          isDisabled: isBusy || history.future.length === 0,
+          onPress: editor.redo,
+        },
+      ]}
+    />
+  );
+
+  return (
+    <View style={[styles.fill, isLandscape && styles.sideBySide]}>
+      <View style={isLandscape && styles.fill}>
+        {header}
+        <WaveformEditor
+          sample={sample}
+          view={view}
+          edges={slices.edges}
+          sliceLabels={chop.sliceLabels}
+          positionSeconds={preview.positionSeconds}
+          isDisabled={isBusy}
+          onViewChange={setView}
+          onEdgesChange={changeEdges}
+          onPlaySlice={(index) => playFrames(slices.edges[index], slices.edges[index + 1])}
+          style={
+            isLandscape
+              ? styles.fill
+              : { height: isCompactHeight ? COMPACT_WAVEFORM_HEIGHT : WAVEFORM_HEIGHT }
+          }
+        />
+      </View>
+      <View style={styles.fill}>
+        <PropertyList>
+          <RangeControls editor={editor} view={view} onViewChange={setView} onEdgesChange={changeSelection} />
+          <ChopRows slices={slices} onChopIntoNewKit={chop.chopIntoNewKit} />
+          <PropertyBreak />
+          <PitchRow editor={editor} sound={sound} isBusy={isBusy} />
+          <WarpRows editor={editor} sound={sound} isBusy={isBusy} onsets={slices.onsets} />
+        </PropertyList>
+        <ActionFooter
+          {...chop.footer}
+          isBusy={isBusy || (slices.settings.mode === 'transient' && !slices.onsets)}
+          secondary={
+            preview.playing
+              ? { label: 'Stop', icon: 'stop', onPress: preview.stopPreview }
+              : { label: 'Preview', icon: 'play', onPress: playSelection }
+          }
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, sideBySide: { flexDirection: 'row' } });
