@@ -1,12 +1,24 @@
 // The Arrange tab.
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { ArrangeView } from '../features/arrange/ArrangeView';
 import { ProjectGate } from '../features/studio/ProjectGate';
-import { StudioScreen } from '../features/studio/StudioScreen';
+import type { TabRoutes } from '../navigation/routes';
+import { useProject } from '../runtime/RuntimeContext';
 
-export function ArrangeScreen(): ReactElement {
+export function ArrangeScreen({
+  route,
+  navigation,
+}: BottomTabScreenProps<TabRoutes, 'Arrange'>): ReactElement {
+  // Another project starts with its own selection, zoom and scroll position.
+  const projectId = useProject((project) => project.id);
   return (
     <ProjectGate title="Arrange" purpose="arrange a song">
-      <StudioScreen title="Arrange" />
+      <ArrangeView
+        key={projectId}
+        automated={route.params?.automated}
+        onAutomatedShown={() => navigation.setParams({ automated: undefined })}
+      />
     </ProjectGate>
   );
 }

@@ -48,7 +48,7 @@ export const SCENES: Scene[] = [
       await phone.tap(/^Tracks, /);
       await capture('track-list');
       await phone.tap('Done');
-      await phone.tap('More');
+      await phone.tap(/ menu$/);
       await capture('beat-menu');
       await phone.tap('Change kit');
       await phone.waitForText('Factory kits');
@@ -57,7 +57,7 @@ export const SCENES: Scene[] = [
       await phone.tap('Tempo', 'slider');
       await capture('project-settings');
       await phone.tap('Done');
-      await phone.tap('More');
+      await phone.tap(/ menu$/);
       await phone.tap('Edit pattern');
       await phone.waitForText('Copy a pattern first');
       await capture('pattern-actions');

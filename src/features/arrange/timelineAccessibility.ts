@@ -26,7 +26,9 @@ function listClipActions(
   const resizeBy = (bars: number): void =>
     editor.commitDrag({ kind: 'trim', clip, edge: 'end', bar: getEndBar(clip) + bars });
   return {
-    Inspect: () => editor.setSheet({ kind: 'clip', clipId: clip.id }),
+    ...(editor.selectedIds.length === 1 && {
+      Inspect: () => editor.setSheet({ kind: 'clip', clipId: clip.id }),
+    }),
     'Move earlier': () => moveBy(-beatBars, 0),
     'Move later': () => moveBy(beatBars, 0),
     'Move up': () => moveBy(0, -1),

@@ -14,9 +14,11 @@ import {
   type ClipEdge,
 } from '../../project/edits/clips';
 import { MAXIMUM_BAR_COUNT } from '../../project/limits';
-import { getPatternTicks, getSongTicks } from '../../project/lookups';
+import { getPatternTicks, getSongTicks, isReturnStrip } from '../../project/lookups';
 import {
+  DELAY_RETURN_ID,
   MASTER_STRIP_ID,
+  REVERB_RETURN_ID,
   type AutomationLane,
   type AutomationPoint,
   type Clip,
@@ -126,14 +128,13 @@ export function getLaneOwnerId(project: Project, lane: AutomationLane): string {
 /** Channels, then strips with lanes of their own, the buses and the master. Each is followed by its open lanes. */
 export function buildTimelineRows(project: Project, expandedIds: readonly string[]): TimelineRow[] {
   const lanes = project.automationLanes.map((lane) => ({ lane, ownerId: getLaneOwnerId(project, lane) }));
-  const stripIds = new Set([
-    ...lanes
-      .filter(({ lane }) => lane.channelId === undefined)
-      .map(({ ownerId }) => ownerId)
-      .filter((id) => findById(project.strips, id)?.type !== 'bus' && id !== MASTER_STRIP_ID),
-    ...project.strips.filter(({ type }) => type === 'bus').map(({ id }) => id),
-    MASTER_STRIP_ID,
-  ]);
+  const busIds = project.strips
+    .filter(({ id, type }) => type === 'bus' && !isReturnStrip(id))
+    .map(({ id }) => id);
+  const fixedIds = [...busIds, REVERB_RETURN_ID, DELAY_RETURN_ID, MASTER_STRIP_ID];
+  const trackIds = lanes
+    .filter(({ lane, ownerId }) => lane.channelId === undefined && !fixedIds.includes(ownerId))
+    .map(({ ownerId }) => ownerId);
   const owners = [
     ...listChannels(project).map(({ id, name, mixerChannelId }) => ({
       kind: 'channel' as const,
@@ -142,7 +143,7 @@ export function buildTimelineRows(project: Project, expandedIds: readonly string
       stripId: mixerChannelId,
       height: CHANNEL_HEIGHT,
     })),
-    ...[...stripIds].map((id) => ({
+    ...[...new Set(trackIds), ...fixedIds].map((id) => ({
       kind: 'strip' as const,
       id,
       name: getOwnerName(project, id),
