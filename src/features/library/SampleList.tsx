@@ -1,10 +1,12 @@
 // A recycling list of samples, in which a tap selects and previews one.
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import type { Sample } from '../../project/schema';
-import { SPACING } from '../../theme/metrics';
+import { RULE_WIDTH, SPACING } from '../../theme/metrics';
+import { createThemedStyles } from '../../theme/useColors';
 import { Text } from '../controls/Text';
+import { useLayout } from '../controls/useLayout';
 import { SampleRow } from './SampleRow';
 import { useAudioPreview } from './useAudioPreview';
 
@@ -32,32 +34,43 @@ export function SampleList({
   header,
   emptyText,
 }: SampleListProps): ReactElement {
+  const styles = useStyles();
+  const { axis } = useLayout();
   const preview = useAudioPreview();
   return (
-    <FlashList
-      data={samples}
-      keyExtractor={({ id }) => id}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      ListHeaderComponent={header}
-      ListEmptyComponent={
-        <Text color="textSecondary" style={styles.empty}>
-          {emptyText}
-        </Text>
-      }
-      renderItem={({ item }) => (
-        <SampleRow
-          sample={item}
-          preview={preview}
-          isSelected={item.id === selectedId}
-          onSelect={() => onSelect(item)}
-          longPress={onShowOptions && { label: 'Sample options', onPress: () => onShowOptions(item) }}
-          actions={item.id === selectedId && renderActions?.(item)}
-        />
-      )}
-    />
+    <View style={styles.list}>
+      {samples.length > 0 && <View style={[styles.axis, { left: axis }]} />}
+      <FlashList
+        data={samples}
+        keyExtractor={({ id }) => id}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        ListHeaderComponent={<View style={styles.header}>{header}</View>}
+        ListEmptyComponent={
+          <Text color="textSecondary" style={styles.empty}>
+            {emptyText}
+          </Text>
+        }
+        renderItem={({ item }) => (
+          <SampleRow
+            sample={item}
+            preview={preview}
+            isSelected={item.id === selectedId}
+            onSelect={() => onSelect(item)}
+            longPress={onShowOptions && { label: 'Sample options', onPress: () => onShowOptions(item) }}
+            actions={item.id === selectedId && renderActions?.(item)}
+          />
+        )}
+      />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ empty: { padding: SPACING.xxl, textAlign: 'center' } });
+const useStyles = createThemedStyles((colors) => ({
+  list: { flex: 1 },
+  // Continues the rows' axis down to the footer. The header covers it.
+  axis: { position: 'absolute', top: 0, bottom: 0, width: RULE_WIDTH, backgroundColor: colors.border },
+  header: { backgroundColor: colors.background },
+  empty: { padding: SPACING.xxl, textAlign: 'center' },
+}));

@@ -11,6 +11,7 @@ import { Icon } from '../controls/Icon';
 import { INSTRUMENT_TEXT_SCALE, Text } from '../controls/Text';
 import { useOpenProject } from '../studio/useOpenProject';
 
+const MAXIMUM_WAVEFORM_HEIGHT = 44;
 const TONES = {
   resting: { fill: 'surfaceRaised', ink: 'text' },
   selected: { fill: 'text', ink: 'background' },
@@ -67,9 +68,10 @@ const useStyles = createThemedStyles((colors) => ({
     inset: 0,
     paddingHorizontal: SPACING.sm - RULE_WIDTH,
     paddingVertical: SPACING.xs,
+    justifyContent: 'space-between',
     overflow: 'hidden',
   },
   empty: { borderWidth: RULE_WIDTH, borderColor: colors.border },
   add: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
-  waveform: { flex: 1, marginVertical: SPACING.xs },
+  waveform: { flex: 1, maxHeight: MAXIMUM_WAVEFORM_HEIGHT, marginVertical: SPACING.xs },
 }));

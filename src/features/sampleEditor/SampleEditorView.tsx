@@ -80,6 +80,9 @@ export function SampleEditorView({
     return `${duration} · ${formatNumber(sample.sampleRate / 1000, 2)} kHz · ${formatChannels(sample)}`;
   }
 
+  const rangeControls = (
+    <RangeControls editor={editor} view={view} onViewChange={setView} onEdgesChange={changeSelection} />
+  );
   const header = (
     <ScreenHeader
       overline="Sample"
@@ -125,8 +128,9 @@ export function SampleEditorView({
         />
       </View>
       <View style={styles.fill}>
+        {!isCompactHeight && rangeControls}
         <PropertyList>
-          <RangeControls editor={editor} view={view} onViewChange={setView} onEdgesChange={changeSelection} />
+          {isCompactHeight && rangeControls}
           <ChopRows slices={slices} onChopIntoNewKit={chop.chopIntoNewKit} />
           <PropertyBreak />
           <PitchRow editor={editor} sound={sound} isBusy={isBusy} />

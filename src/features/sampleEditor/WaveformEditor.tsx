@@ -9,6 +9,7 @@ import {
 } from 'react-native-gesture-handler';
 import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { formatCount } from '../../core/text';
 import { findZeroCrossing } from '../../library/audioEdits';
 import type { FrameRange } from '../../library/slicing';
 import type { Sample } from '../../project/schema';
@@ -170,7 +171,7 @@ export function WaveformEditor(props: WaveformEditorProps): ReactElement {
       <SkiaPanel
         accessible
         accessibilityRole="image"
-        accessibilityLabel={`Waveform, ${edges.length - 1} slices`}
+        accessibilityLabel={`Waveform, ${formatCount(edges.length - 1, 'slice')}`}
         accessibilityActions={sliceLabels.map((_, index) => ({
           name: `${index}`,
           label: `Play slice ${index + 1}`,
