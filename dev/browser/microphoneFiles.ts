@@ -2,6 +2,7 @@
 import { mkdtempSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { createRandomSource } from '../../src/core/random';
 import { encodeWav } from '../storage/wavBytes';
 
 const SAMPLE_RATE = 48000;
@@ -22,5 +23,25 @@ export function synthesizeSinging(pitches: readonly number[], noteSeconds = 0.45
       Math.sin(Math.PI * Math.min(1, (1.2 * (frame % noteFrames)) / noteFrames)) *
       (0.2 + 0.07 * (noteIndex % 3));
     return envelope * (Math.sin(angle) + 0.3 * Math.sin(2 * angle));
+  });
+}
+
+/** One hit for each letter of `sounds`: "k" is a kick, "s" a snare and "h" a hi-hat. */
+export function synthesizeBeatbox(sounds: string, hitSeconds = 0.33): Float32Array {
+  const hitFrames = Math.round(hitSeconds * SAMPLE_RATE);
+  const random = createRandomSource(1);
+  let previousNoise = 0;
+  let lowNoise = 0;
+  return new Float32Array(sounds.length * hitFrames).map((_, frame) => {
+    const sound = sounds[Math.floor(frame / hitFrames)];
+    const seconds = (frame % hitFrames) / SAMPLE_RATE;
+    const noise = random() - 0.5;
+    const highNoise = noise - previousNoise;
+    previousNoise = noise;
+    lowNoise += 0.2 * (noise - lowNoise);
+    if (sound === 'k') return 0.6 * Math.exp(-seconds / 0.04) * Math.sin(2 * Math.PI * 80 * seconds);
+    return sound === 's'
+      ? 1.5 * Math.exp(-seconds / 0.04) * lowNoise
+      : 0.2 * Math.exp(-seconds / 0.02) * highNoise;
   });
 }

@@ -5,9 +5,11 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useLayout } from '../features/controls/useLayout';
 import { ArrangeScreen } from '../screens/ArrangeScreen';
+import { BeatDnaScreen } from '../screens/BeatDnaScreen';
 import { BeatScreen } from '../screens/BeatScreen';
 import { EffectScreen } from '../screens/EffectScreen';
 import { ExportScreen } from '../screens/ExportScreen';
+import { IdeaRecScreen } from '../screens/IdeaRecScreen';
 import { KeysScreen } from '../screens/KeysScreen';
 import { LibraryScreen } from '../screens/LibraryScreen';
 import { MixScreen } from '../screens/MixScreen';
@@ -56,6 +58,8 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="NewProject" component={NewProjectScreen} options={FORM_OPTIONS} />
         <Stack.Screen name="Library" component={LibraryScreen} />
         <Stack.Screen name="SampleEditor" component={SampleEditorScreen} />
+        <Stack.Screen name="IdeaRec" component={IdeaRecScreen} />
+        <Stack.Screen name="BeatDna" component={BeatDnaScreen} />
         <Stack.Screen name="Effect" component={EffectScreen} />
         <Stack.Screen name="Export" component={ExportScreen} options={FORM_OPTIONS} />
         <Stack.Screen name="Settings" component={SettingsScreen} options={FORM_OPTIONS} />

@@ -22,6 +22,8 @@ export type StackRoutes = {
   Effect: { effectId: string };
   Library: undefined;
   SampleEditor: EditorTarget;
+  IdeaRec: undefined;
+  BeatDna: undefined;
   Export: undefined;
   Settings: undefined;
 };

@@ -11,6 +11,7 @@ import { createAutomation, type Automation } from './automation/createAutomation
 import { suggestBufferOnUnderrun } from './bufferSuggestion';
 import { createExports, type Exports } from './export/createExports';
 import { createPackages, type Packages } from './export/createPackages';
+import { createIdeaRecorder, type IdeaRecorder } from './idea/createIdeaRecorder';
 import { importIncomingFiles } from './importIncomingFiles';
 import { createImporter, type Importer } from './library/createImporter';
 import { createLibrary, type LibraryService } from './library/createLibrary';
@@ -35,6 +36,7 @@ export type Runtime = Recording &
     performance: Performance;
     automation: Automation;
     midi: Midi;
+    ideaRecorder: IdeaRecorder;
     projects: Projects;
     factorySounds: FactorySounds;
     library: LibraryService;
@@ -102,6 +104,7 @@ export function createRuntime(ports: Ports): Runtime {
     factorySounds,
     library,
     midi,
+    ideaRecorder: createIdeaRecorder(context, { session, playback, factorySounds, input: recording.input }),
     importer,
     peaks: createPeaks(audioEngine),
     exports: exportService,

@@ -14,6 +14,8 @@ export const BUFFER_FRAME_COUNTS = [64, 128, 256, 512, 1024] as const;
 const recordingOffsetSchema = z.object({ manualMs: z.number(), calibrationMs: z.number().optional() });
 export type RecordingOffset = Readonly<z.infer<typeof recordingOffsetSchema>>;
 
+const spectrumSchema = z.array(z.number()).readonly();
+
 /** `catch` gives the default, which also replaces a stored value that is not valid. */
 const settingsSchema = z.object({
   bufferFrameCount: z.literal(BUFFER_FRAME_COUNTS).catch(256),
@@ -29,6 +31,11 @@ const settingsSchema = z.object({
   /** By audio route id. */
   recordingOffsets: z.record(z.string(), recordingOffsetSchema).catch({}),
   disabledMidiDeviceNames: z.array(z.string()).catch([]),
+  /** What Idea Rec has learned of the user's beatbox sounds. */
+  taughtDrumSounds: z
+    .object({ kick: spectrumSchema, snare: spectrumSchema, hihat: spectrumSchema })
+    .optional()
+    .catch(undefined),
   lastProjectId: z.string().optional().catch(undefined),
 });
 

@@ -6,7 +6,7 @@ import { StepsView } from '../features/beat/StepsView';
 import { PadsView } from '../features/pads/PadsView';
 import { NotesView } from '../features/pianoRoll/NotesView';
 import { ProjectGate } from '../features/studio/ProjectGate';
-import type { BeatViewName, TabRoutes } from '../navigation/routes';
+import { useAppNavigation, type BeatViewName, type TabRoutes } from '../navigation/routes';
 
 const VIEWS: Readonly<Record<BeatViewName, ComponentType<BeatViewProps>>> = {
   Steps: StepsView,
@@ -19,7 +19,11 @@ const VIEW_CHOICES = (Object.keys(VIEWS) as BeatViewName[]).map((name) => ({ val
 export function BeatScreen({ route, navigation }: BottomTabScreenProps<TabRoutes, 'Beat'>): ReactElement {
   const viewName = route.params?.view ?? 'Steps';
   const SelectedView = VIEWS[viewName];
-  const shortcuts: BeatShortcut[] = [];
+  const { navigate } = useAppNavigation();
+  const shortcuts: BeatShortcut[] = [
+    { icon: 'hum', label: 'Idea Rec', onPress: () => navigate('IdeaRec') },
+    { icon: 'generate', label: 'Beat DNA', onPress: () => navigate('BeatDna') },
+  ];
   return (
     <ProjectGate title="Beat" purpose="program a beat">
       <SelectedView

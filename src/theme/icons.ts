@@ -79,6 +79,8 @@ export const ICONS = {
     fill: 'M10 19a2 2 0 1 0 4 0a2 2 0 1 0 -4 0M5.5 8.5a1.5 1.5 0 1 0 3 0a1.5 1.5 0 1 0 -3 0M15.5 6h3v3h-3z',
   },
   bluetooth: { stroke: 'M7 8l10 8.5l-5 4.5V3l5 4.5L7 16' },
+  locked: { stroke: 'M8 11V7.5a4 4 0 0 1 8 0V11', fill: 'M5 11h14v10H5z' },
+  unlocked: { stroke: 'M8 11V6.5a4 4 0 0 1 8 0M5 11h14v10H5z' },
   warning: { stroke: 'M12 4l9 16H3zM12 10v5M12 16.5v1.5' },
   carets: { stroke: 'M8 9.5l4-4l4 4M8 14.5l4 4l4-4' },
   paste: { stroke: 'M8.5 5.5H5v15h14v-15h-3.5M8.5 3.5h7v4h-7z' },

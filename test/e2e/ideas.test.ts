@@ -1,0 +1,68 @@
+import { createProject } from '../../dev/browser/flows';
+import { synthesizeSinging, writeTemporaryWav } from '../../dev/browser/microphoneFiles';
+import { getPoint } from '../../dev/browser/touch';
+import { measurePeak } from '../support/signals';
+import { exportAudio } from './exportAudio';
+import { setUpPhones } from './setUpPhones';
+
+const SAMPLE_RATE = 48000;
+const LEAD_IN_SECONDS = 3;
+const RECORDING_MS = 6000;
+
+// The microphone opens with the screen, so the melody waits for the tap on Record.
+const microphoneSamples = new Float32Array(30 * SAMPLE_RATE);
+microphoneSamples.set(synthesizeSinging([57, 60, 62, 64, 67]), LEAD_IN_SECONDS * SAMPLE_RATE);
+const startPhone = setUpPhones({ microphoneFile: writeTemporaryWav('hum.wav', microphoneSamples) });
+
+const readRollText = (phone) => phone.find('slider', 'Piano roll').getAttribute('aria-valuetext');
+
+async function generateBeat() {
+  const phone = await startPhone();
+  await createProject(phone, 'Night Ferry');
+  await phone.tap('Beat DNA');
+  await phone.tap('House', 'radio');
+  await phone.tap('Generate');
+  await phone.waitForText('Previewing · Variation 1');
+  return phone;
+}
+
+test('a hummed five-note melody becomes editable notes in the Piano Roll', async () => {
+  const phone = await startPhone({ allowsMicrophone: true });
+  await createProject(phone, 'Night Ferry');
+  await phone.tap('Idea Rec');
+  await phone.tap('Record');
+  await phone.page.waitForTimeout(RECORDING_MS);
+  await phone.tap('Stop');
+  await phone.waitForText(/^5 notes found/);
+  await phone.tap('Accept');
+  await phone.waitForText('Idea written to pattern 1');
+  expect(await readRollText(phone)).toBe('5 notes, 0 selected');
+
+  await phone.touch.press(await getPoint(phone.find('slider', 'Piano roll'), 0.5, 0.15));
+  await phone.touch.release();
+  await phone.page.locator('[aria-label="Piano roll"]:not([aria-valuetext="5 notes, 0 selected"])').waitFor();
+});
+
+test('Idea Rec explains a denied microphone', async () => {
+  const phone = await startPhone();
+  await createProject(phone, 'Night Ferry');
+  await phone.tap('Idea Rec');
+  await phone.waitForText('The microphone is off');
+  await phone.tap('Not now');
+  await phone.waitForText('Hum, sing or whistle');
+});
+
+test('a kept Beat DNA pattern has its steps and is heard in an export', async () => {
+  const phone = await generateBeat();
+  await phone.tap('Keep');
+  for (const stepNumber of [1, 5, 9, 13])
+    await phone.find('button', new RegExp(`, step ${stepNumber}, on`)).waitFor();
+  expect(measurePeak((await exportAudio(phone)).left)).toBeGreaterThan(0.1);
+});
+
+test('leaving Beat DNA without Keep changes nothing', async () => {
+  const phone = await generateBeat();
+  await phone.tap('Back');
+  await phone.find('button', /, step 1, off/).waitFor();
+  expect(await phone.find('button', 'Undo').isDisabled()).toBe(true);
+});
