@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import {
   addAudioFile,
   addLane,
@@ -9,7 +8,8 @@ import {
 import { addEffect, createProject, toggleSteps } from '../../dev/browser/flows';
 import { writeTemporaryWav } from '../../dev/browser/microphoneFiles';
 import { measureBrightnessHz, measureToneDb } from '../support/signalMeasurements';
-import { createSine, decodeEngineWav, joinSamples, measureFrequencyHz } from '../support/signals';
+import { createSine, joinSamples, measureFrequencyHz } from '../support/signals';
+import { exportAudio } from './exportAudio';
 import { setUpPhones } from './setUpPhones';
 
 /** At 120 BPM and 48 kHz. */
@@ -25,13 +25,7 @@ const startPhone = setUpPhones({
 
 const sliceBars = (samples, startBar, endBar) => samples.subarray(startBar * BAR_FRAMES, endBar * BAR_FRAMES);
 
-async function exportSong(phone) {
-  await phone.tap('Export');
-  await phone.tap('Arrangement', 'radio');
-  await phone.tap('Export');
-  await phone.find('button', 'Play export').waitFor();
-  return decodeEngineWav(readFileSync(await phone.receiveFile(() => phone.tap('Share')))).left;
-}
+const exportSong = async (phone) => (await exportAudio(phone)).left;
 
 /** The SHA-256 of each audio file that the preview has stored in IndexedDB, in hexadecimal. */
 function hashStoredAudio(phone) {

@@ -4,8 +4,9 @@ import { StyleSheet } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 import { findById } from '../../core/arrays';
 import { convertPositionToValue } from '../../core/parameters';
-import { getParameterName, getTargetName } from '../../mixer/parameterGroups';
+import { getOwnerName, getParameterName, getTargetName } from '../../mixer/parameterGroups';
 import { findParameterDefinition } from '../../mixer/parameterTargets';
+import { getTargetStripId } from '../../project/edits/automation';
 import { getLanePosition } from '../../sequencer/automationCurves';
 import { SPACING } from '../../theme/metrics';
 import type { TimelineFrame } from '../arrange/timelineGeometry';
@@ -32,6 +33,8 @@ export function LaneHeader({ row, editor, frame, shownTick }: LaneHeaderProps): 
   const lane = findById(project.automationLanes, row.id);
   const definition = lane && findParameterDefinition(project, lane);
   const name = lane ? getParameterName(project, lane) : '';
+  // Under a channel, a lane of one of its tracks says whose it is.
+  const isOfTrack = lane !== undefined && getTargetStripId(project, lane.targetId) !== row.stripId;
   const valueText = useDerivedValue(() => {
     const position = getLanePosition(points, shownTick.get()) ?? staticPosition;
     return definition ? formatParameterValue(definition, convertPositionToValue(definition, position)) : '';
@@ -45,7 +48,7 @@ export function LaneHeader({ row, editor, frame, shownTick }: LaneHeaderProps): 
         style={[styles.words, { paddingLeft: frame.margin }]}
       >
         <Text variant="button" weight="medium" numberOfLines={2}>
-          {name}
+          {isOfTrack ? `${getOwnerName(project, lane.targetId)} ${name}` : name}
         </Text>
         <SharedText text={valueText} variant="smallValue" color="textSecondary" />
       </Touchable>

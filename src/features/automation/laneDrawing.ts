@@ -61,10 +61,15 @@ export function drawLane(
     fillRect(context, colors.text, left, top, size, size);
     fillRect(context, fill, left + 1.5, top + 1.5, size - 3, size - 3);
   };
-  if (endIndex - firstIndex <= MAXIMUM_HANDLE_COUNT) {
-    for (let index = firstIndex; index < endIndex; index += 1)
-      drawHandle(index, HANDLE_SIZE, colors.background);
-  }
+  // A handle that would overlap the one before it is left out, so a dense recording still shows its curve.
+  let previous: SkPoint | undefined;
+  const handleEndIndex = endIndex - firstIndex <= MAXIMUM_HANDLE_COUNT ? endIndex : firstIndex;
+  row.points.slice(firstIndex, handleEndIndex).forEach(({ tick, value }, offset) => {
+    const center = { x: convertTickToX(view, tick), y: convertPositionToY(view, row, value) };
+    if (previous && Math.hypot(center.x - previous.x, center.y - previous.y) < 2 * HANDLE_SIZE) return;
+    previous = center;
+    drawHandle(firstIndex + offset, HANDLE_SIZE, colors.background);
+  });
   if (selectedIndex !== undefined) drawHandle(selectedIndex, SELECTED_HANDLE_SIZE, colors.text);
 }
 

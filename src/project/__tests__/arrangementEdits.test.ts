@@ -13,7 +13,7 @@ import { copyBars, deleteBars, insertBars, moveBars, setLoopRange } from '../edi
 import { listChannels, moveChannel, removeChannel } from '../edits/channels';
 import { getClip, makeClipUnique, moveClips, trimClip } from '../edits/clips';
 import { addEffect, removeEffect } from '../edits/effects';
-import { setTempo } from '../edits/settings';
+import { setTempo, setTimeSignature } from '../edits/settings';
 import { addPatternToSong, addSampleToSong } from '../edits/songPlacement';
 
 /** At 120 BPM and 48 kHz. */
@@ -220,6 +220,12 @@ describe('a pattern clip', () => {
 });
 
 describe('automation', () => {
+  test('points keep their bars when the time signature changes', () => {
+    const { project } = createSong();
+    setTimeSignature(project, [3, 4]);
+    expect(project.automationLanes[0].points[1].tick).toBe(3 * BAR_TICKS);
+  });
+
   test('a point cannot pass its neighbour', () => {
     const { project, laneId } = createSong();
     updatePoint(project, laneId, 0, { tick: 9 * BAR_TICKS });

@@ -1,7 +1,7 @@
 // Edits of a project's name, tempo, time signature, key and scale.
 import { UserError } from '../../core/errors';
 import type { KeyName, ScaleId } from '../../core/scales';
-import { getStepsPerBar, type TimeSignature } from '../../core/ticks';
+import { getStepsPerBar, getTicksPerBar, type TimeSignature } from '../../core/ticks';
 import type { SongGrid } from '../../sequencer/clipLayout';
 import { getSourceMsPerBar } from '../../sequencer/clipTiming';
 import { MAXIMUM_BAR_COUNT, MAXIMUM_TEMPO_BPM, MINIMUM_PATTERN_STEPS, MINIMUM_TEMPO_BPM } from '../limits';
@@ -45,11 +45,22 @@ export function setTempo(project: Project, tempoBpm: number): void {
   changeSongGrid(project, { tempo: Math.round(tempoBpm * 100) / 100, timeSig: project.timeSig });
 }
 
+/** Clips are placed in bars; this keeps what is placed in ticks on the same bars when a bar's length changes. */
+function scaleSongTicks(project: Project, scale: number): void {
+  for (const lane of project.automationLanes) {
+    lane.points = lane.points.map((point) => ({ ...point, tick: Math.round(point.tick * scale) }));
+  }
+  for (const take of project.takes) take.startTick *= scale;
+  project.loopStartTick = Math.round(project.loopStartTick * scale);
+  project.loopEndTick = Math.round(project.loopEndTick * scale);
+}
+
 /** Patterns without any step or note take the default length of the new signature. */
 export function setTimeSignature(project: Project, timeSig: TimeSignature): void {
   const result = projectSchema.shape.timeSig.safeParse(timeSig);
   if (!result.success) throw new UserError('Choose 1 to 12 quarter or eighth notes a bar.');
   if (project.timeSig.join() === timeSig.join()) return;
+  scaleSongTicks(project, getTicksPerBar(result.data) / getTicksPerBar(project.timeSig));
   changeSongGrid(project, { tempo: project.tempo, timeSig: result.data });
   for (const pattern of project.patterns) {
     const isUnused = pattern.tracks.every((track) => track.steps.length + track.notes.length === 0);

@@ -8,6 +8,8 @@ import { advanceTime, performAction, press, renderWithRuntime } from '../../../.
 import { addLane } from '../../../project/edits/automation';
 import { addChannel, addClip } from '../../../project/edits/channels';
 import { addSampleToSong } from '../../../project/edits/songPlacement';
+import { sendTakeToChannel } from '../../../recording/destinations';
+import { addTake } from '../../../recording/takeEdits';
 import { ArrangeView } from '../ArrangeView';
 
 /** Eight bars and eight channels are on screen. */
@@ -180,6 +182,23 @@ test('a clip whose file is missing is drawn as missing and offers a replacement'
   await tapTimeline(getPoint(1));
   await press('Inspect');
   expect(screen.getByLabelText('Replace audio')).toHaveProp('accessibilityHint', 'Its file is missing');
+});
+
+test('a recorded clip switches to another of its takes', async () => {
+  const { getProject } = await renderSong((project) => {
+    for (const id of ['first', 'second']) {
+      addTake(
+        project,
+        { id, recordingSessionId: 'session', startTick: 0, offsetMs: 0 },
+        createTestSample(id, 480000),
+      );
+    }
+    sendTakeToChannel(project, 'second', undefined);
+  });
+  await tapTimeline(getPoint(1));
+  await press('Inspect');
+  await press('Take 1');
+  expect(getProject().clips[0].refId).toBe(getProject().takes[0].sampleId);
 });
 
 test('a screen reader selects a clip and moves it', async () => {
