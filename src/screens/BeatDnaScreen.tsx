@@ -2,6 +2,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
+import { clampNumber } from '../core/numbers';
 import { usePatternSlot } from '../features/beat/useBeatData';
 import { BeatFigure } from '../features/beatDna/BeatFigure';
 import { PartRows } from '../features/beatDna/PartRows';
@@ -20,12 +21,11 @@ import { useUndoToast } from '../features/studio/useUndoToast';
 import type { StackScreenProps } from '../navigation/routes';
 import { getPattern, isPatternEmpty } from '../project/lookups';
 import { useRuntime } from '../runtime/RuntimeContext';
-import { clampNumber } from '../core/numbers';
 
 const SMALLEST_FIGURE_SIZE = 130;
 const LARGEST_FIGURE_SIZE = 290;
 /** The height of everything on the screen but the figure. */
-const PORTRAIT_RESERVED_HEIGHT = 590;
+const PORTRAIT_RESERVED_HEIGHT = 600;
 const LANDSCAPE_RESERVED_HEIGHT = 100;
 
 function BeatDnaContent({ navigation }: StackScreenProps<'BeatDna'>): ReactElement {

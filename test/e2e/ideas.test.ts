@@ -1,13 +1,19 @@
 import { createProject } from '../../dev/browser/flows';
 import { synthesizeSinging, writeTemporaryWav } from '../../dev/browser/microphoneFiles';
 import { getPoint } from '../../dev/browser/touch';
+import { convertPitchToHz, measureToneDb } from '../support/signalMeasurements';
 import { measurePeak } from '../support/signals';
 import { exportAudio } from './exportAudio';
+import { startListening } from './listen';
 import { setUpPhones } from './setUpPhones';
 
 const SAMPLE_RATE = 48000;
-const LEAD_IN_SECONDS = 3;
-const RECORDING_MS = 6000;
+const LEAD_IN_SECONDS = 4;
+const RECORDING_MS = 7000;
+const ROW_HEIGHT = 18;
+/** From the Piano Roll's centre to the centre of its grid. */
+const GRID_CENTER_OFFSET = -26;
+const CLEAR_DIFFERENCE_DB = 15;
 
 // The microphone opens with the screen, so the melody waits for the tap on Record.
 const microphoneSamples = new Float32Array(30 * SAMPLE_RATE);
@@ -26,7 +32,7 @@ async function generateBeat() {
   return phone;
 }
 
-test('a hummed five-note melody becomes editable notes in the Piano Roll', async () => {
+async function recordHum() {
   const phone = await startPhone({ allowsMicrophone: true });
   await createProject(phone, 'Night Ferry');
   await phone.tap('Idea Rec');
@@ -34,13 +40,37 @@ test('a hummed five-note melody becomes editable notes in the Piano Roll', async
   await phone.page.waitForTimeout(RECORDING_MS);
   await phone.tap('Stop');
   await phone.waitForText(/^5 notes found/);
+  return phone;
+}
+
+test('a hummed five-note melody becomes editable notes in the Piano Roll', async () => {
+  const phone = await recordHum();
   await phone.tap('Accept');
   await phone.waitForText('Idea written to pattern 1');
   expect(await readRollText(phone)).toBe('5 notes, 0 selected');
 
-  await phone.touch.press(await getPoint(phone.find('slider', 'Piano roll'), 0.5, 0.15));
-  await phone.touch.release();
-  await phone.page.locator('[aria-label="Piano roll"]:not([aria-valuetext="5 notes, 0 selected"])').waitFor();
+  // The roll opens on the median pitch, so a selection box over that row takes the third note.
+  const rowEnd = await getPoint(phone.find('slider', 'Piano roll'), 0.99);
+  await phone.tap('Select', 'switch');
+  await phone.touch.drag(
+    { x: rowEnd.x, y: rowEnd.y + GRID_CENTER_OFFSET + ROW_HEIGHT },
+    { x: -345, y: -ROW_HEIGHT },
+  );
+  await phone.waitForText('D4 selected');
+  await phone.tap('Adjust notes');
+  await phone.tap('Down a semitone');
+  await phone.tap('Done');
+  expect(await readRollText(phone)).toMatch(/^C#4, /);
+});
+
+test.each(['Notes', 'My voice'])('listening to %s plays the melody from its first note', async (choice) => {
+  const phone = await recordHum();
+  await phone.tap(choice, 'radio');
+  const readSound = await startListening(phone);
+  await phone.tap('Play');
+  const opening = Float32Array.from(await readSound(0.2));
+  const measureLevelDb = (pitch: number) => measureToneDb(opening, convertPitchToHz(pitch));
+  expect(measureLevelDb(57)).toBeGreaterThan(measureLevelDb(60) + CLEAR_DIFFERENCE_DB);
 });
 
 test('Idea Rec explains a denied microphone', async () => {

@@ -22,8 +22,8 @@ const DENSITY: ParameterDefinition = {
   defaultValue: DEFAULT_DENSITY,
 };
 const STYLE_CHOICES = BEAT_STYLES.map(({ id, name }) => ({ value: id, label: name }));
-const STYLES_PER_ROW = Math.ceil(STYLE_CHOICES.length / 2);
-const STYLE_ROWS = [STYLE_CHOICES.slice(0, STYLES_PER_ROW), STYLE_CHOICES.slice(STYLES_PER_ROW)];
+/** Three rows show every style at once on a phone. */
+const STYLE_ROWS = [STYLE_CHOICES.slice(0, 4), STYLE_CHOICES.slice(4, 7), STYLE_CHOICES.slice(7)];
 
 export function StyleRows({ dna }: Readonly<{ dna: BeatDna }>): ReactElement {
   const { style, density, changeSettings } = dna;
@@ -35,7 +35,7 @@ export function StyleRows({ dna }: Readonly<{ dna: BeatDna }>): ReactElement {
         {STYLE_ROWS.map((choices, index) => (
           <SegmentedControl
             key={index}
-            label={index === 0 ? 'Style' : 'More styles'}
+            label={`Style, row ${index + 1}`}
             choices={choices}
             value={style.id}
             onChange={selectStyle}

@@ -26,14 +26,14 @@ const MODE_TEXTS: Readonly<
   melody: {
     noun: 'note',
     title: 'Hum, sing or whistle',
-    prompt: 'Your melody becomes notes that you can edit.',
-    advice: 'Hold the phone closer and hum one note at a time.',
+    prompt: 'It becomes notes that you can edit.',
+    advice: 'Hold the phone closer and hum\none note at a time.',
   },
   drums: {
     noun: 'hit',
     title: 'Beatbox a rhythm',
     prompt: '“B” is a kick, “ka” a snare and “ts” a hi-hat.',
-    advice: 'Hold the phone closer and make each sound short and sharp.',
+    advice: 'Hold the phone closer and make\neach sound short and sharp.',
   },
 };
 

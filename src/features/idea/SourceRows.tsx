@@ -2,26 +2,48 @@
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { findById } from '../../core/arrays';
-import { sortByName } from '../../library/queries';
 import { getTakeSample } from '../../recording/takeEdits';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { ChoiceSheet } from '../controls/ChoiceSheet';
 import { PropertyLink, PropertyRow } from '../controls/PropertyList';
 import { Switch } from '../controls/Switch';
+import { SamplePickerSheet } from '../library/SamplePickerSheet';
+import { formatDuration } from '../library/sampleText';
 import { useOpenProject } from '../studio/useOpenProject';
 import { TeachSheet } from './TeachSheet';
 import { useIdeaRecorder, type IdeaDraft } from './useIdeaDraft';
 
-function RecordingRow({ isDisabled }: Readonly<{ isDisabled: boolean }>): ReactElement {
-  const { ideaRecorder, library } = useRuntime();
+type RowProps = Readonly<{ isDisabled: boolean }>;
+
+function LibraryRow({ isDisabled }: RowProps): ReactElement {
+  const { ideaRecorder } = useRuntime();
+  const [isPicking, setIsPicking] = useState(false);
+  return (
+    <>
+      <PropertyLink
+        label="Or use"
+        value="A recording"
+        hint="Library"
+        isDisabled={isDisabled}
+        onPress={() => setIsPicking(true)}
+      />
+      {isPicking && (
+        <SamplePickerSheet
+          overline="Idea Rec"
+          onPick={(sample) => void ideaRecorder.openSample(sample)}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function TakeRow({ isDisabled }: RowProps): ReactElement | null {
+  const { ideaRecorder } = useRuntime();
   const [isChoosing, setIsChoosing] = useState(false);
   const project = useOpenProject((openProject) => openProject);
-  const librarySamples = useStore(library.store, (state) => state.library.samples);
-  const takeSamples = project.takes.map((take) => getTakeSample(project, take)).reverse();
-  const samples = [
-    ...takeSamples,
-    ...sortByName(librarySamples).filter(({ id }) => !findById(takeSamples, id)),
-  ];
+  const samples = [...new Set(project.takes.map((take) => getTakeSample(project, take)))].reverse();
+  if (samples.length === 0) return null;
 
   function openSample(sampleId: string): void {
     const sample = findById(samples, sampleId);
@@ -31,19 +53,19 @@ function RecordingRow({ isDisabled }: Readonly<{ isDisabled: boolean }>): ReactE
   return (
     <>
       <PropertyLink
-        label="Or use"
-        value={samples.length > 0 ? 'A take or a Library sound' : 'No takes or Library sounds yet'}
-        isDisabled={isDisabled || samples.length === 0}
+        value="A take"
+        hint="This project"
+        isDisabled={isDisabled}
         onPress={() => setIsChoosing(true)}
       />
       {isChoosing && (
         <ChoiceSheet
           overline="Idea Rec"
-          title="Use a recording"
+          title="Use a take"
           choices={samples.map(({ id, name, durationMs }) => ({
             value: id,
             label: name,
-            note: `${(durationMs / 1000).toFixed(1)} s`,
+            note: formatDuration(durationMs / 1000),
           }))}
           value={undefined}
           onChange={openSample}
@@ -54,7 +76,7 @@ function RecordingRow({ isDisabled }: Readonly<{ isDisabled: boolean }>): ReactE
   );
 }
 
-function TeachRow({ isDisabled }: Readonly<{ isDisabled: boolean }>): ReactElement {
+function TeachRow({ isDisabled }: RowProps): ReactElement {
   const isTaught = useStore(useRuntime().settings.store, (values) => values.taughtDrumSounds !== undefined);
   const [isTeaching, setIsTeaching] = useState(false);
   return (
@@ -82,17 +104,14 @@ export function SourceRows({
       <PropertyRow label="Timing">
         <Switch
           label="Over the metronome"
-          note={
-            options.hasMetronome
-              ? `One bar in at ${tempoBpm} BPM. Wear headphones.`
-              : 'Off: go at your own speed'
-          }
+          note={options.hasMetronome ? `${tempoBpm} BPM, best with headphones` : 'Off: go at your own speed'}
           value={options.hasMetronome}
           isDisabled={isBusy}
           onChange={(hasMetronome) => changeOptions({ hasMetronome })}
         />
       </PropertyRow>
-      <RecordingRow isDisabled={isBusy} />
+      <LibraryRow isDisabled={isBusy} />
+      <TakeRow isDisabled={isBusy} />
       {mode === 'drums' && <TeachRow isDisabled={isBusy} />}
     </>
   );

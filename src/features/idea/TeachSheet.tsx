@@ -65,8 +65,8 @@ export function TeachSheet({ onClose }: Readonly<{ onClose: () => void }>): Reac
   return (
     <BottomSheet
       overline="Idea Rec"
-      title="Teach it your sounds"
-      status={isTaught ? 'Using your sounds' : 'Three short recordings'}
+      title="Your sounds"
+      status={isTaught ? 'Using your sounds' : 'Teach it in three recordings'}
       footer={getFooter()}
       onClose={onClose}
     >
