@@ -115,11 +115,13 @@ export function createSilentAudioEngine(fileStore: FileStore): SilentAudioEngine
     setInputChannels: ignoreCall,
     async startRecord({ path }) {
       await new Promise<void>((resolve) => recordingEnds.set(path, resolve));
+      recordingEnds.delete(path);
       writeSilence([path], SILENT_FILE.sampleRate);
       return { ...SILENT_FILE, path, peak: 0 };
     },
     markRecord: ignoreCall,
     stopRecord: (path) => recordingEnds.get(path)?.(),
+    isRecording: () => recordingEnds.size > 0,
     resetClipIndicators: ignoreCall,
     setSpectrumTap: ignoreCall,
     subscribe(listener) {
@@ -133,6 +135,7 @@ export function createSilentAudioEngine(fileStore: FileStore): SilentAudioEngine
         controls,
       );
       return {
+        faultCount: 0,
         frameCount: SILENT_FILE.frameCount,
         outputs: outputs.map(() => ({ peak: 0, clippedSampleCount: 0 })),
       };

@@ -50,7 +50,7 @@ export function createMemoryFileStore(capacityBytes = DEFAULT_CAPACITY_BYTES): M
     return node;
   }
 
-  function placeNode(path: string, node: StoreNode): void {
+  function insertNode(path: string, node: StoreNode): void {
     const replaced = findNode(path);
     if (replaced?.type === 'directory') throw createFileError('EIO', `${path} is a directory`);
     getDirectory(getParentPath(path)).children.set(getFileName(path), node);
@@ -71,13 +71,13 @@ export function createMemoryFileStore(capacityBytes = DEFAULT_CAPACITY_BYTES): M
     if (findNode(path)?.type === 'directory') return;
     if (findNode(path)) throw createFileError('EIO', `${path} is a file`);
     createDirectory(getParentPath(path));
-    placeNode(path, createDirectoryNode());
+    insertNode(path, createDirectoryNode());
   }
 
   return {
     createDirectory,
     createFile(path) {
-      placeNode(path, { type: 'file', buffer: new Uint8Array(0), sizeBytes: 0, modifiedAtMs: Date.now() });
+      insertNode(path, { type: 'file', buffer: new Uint8Array(0), sizeBytes: 0, modifiedAtMs: Date.now() });
     },
     readBytes(path, offset, destination) {
       const file = getFile(path);
@@ -106,7 +106,7 @@ export function createMemoryFileStore(capacityBytes = DEFAULT_CAPACITY_BYTES): M
     renamePath(sourcePath, destinationPath) {
       const node = getNode(sourcePath);
       if (sourcePath === destinationPath) return;
-      placeNode(destinationPath, node);
+      insertNode(destinationPath, node);
       detachNode(sourcePath);
     },
     removePath(path) {

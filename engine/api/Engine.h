@@ -42,7 +42,7 @@ class Engine {
   void setOutputLatency(double seconds) { outputLatencySeconds_.store(seconds); }
   void setInputLatency(double seconds) { inputLatencySeconds_.store(seconds); }
   // About one device buffer for an input that is not delivered in step with the output; otherwise 0.
-  void setInputCushion(int frameCount) { input_.setCushionFrames(frameCount); }
+  void setInputJitterBuffer(int frameCount) { input_.setJitterBufferFrames(frameCount); }
   void reportUnderrun() { hasUnderrun_.store(true); }
 
  private:

@@ -159,6 +159,7 @@ bool Node::inspectBlock(const NodeWiring& wiring) {
   // Exact zeros, so that no subnormal number travels on.
   block_.clearSamples();
   if (magnitude < kSleepMagnitude) return true;
+  ++faultCount_;
   if (wiring.source) wiring.source->resetState();
   for (const ChainedEffect& effect : wiring.effects) effect.slot->resetState();
   return true;

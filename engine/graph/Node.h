@@ -94,6 +94,8 @@ class Node {
   // A rewired node fades out before the new graph takes over, and fades in after.
   void setFadedOut(bool isFadedOut) { fadeTarget_ = isFadedOut ? 0 : 1; }
   bool isAwake() const { return isAwake_; }
+  // Blocks that were silenced because they were not finite.
+  int getFaultCount() const { return faultCount_; }
   static constexpr int kFadeBlockCount = 2;
 
   // Which wiring the graph that is about to take over has for this node.
@@ -114,6 +116,7 @@ class Node {
   AudioBlock sidechainBlock_;
   const AudioBlock* output_ = nullptr;
   bool hasInput_ = false;
+  int faultCount_ = 0;
   // A node that has been stereo stays so until it sleeps, which keeps its effects' two channels consistent.
   bool isStereo_ = false;
   bool isAwake_ = false;

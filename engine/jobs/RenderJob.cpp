@@ -92,15 +92,20 @@ class RenderJob : public Job {
 
   ErrorCode finishFiles(int64_t endFrame, int64_t fadeFrames) {
     Json levels = Json::createArray();
+    std::optional<float> loopGain;
     for (const auto& output : outputs_) {
-      TACTUS_RETURN_ON_ERROR(output->file.finishFile(endFrame, fadeFrames));
+      TACTUS_RETURN_ON_ERROR(output->file.finishFile(endFrame, fadeFrames, loopGain));
       const WavWriter& writer = output->file.getWriter();
       levels.addItem(
           Json::createObject()
               .addMember("peak", static_cast<double>(writer.getPeak()))
               .addMember("clippedSampleCount", static_cast<double>(writer.getClippedSampleCount())));
     }
-    result.addMember("frameCount", static_cast<double>(outputs_[0]->file.getWriter().getFrameCount()))
+    double faultCount = 0;
+    for (const NodeWiring& wiring : pipeline_.getEngine().getGraph().nodes)
+      faultCount += wiring.node->getFaultCount();
+    result.addMember("faultCount", faultCount)
+        .addMember("frameCount", static_cast<double>(outputs_[0]->file.getWriter().getFrameCount()))
         .addMember("outputs", levels);
     return commitFiles();
   }

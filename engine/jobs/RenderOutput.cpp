@@ -9,15 +9,13 @@ namespace {
 constexpr float kAudibleTailLevel = 1e-4f;
 
 // The wrapped tail is added after the master's limiter, so the sum can pass full scale.
-void reduceToFullScale(std::vector<float> (&channels)[2]) {
+float getGainToFullScale(const std::vector<float> (&channels)[2]) {
   constexpr float kLoopCeiling = 0.999f;
   float peak = kLoopCeiling;
   for (const std::vector<float>& channel : channels) {
     for (const float sample : channel) peak = std::max(peak, std::abs(sample));
   }
-  for (std::vector<float>& channel : channels) {
-    for (float& sample : channel) sample *= kLoopCeiling / peak;
-  }
+  return kLoopCeiling / peak;
 }
 
 }  // namespace
@@ -63,7 +61,7 @@ ErrorCode RenderOutput::writeFramesUpTo(int64_t endFrame) {
   return ErrorCode::none;
 }
 
-ErrorCode RenderOutput::finishFile(int64_t endFrame, int64_t fadeFrames) {
+ErrorCode RenderOutput::finishFile(int64_t endFrame, int64_t fadeFrames, std::optional<float>& loopGain) {
   for (std::vector<float>& channel : pending_) {
     for (int64_t frame = std::max(endFrame - fadeFrames, firstPendingFrame_); frame < endFrame; ++frame) {
       channel[frame - firstPendingFrame_] *=
@@ -71,7 +69,10 @@ ErrorCode RenderOutput::finishFile(int64_t endFrame, int64_t fadeFrames) {
     }
   }
   TACTUS_RETURN_ON_ERROR(writeFramesUpTo(endFrame));
-  reduceToFullScale(loop_);
+  if (!loopGain) loopGain = getGainToFullScale(loop_);
+  for (std::vector<float>& channel : loop_) {
+    for (float& sample : channel) sample *= *loopGain;
+  }
   TACTUS_RETURN_ON_ERROR(
       output_.getWriter().writeFrames(loop_[0].data(), loop_[1].data(), static_cast<int>(wrapFrames_)));
   return output_.getWriter().flushFile();

@@ -1,6 +1,8 @@
 // One file of an offline render: a node's signal, without its latency.
 #pragma once
 
+#include <optional>
+
 #include "dsp/AudioBlock.h"
 #include "files/WavOutput.h"
 
@@ -19,8 +21,8 @@ class RenderOutput {
   // Writes the frames before `endFrame`. Later ones stay in memory, because a silent tail is left out.
   ErrorCode writeFramesUpTo(int64_t endFrame);
   // Fades out over the `fadeFrames` before `endFrame`, which have not been written yet, and completes the
-  // file.
-  ErrorCode finishFile(int64_t endFrame, int64_t fadeFrames);
+  // file. The first output sets `loopGain` and the later ones use it, so that stems keep their balance.
+  ErrorCode finishFile(int64_t endFrame, int64_t fadeFrames, std::optional<float>& loopGain);
   ErrorCode commitFile() { return output_.commitFile(); }
   const WavWriter& getWriter() { return output_.getWriter(); }
 

@@ -54,10 +54,10 @@ void AudioInput::pushChunk(int frameCount, double rate) {
 }
 
 // A buffer that the input cannot fill is silent. The input then resumes from its newest frames with the same
-// cushion as before, so whatever follows a dropout is still in time.
+// jitter buffer as before, so whatever follows a dropout is still in time.
 void AudioInput::startBuffer(int frameCount) {
   const int availableFrames = ring_.getFrameCount();
-  const int nominalFrames = frameCount + cushionFrames_.load();
+  const int nominalFrames = frameCount + jitterBufferFrames_.load();
   if (availableFrames < frameCount || availableFrames > nominalFrames + kLargestInputBacklogFrames)
     isFlowing_ = false;
   if (isFlowing_ || availableFrames < nominalFrames) return;

@@ -25,9 +25,9 @@ class AudioInput {
   explicit AudioInput(float sampleRate);
 
   // Any thread. Frames kept in reserve against an input that arrives a little late; about one device buffer.
-  void setCushionFrames(int frameCount) { cushionFrames_.store(frameCount); }
+  void setJitterBufferFrames(int frameCount) { jitterBufferFrames_.store(frameCount); }
   void setChannels(InputChannels channels) { channels_.store(channels); }
-  int getLatencyFrames() const { return kBlockFrames + cushionFrames_.load(); }
+  int getLatencyFrames() const { return kBlockFrames + jitterBufferFrames_.load(); }
   Meter& getMeter() { return meter_; }
   // The peak of the last 20 ms or so.
   float getRecentPeak() const { return recentPeak_.load(std::memory_order_relaxed); }
@@ -49,7 +49,7 @@ class AudioInput {
 
   float sampleRate_;
   SampleRing ring_{1 << 15};
-  std::atomic<int> cushionFrames_{0};
+  std::atomic<int> jitterBufferFrames_{0};
   std::atomic<InputChannels> channels_{InputChannels::first};
   std::atomic<float> recentPeak_{0};
   Meter meter_;

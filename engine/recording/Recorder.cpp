@@ -61,6 +61,10 @@ ErrorCode Recorder::writeQueuedFrames(FileSystem& files) {
              {ring_.getFrameCount(), kChunkFrames, maximumFrames_ - writer_->getFrameCount()}))) {
     ring_.readFrames(channels[0], channels[1], frameCount);
     TACTUS_RETURN_ON_ERROR(writer_->writeFrames(channels[0], channels[1], frameCount));
+    for (int channel = 0; channel < settings_.channelCount; ++channel) {
+      if (std::count(channels[channel], channels[channel] + frameCount, 0.0f) < frameCount)
+        signalEndFrame_ = writer_->getFrameCount();
+    }
   }
   if (writer_->getFrameCount() == maximumFrames_) return ErrorCode::tooLong;
   if (static_cast<double>(writer_->getFrameCount() - flushedFrames_) <
@@ -73,7 +77,8 @@ ErrorCode Recorder::writeQueuedFrames(FileSystem& files) {
       createNotification("recordProgress")
           .addMember("path", getPath())
           .addMember("seconds", static_cast<double>(flushedFrames_) / settings_.sampleRate)
-          .addMember("peak", static_cast<double>(writer_->getPeak()));
+          .addMember("silentSeconds",
+                     static_cast<double>(flushedFrames_ - signalEndFrame_) / settings_.sampleRate);
   sink_.postNotification(notification.serialize(), {});
   return ErrorCode::none;
 }

@@ -59,6 +59,8 @@ class Recorder : public StreamTask {
   std::unique_ptr<File> file_;
   std::optional<WavWriter> writer_;
   int64_t flushedFrames_ = 0;
+  // The end of the last chunk that held anything but zeros.
+  int64_t signalEndFrame_ = 0;
 };
 
 }  // namespace tactus

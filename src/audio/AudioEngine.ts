@@ -95,8 +95,8 @@ export type EngineEvent = Readonly<
   | { type: 'previewEnded' }
   /** The transport started, looped or switched pattern at this time of the file, which may be negative. */
   | { type: 'recordMarker'; path: string; seconds: number; positionTick: number }
-  /** About twice a second, once that much is readable on disk. `peak` is of the whole recording. */
-  | { type: 'recordProgress'; path: string; seconds: number; peak: number }
+  /** About twice a second, once that much is readable on disk. The last `silentSeconds` hold only zeros. */
+  | { type: 'recordProgress'; path: string; seconds: number; silentSeconds: number }
   | { type: 'fileError'; path: string; code: EngineErrorCode }
   | { type: 'underrun' }
   /** The device's sample rate changed. The graph has been loaded again and the transport is stopped. */
@@ -142,6 +142,7 @@ export type AudioEngine = Readonly<{
   /** Asks for a `recordMarker` at the frame being recorded now. */
   markRecord(path: string): void;
   stopRecord(path: string): void;
+  isRecording(): boolean;
 
   /** Reads the status, emits it as a `status` event and returns it. Call it once a frame. */
   pollStatus(): EngineStatus;

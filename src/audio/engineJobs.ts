@@ -19,6 +19,8 @@ export type RenderOptions = Readonly<{
 }>;
 
 export type RenderResult = Readonly<{
+  /** Blocks that a node silenced because they were not finite. Any is a bug in a source or an effect. */
+  faultCount: number;
   frameCount: number;
   /** In the order of RenderOptions.outputs. `peak` is measured before over-range samples are clamped. */
   outputs: readonly Readonly<{ peak: number; clippedSampleCount: number }>[];

@@ -1,24 +1,12 @@
 // Decides the MIDI track, port, channel and pitch of every played note.
 import type { ResolvedNote } from '../audio/engineJobs';
 import type { SlicedTask } from '../core/slicing';
+import { DRUM_CHANNEL, PITCHES_BY_ROLE } from '../midi/generalMidiDrums';
 import { getSourceName, listPads, listTracks } from '../project/lookups';
-import type { PadRole, PadSlot, Project } from '../project/schema';
+import type { PadSlot, Project } from '../project/schema';
+import { ROOT_PITCH } from '../sequencer/trackEvents';
 
-const DRUM_CHANNEL = 9;
 const MELODIC_CHANNELS = [0, 1, 2, 3, 4, 5, 6, 7, 8, 10, 11, 12, 13, 14, 15];
-const PAD_ROOT_PITCH = 60;
-
-/** General MIDI drum notes, in the order in which the pads of one role take them. */
-const PITCHES_BY_ROLE: Readonly<Record<PadRole, readonly number[]>> = {
-  kick: [36, 35],
-  snare: [38, 40],
-  clap: [39],
-  closedHat: [42, 44],
-  openHat: [46],
-  tom: [45, 47, 50, 43, 48, 41],
-  percussion: [37, 56, 70, 54, 75, 63, 64],
-  other: [],
-};
 const ROLE_PITCHES = Object.values(PITCHES_BY_ROLE).flat();
 /** From the crash cymbal upwards, then from the bottom. */
 const SPARE_PITCHES = Array.from({ length: 128 }, (_, index) => (index + 49) % 128).filter(
@@ -36,7 +24,7 @@ function isPlayedAsDrum(project: Project, pad: PadSlot, notes: readonly Resolved
     pad.role === 'other'
       ? notes
       : listTracks(project).flatMap((track) => (track.sourceId === pad.id ? track.notes : []));
-  return pitchedNotes.every((note) => note.pitch === PAD_ROOT_PITCH);
+  return pitchedNotes.every((note) => note.pitch === ROOT_PITCH);
 }
 
 /** Ends a note where the next of its pitch starts. Of two that start together, the longer one stays. */

@@ -5,6 +5,7 @@ import {
   findKitOfPad,
   findSourceStripId,
   isReturnStrip,
+  listEffects,
   listPads,
 } from '../project/lookups';
 import { DELAY_RETURN_ID, REVERB_RETURN_ID, type MixerStrip, type Project } from '../project/schema';
@@ -18,13 +19,17 @@ function listOutputs(strip: MixerStrip): string[] {
   return isReturnStrip(strip.id) ? [strip.routeTo] : [strip.routeTo, REVERB_RETURN_ID, DELAY_RETURN_ID];
 }
 
+/** A pad plays into its track's strip, or straight into its kit's bus. */
+function getOwnerStripId(project: Project, ownerId: string): string {
+  return findSourceStripId(project, ownerId) ?? findKitOfPad(project, ownerId)?.busId ?? ownerId;
+}
+
 function collectEdges(project: Project): Edges {
   const edges = new Map(project.strips.map((strip) => [strip.id, listOutputs(strip)]));
   for (const owner of [...project.strips, ...listPads(project)]) {
     for (const { sidechainStripId } of owner.effects) {
-      if (sidechainStripId === undefined) continue;
-      const stripId = edges.has(owner.id) ? owner.id : findSourceStripId(project, owner.id);
-      if (stripId !== undefined) edges.get(sidechainStripId)?.push(stripId);
+      if (sidechainStripId !== undefined)
+        edges.get(sidechainStripId)?.push(getOwnerStripId(project, owner.id));
     }
   }
   return edges;
@@ -62,8 +67,17 @@ export function canRouteStrip(project: Project, stripId: string, destinationId: 
 /** Tells whether `sourceStripId` can drive the effect's sidechain without closing a loop. */
 export function canSidechainEffect(project: Project, effectId: string, sourceStripId: string): boolean {
   const ownerId = findEffectOwner(project, effectId)?.id ?? '';
-  // A pad plays into its track's strip, or straight into its kit's bus.
-  const destinationId =
-    findSourceStripId(project, ownerId) ?? findKitOfPad(project, ownerId)?.busId ?? ownerId;
-  return !wouldCreateCycle(project, sourceStripId, destinationId);
+  return !wouldCreateCycle(project, sourceStripId, getOwnerStripId(project, ownerId));
+}
+
+/** A pad that moves, or loses its track, takes its sidechain to another strip. Returns whether any was removed. */
+export function removeCyclicSidechains(project: Project): boolean {
+  let hasRemoved = false;
+  for (const effect of listEffects(project)) {
+    const { id, sidechainStripId } = effect;
+    if (sidechainStripId === undefined || canSidechainEffect(project, id, sidechainStripId)) continue;
+    delete effect.sidechainStripId;
+    hasRemoved = true;
+  }
+  return hasRemoved;
 }

@@ -1,7 +1,7 @@
 // Which strips are heard, given every mute and solo.
 import { SILENCE_DB } from '../core/decibels';
 import { isReturnStrip } from '../project/lookups';
-import { DELAY_RETURN_ID, REVERB_RETURN_ID, type MixerStrip } from '../project/schema';
+import { DELAY_RETURN_ID, REVERB_RETURN_ID, type Effect, type MixerStrip } from '../project/schema';
 
 /**
  * `sendsOnly`: heard through a soloed return and not through its route.
@@ -38,6 +38,7 @@ const WITHOUT_SOLO: SoloState = {
 /** `trackStripIdsByChannel` maps a channel's strip id to the strips of the tracks that its pattern clips play. */
 export function resolveSolo(
   strips: readonly MixerStrip[],
+  sourceEffects: readonly Pick<Effect, 'sidechainStripId'>[],
   trackStripIdsByChannel: ReadonlyMap<string, readonly string[]>,
 ): SoloState {
   const soloedStrips = strips.filter((strip) => strip.solo);
@@ -61,7 +62,7 @@ export function resolveSolo(
 
   const isReturnSoloed = soloedStrips.some(({ id }) => isReturnStrip(id));
   const sidechainIds = new Set(
-    strips.flatMap((strip) => strip.effects.map((effect) => effect.sidechainStripId)),
+    [...sourceEffects, ...strips.flatMap((strip) => strip.effects)].map((effect) => effect.sidechainStripId),
   );
 
   return {

@@ -24,7 +24,8 @@ export type StackRoutes = {
   SampleEditor: EditorTarget;
   IdeaRec: undefined;
   BeatDna: undefined;
-  Export: undefined;
+  /** `jobId` shows that export's result even if the project has changed since. */
+  Export: { jobId: string } | undefined;
   Settings: undefined;
 };
 

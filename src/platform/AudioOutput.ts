@@ -4,6 +4,8 @@ export type AudioDemand = Readonly<{
   bufferFrameCount: number;
   isForeground: boolean;
   isPlaying: boolean;
+  /** Notes are being recorded or a controller is connected, so the screen may go untouched while in use. */
+  isPerforming: boolean;
   isExporting: boolean;
 }>;
 

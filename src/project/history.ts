@@ -25,6 +25,19 @@ export function recordEdit<Snapshot>(
   return { past, present, future: [], mergeKey };
 }
 
+/** Changes every snapshot, so that neither undo nor redo takes the change back. */
+export function amendHistory<Snapshot>(
+  history: History<Snapshot>,
+  amend: (snapshot: Snapshot) => Snapshot,
+): History<Snapshot> {
+  return {
+    ...history,
+    past: history.past.map(amend),
+    present: amend(history.present),
+    future: history.future.map(amend),
+  };
+}
+
 export function undoEdit<Snapshot>(history: History<Snapshot>): History<Snapshot> {
   const present = history.past[history.past.length - 1];
   if (present === undefined) return history;

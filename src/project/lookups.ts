@@ -91,6 +91,13 @@ export function isReturnStrip(stripId: string): boolean {
   return stripId === REVERB_RETURN_ID || stripId === DELAY_RETURN_ID;
 }
 
+/** Pattern clips play through their tracks' strips, so such a channel's strip carries no signal of its own. */
+export function isPatternOnlyChannel(project: Project, stripId: string): boolean {
+  const channel = project.channels.find(({ mixerChannelId }) => mixerChannelId === stripId);
+  const clips = project.clips.filter(({ channelId }) => channelId === channel?.id);
+  return clips.length > 0 && clips.every(({ kind }) => kind === 'pattern');
+}
+
 export function getPatternTicks(pattern: Pattern): number {
   return pattern.lengthSteps * TICKS_PER_STEP;
 }

@@ -1,11 +1,11 @@
-// What the schema cannot check. A broken structure refuses the project; a stray setting is repaired and reported.
+// What the schema cannot check. A broken structure refuses the project; an invalid setting is repaired and reported.
 import { removeWhere } from '../core/arrays';
 import { clampNumber } from '../core/numbers';
 import type { ParameterDefinition } from '../core/parameters';
 import type { SlicedTask } from '../core/slicing';
 import { getSoundParameters } from '../instruments/soundParameters';
 import { EFFECT_DEFINITIONS } from '../mixer/effects/effectDefinitions';
-import { hasRoutingCycle, isRouteDestination } from '../mixer/routing';
+import { hasRoutingCycle, isRouteDestination, removeCyclicSidechains } from '../mixer/routing';
 import { DamagedDocumentError } from '../storage/documentFormat';
 import { listEffects, listPads, listTracks } from './lookups';
 import {
@@ -164,14 +164,14 @@ function repairControls(project: Project): string[] {
     project.automationLanes,
     ...project.quickControls.map((page) => page.slots),
   ];
-  const strayEffects = listEffects(project).filter(
+  const danglingEffects = listEffects(project).filter(
     ({ sidechainStripId }) => sidechainStripId !== undefined && !isStrip(sidechainStripId),
   );
-  const hasStrayAddress = addressLists.flat().some(({ targetId }) => !isTarget(targetId));
-  for (const effect of strayEffects) delete effect.sidechainStripId;
+  const hasDanglingAddress = addressLists.flat().some(({ targetId }) => !isTarget(targetId));
+  for (const effect of danglingEffects) delete effect.sidechainStripId;
   for (const addresses of addressLists) removeWhere(addresses, ({ targetId }) => !isTarget(targetId));
   for (const lane of project.automationLanes) if (!isChannel(lane.channelId)) delete lane.channelId;
-  return hasStrayAddress || strayEffects.length > 0
+  return hasDanglingAddress || danglingEffects.length > 0
     ? ['Automation, controls or sidechains that pointed at nothing have been removed.']
     : [];
 }
@@ -191,10 +191,13 @@ function* sortSequences(project: Project): SlicedTask<void> {
 }
 
 export function* repairProject(project: Project): SlicedTask<string[]> {
+  const routingRepairs = removeCyclicSidechains(project)
+    ? ['A sidechain that made a loop has been removed.']
+    : [];
   for (const check of [checkIdentity, checkMixer, checkSources, checkAudioAndClips]) {
     check(project);
     yield;
   }
   yield* sortSequences(project);
-  return [...repairValues(project), ...repairControls(project)];
+  return [...routingRepairs, ...repairValues(project), ...repairControls(project)];
 }

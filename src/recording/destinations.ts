@@ -62,7 +62,7 @@ export function putRecordingOnPad(
   putPitchEffect(pad.effects, effect);
 }
 
-/** The track triggers the take at the place in the pattern where it was recorded. Returns the track's id. */
+/** The track triggers the take at the position in the pattern where it was recorded. Returns the track's id. */
 export function sendTakeToTrack(
   project: Project,
   takeId: string,

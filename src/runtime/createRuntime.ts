@@ -121,7 +121,7 @@ export function createRuntime(ports: Ports): Runtime {
       await recording.recorder.recoverRecordings();
       midi.startListening();
       subscriptions.push(
-        followAudioDemand(context, { playback, performance, exports: exportService }),
+        followAudioDemand(context, { playback, performance, midi, exports: exportService }),
         importIncomingFiles(context, { importer, packages }),
       );
       void messages.attempt(

@@ -15,7 +15,7 @@ import { formatDuration } from '../features/projects/projectText';
 import { OpenProjectThumbnail } from '../features/studio/OpenProjectThumbnail';
 import { ProjectGate } from '../features/studio/ProjectGate';
 import { useOpenProject } from '../features/studio/useOpenProject';
-import { useAppNavigation } from '../navigation/routes';
+import { useAppNavigation, type StackScreenProps } from '../navigation/routes';
 import { SPACING } from '../theme/metrics';
 
 function describeExport({ job, check }: ExportState): string {
@@ -26,10 +26,10 @@ function describeExport({ job, check }: ExportState): string {
   return `${formatDuration(plan.durationSeconds)} · ${formatCount(files.length, 'file')} · ${size}`;
 }
 
-function ExportForm(): ReactElement {
+function ExportForm({ jobId }: Readonly<{ jobId: string | undefined }>): ReactElement {
   const navigation = useAppNavigation();
   const projectName = useOpenProject((project) => project.name);
-  const state = useExport();
+  const state = useExport(jobId);
   const { job, check } = state;
   return (
     <FormScreen
@@ -58,10 +58,10 @@ function ExportForm(): ReactElement {
   );
 }
 
-export function ExportScreen(): ReactElement {
+export function ExportScreen({ route }: StackScreenProps<'Export'>): ReactElement {
   return (
     <ProjectGate title="Export" purpose="export it">
-      <ExportForm />
+      <ExportForm jobId={route.params?.jobId} />
     </ProjectGate>
   );
 }

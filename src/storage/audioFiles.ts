@@ -17,9 +17,10 @@ export async function storeAudioFile(
   fileSystem: FileSystem,
   sourcePath: string,
   knownSha256?: string,
+  namePrefix = '',
 ): Promise<StoredAudio> {
   const sha256 = knownSha256 ?? (await fileSystem.hashFile(sourcePath));
-  const path = getAudioPath(sha256.slice(0, HASH_DIGITS_IN_NAME));
+  const path = getAudioPath(namePrefix + sha256.slice(0, HASH_DIGITS_IN_NAME));
   if (await hasHash(fileSystem, path, sha256)) return { path, isNew: false };
   await fileSystem.makeDirectory(AUDIO_DIRECTORY);
   // A file with this name and another hash is a damaged copy of the same audio.

@@ -7,7 +7,7 @@ import type {
 } from '../../src/platform/AudioDevice';
 import type { AudioRoute, InputSource } from '../../src/platform/AudioInput';
 
-export function createScriptedAudioDevice() {
+export function createScriptedAudioDevice(onOpen?: (settings: StreamSettings) => void) {
   let listener: (event: AudioDeviceEvent) => void = () => undefined;
   const state = {
     openStreams: [] as (StreamSettings & { routeId: string })[],
@@ -31,6 +31,7 @@ export function createScriptedAudioDevice() {
       state.failingOpenCount -= 1;
       if (state.failingOpenCount >= 0 || state.isInCall) throw new Error('The stream did not start');
       state.openCount += 1;
+      onOpen?.(settings);
       state.openStreams.push({ ...settings, routeId: state.route.id });
     },
     closeStreams: async () => void state.openStreams.pop(),

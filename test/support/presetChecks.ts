@@ -65,7 +65,11 @@ export function definePresetChecks(
       velocity: 127,
     }));
     for (let seed = 0; seed < extremeCount; seed += 1) {
-      const { left } = await renderNotes(createExtremeSound(sound, seed + 1000 * id.length), notes, 1.5);
+      const { left, faultCount } = await renderNotes(
+        createExtremeSound(sound, seed + 1000 * id.length),
+        notes,
+        1.5,
+      );
       expect(measurePeakDb(left)).toBeLessThan(HIGHEST_EXTREME_PEAK_DB);
     }
   });
@@ -100,3 +104,4 @@ export function definePresetChecks(
     }
   });
 }
+expect(faultCount).toBe(0);

@@ -82,7 +82,7 @@ async function renderGraph(
     nodes: [...(parts.nodes ?? []), createNode('master', { routeTo: undefined })],
   };
   const outputs = [{ nodeId: 'master', path: OUTPUT_PATH }];
-  await audioEngine.renderOffline(graph, {
+  const { faultCount } = await audioEngine.renderOffline(graph, {
     scope: { type: 'song', startTick: 0, endTick },
     sampleRate,
     bitDepth: 32,
@@ -90,7 +90,7 @@ async function renderGraph(
     outputs,
   });
   const [left, right] = readOutput();
-  return { left: left!, right: right! };
+  return { left: left!, right: right!, faultCount };
 }
 
 let clipCount = 0;

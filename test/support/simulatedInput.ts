@@ -11,7 +11,7 @@ export function connectInput(runtime: TestRuntime, channels: Float32Array[], sam
   let dropEndFrame = 0;
   host.setDevice({
     beforeBuffer(frameCount) {
-      // A resampled input runs a little ahead, as a device's cushion allows.
+      // A resampled input runs a little ahead, as a device's jitter buffer allows.
       const getInputFrame = (frame: number) =>
         Math.floor((frame * sampleRate) / 48000) + (sampleRate === 48000 || frame === 0 ? 0 : 24);
       const [start, end] = [getInputFrame(outputFrame), getInputFrame(outputFrame + frameCount)];

@@ -21,9 +21,9 @@ void tactusPushInput(const float* left, const float* right, int stride, int fram
 
 // Any thread.
 void tactusSetOutputLatency(double seconds);
-// `cushionFrameCount` is about one device buffer for an input that is not read in the output callback, or
-// else 0.
-void tactusSetInputLatency(double seconds, int cushionFrameCount);
+// `jitterBufferFrameCount` is about one device buffer for an input that is not read in the output callback,
+// or else 0.
+void tactusSetInputLatency(double seconds, int jitterBufferFrameCount);
 void tactusReportUnderrun(void);
 
 #ifdef __cplusplus

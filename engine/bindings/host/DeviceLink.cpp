@@ -19,7 +19,7 @@ std::atomic<int> activeCallbackCount{0};
 std::atomic<float> outputSampleRate{0};
 std::atomic<double> outputLatencySeconds{0};
 std::atomic<double> inputLatencySeconds{0};
-std::atomic<int> inputCushionFrameCount{0};
+std::atomic<int> inputJitterBufferFrameCount{0};
 
 // Keeps detachEngine waiting for as long as a callback uses the engine.
 class EngineLease {
@@ -89,7 +89,7 @@ void tactusRenderOutput(float* left, float* right, int stride, int frameCount) {
   }
   engine->setOutputLatency(tactus::outputLatencySeconds.load());
   engine->setInputLatency(tactus::inputLatencySeconds.load());
-  engine->setInputCushion(tactus::inputCushionFrameCount.load());
+  engine->setInputJitterBuffer(tactus::inputJitterBufferFrameCount.load());
   engine->renderAudio({left, right, stride}, frameCount);
 }
 
@@ -101,9 +101,9 @@ void tactusPushInput(const float* left, const float* right, int stride, int fram
 
 void tactusSetOutputLatency(double seconds) { tactus::outputLatencySeconds.store(seconds); }
 
-void tactusSetInputLatency(double seconds, int cushionFrameCount) {
+void tactusSetInputLatency(double seconds, int jitterBufferFrameCount) {
   tactus::inputLatencySeconds.store(seconds);
-  tactus::inputCushionFrameCount.store(cushionFrameCount);
+  tactus::inputJitterBufferFrameCount.store(jitterBufferFrameCount);
 }
 
 void tactusReportUnderrun() {

@@ -19,6 +19,7 @@ import { convertGainToDb, SILENCE_DB } from '../../core/decibels';
 import { createRandomSource } from '../../core/random';
 import { EFFECT_DEFINITIONS } from '../../mixer/effects/effectDefinitions';
 import { createEffect } from '../../project/defaults';
+import { removeBus } from '../../project/edits/mixer';
 import { addStrip } from '../../project/edits/strips';
 import { MASTER_STRIP_ID, REVERB_RETURN_ID, type EffectType, type Project } from '../../project/schema';
 
@@ -267,6 +268,15 @@ test.each<[string, (project: Project) => void]>([
   expect(
     measureRmsDb(left.subarray(24000, 36000)) - measureRmsDb(left.subarray(54000, 64000)),
   ).toBeGreaterThan(8);
+});
+
+test('a track on a muted bus is heard again when the bus is deleted', async () => {
+  const onsets = await exportOnsets((project) => {
+    const busId = addStrip(project, 'bus', { mute: true });
+    getTestStrip(project, 0).routeTo = busId;
+    removeBus(project, busId);
+  });
+  expect(onsets).toEqual([0, 48000]);
 });
 
 const random = createRandomSource(3);

@@ -79,6 +79,18 @@ test("a loop has exactly the pattern's frames, with its tail added to its start"
   expect(left[1000]).toBeCloseTo(ringing[1000]! + ringing[left.length + 1000]!, 6);
 });
 
+test("a loop's stems keep their balance when one passes full scale", async () => {
+  const rig = createToneRig(4);
+  rig.setPadAudio(1, [createSine(440, 0.5, 0.5)]);
+  rig.editProject((project) => enableSteps(project, 1, [8]));
+  const stemIds = [0, 1].map((index) => getTestStrip(rig.getProject(), index).id);
+  const measureBalance = async (tailMode) => {
+    const [, loud, quiet] = await rig.exportNodes([MASTER_STRIP_ID, ...stemIds], { tailMode });
+    return measurePeak(loud!.left.subarray(14000, 20000)) / measurePeak(quiet!.left);
+  };
+  expect(await measureBalance('wrap')).toBeCloseTo(await measureBalance('cut'), 3);
+});
+
 test('exports at 44.1 and 48 kHz agree within 1 cent and 1 ms', async () => {
   const rig = createToneRig();
   const { left } = await rig.exportMaster({ sampleRate: 44100 });
@@ -106,6 +118,23 @@ test('track stems and returns share their length and sum to the master within -9
   const sum = master!.left.map((_, frame) => stems.reduce((total, stem) => total + stem.left[frame]!, 0));
   expect(stems.map((stem) => stem.frameCount)).toEqual(Array(4).fill(master!.frameCount));
   expect(measureLargestDifference(sum, master!.left)).toBeLessThan(10 ** (-90 / 20));
+});
+
+test('a stem is ducked by its sidechain', async () => {
+  const rig = createToneRig(0.9);
+  rig.setPadAudio(1, [createSine(1000, 2, 0.05)]);
+  rig.editProject((project) => {
+    enableSteps(project, 1, [0]);
+    const sidechainStripId = getTestStrip(project, 0).id;
+    getTestStrip(project, 1).effects.push({
+      ...createEffect('comp', { threshold: -20, ratio: 8 }),
+      sidechainStripId,
+    });
+  });
+  const [stem] = await rig.exportNodes([getTestStrip(rig.getProject(), 1).id]);
+  expect(measureRmsDb(stem!.left.subarray(2400, 9600))).toBeLessThan(
+    measureRmsDb(createSine(1000, 1, 0.05)) - 10,
+  );
 });
 
 test('over-range samples clamp instead of wrapping', async () => {

@@ -1,7 +1,7 @@
 // The recording calls of AudioEngine.
 import type { AudioEngine, RecordedAudio } from '../AudioEngine';
 
-export type RecordClient = Pick<AudioEngine, 'startRecord' | 'markRecord' | 'stopRecord'> &
+export type RecordClient = Pick<AudioEngine, 'startRecord' | 'markRecord' | 'stopRecord' | 'isRecording'> &
   Readonly<{ handleEnd(recording: RecordedAudio): void }>;
 
 export function createRecordClient(sendCommand: (command: object) => void): RecordClient {
@@ -15,6 +15,7 @@ export function createRecordClient(sendCommand: (command: object) => void): Reco
       }),
     markRecord: (path) => sendCommand({ type: 'markRecord', path }),
     stopRecord: (path) => sendCommand({ type: 'stopRecord', path }),
+    isRecording: () => resolvers.size > 0,
     handleEnd(recording) {
       resolvers.get(recording.path)?.(recording);
       resolvers.delete(recording.path);

@@ -123,6 +123,9 @@ export function buildNodes(
     usage.stripIdBySource.get(sourceId) ?? sources.get(sourceId)?.defaultStripId ?? '';
   const solo = resolveSolo(
     strips,
+    [...sources.values()].flatMap(({ part }) =>
+      part.effects.map((effect) => ({ sidechainStripId: effect.sidechainNodeId })),
+    ),
     new Map(usage.channels.map(({ stripId, sourceIds }) => [stripId, sourceIds.map(getStripId)])),
   );
   const nodes: GraphNode[] = [];

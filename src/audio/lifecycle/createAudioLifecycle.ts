@@ -53,10 +53,13 @@ export function createAudioLifecycle(
   /** Rises with each openInput and closeInput, so that a request that waited on a dialog knows it was replaced. */
   let inputRequestId = 0;
   let isOpeningInput = false;
+  let isKeptAwake = false;
 
   function applyState(): Promise<void> {
     const work = getBackgroundWork(state);
-    if (work.isRecording !== declaredWork.isRecording) appWindow.setKeepAwake(work.isRecording);
+    const shouldKeepAwake = work.isRecording || state.demand.isPerforming;
+    if (shouldKeepAwake !== isKeptAwake) appWindow.setKeepAwake(shouldKeepAwake);
+    isKeptAwake = shouldKeepAwake;
     if (!shallow(work, declaredWork)) device.setBackgroundWork(work);
     declaredWork = work;
     // Holding the focus would silence the app whose audio is being captured.
@@ -78,8 +81,8 @@ export function createAudioLifecycle(
     if (!isOpeningInput) inputEvents.emitEvent({ type: 'inputLost', reason });
   }
 
-  function pauseAudio(): void {
-    loseInput('interrupted');
+  function pauseAudio(reason: InputLossReason = 'interrupted'): void {
+    loseInput(reason);
     outputEvents.emitEvent('pauseRequired');
   }
 
@@ -129,7 +132,9 @@ export function createAudioLifecycle(
         state.isInterrupted = false;
         break;
       case 'outputUnplugged':
-        return outputEvents.emitEvent('pauseRequired');
+        // A monitored input would feed back through the speaker.
+        pauseAudio('outputUnplugged');
+        break;
       case 'devicesChanged':
         return void followDevices().catch(console.warn);
       case 'streamFailed':

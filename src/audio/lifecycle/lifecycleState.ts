@@ -13,7 +13,13 @@ export type LifecycleState = {
 
 export function createLifecycleState(): LifecycleState {
   return {
-    demand: { bufferFrameCount: 0, isForeground: false, isPlaying: false, isExporting: false },
+    demand: {
+      bufferFrameCount: 0,
+      isForeground: false,
+      isPlaying: false,
+      isPerforming: false,
+      isExporting: false,
+    },
     input: undefined,
     isInterrupted: false,
     hasFocus: false,

@@ -7,7 +7,8 @@ import { EFFECT_DEFINITIONS } from '../../mixer/effects/effectDefinitions';
 import { getEffectName, getOwnerName } from '../../mixer/parameterGroups';
 import { canSidechainEffect } from '../../mixer/routing';
 import { applyEffectPreset, resolvePresetParams, setEffectSidechain } from '../../project/edits/effects';
-import type { Effect } from '../../project/schema';
+import { isPatternOnlyChannel } from '../../project/lookups';
+import type { Effect, Project } from '../../project/schema';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { CELL_GAP } from '../../theme/metrics';
 import { ChoiceSheet } from '../controls/ChoiceSheet';
@@ -21,6 +22,11 @@ const OWN_INPUT = { value: ':own', label: 'Its own sound' };
 
 type EffectProps = Readonly<{ effect: Effect }>;
 
+function findSidechainProblem(project: Project, effectId: string, stripId: string): string | undefined {
+  if (isPatternOnlyChannel(project, stripId)) return 'Choose one of its tracks';
+  return canSidechainEffect(project, effectId, stripId) ? undefined : 'Would make a loop';
+}
+
 function SidechainSheet({ effect, onClose }: EffectProps & Readonly<{ onClose: () => void }>): ReactElement {
   const { session } = useRuntime();
   const project = useOpenProject((openProject) => openProject);
@@ -29,13 +35,8 @@ function SidechainSheet({ effect, onClose }: EffectProps & Readonly<{ onClose: (
     ...strips.filter(({ type }) => type !== 'bus'),
     ...strips.filter(({ type }) => type === 'bus'),
   ].map(({ id }) => {
-    const isDisabled = !canSidechainEffect(project, effect.id, id);
-    return {
-      value: id,
-      label: getOwnerName(project, id),
-      isDisabled,
-      note: isDisabled ? 'Would make a loop' : undefined,
-    };
+    const note = findSidechainProblem(project, effect.id, id);
+    return { value: id, label: getOwnerName(project, id), isDisabled: note !== undefined, note };
   });
   return (
     <ChoiceSheet

@@ -74,7 +74,11 @@ export function ExportOptionRows({ options, onChange, isDisabled }: ExportOption
             />
           </PropertyRow>
           {options.scope === 'pattern' && renderSwitch('isLoop', 'Loop', 'Seamless, exact length')}
-          {renderSwitch('stems', 'Stems', 'One file for each track')}
+          {renderSwitch(
+            'stems',
+            'Stems',
+            options.stems ? 'Without bus and master effects' : 'One file for each track',
+          )}
           {options.stems && renderSwitch('includesBuses', 'Buses', 'Buses and returns too')}
         </>
       )}

@@ -24,12 +24,25 @@ export type ExportState = Readonly<{
   sendFiles(destination: Destination): Promise<void>;
 }>;
 
-export function useExport(): ExportState {
-  const { exports, messages, settings } = useRuntime();
+function isJobRunning(job: ExportJob | undefined): boolean {
+  return job?.state === 'queued' || job?.state === 'rendering';
+}
+
+/** The result of `shownJobId` is shown even if the project has changed since. */
+export function useExport(shownJobId: string | undefined): ExportState {
+  const { exports, messages, ports, session, settings } = useRuntime();
   const navigation = useAppNavigation();
   const projectId = useOpenProject((project) => project.id);
-  const job = useStore(exports.store, (state) =>
-    state.job?.projectId === projectId && state.job.state !== 'cancelled' ? state.job : undefined,
+  // A job that ended while the screen was closed may be older than the project.
+  const [staleJobId] = useState(() => {
+    const { job } = exports.store.getState();
+    const isStale = !isJobRunning(job) && job?.projectUpdatedAt !== session.getProject().updatedAt;
+    return isStale && job?.id !== shownJobId ? job?.id : undefined;
+  });
+  const job = useStore(exports.store, ({ job: latest }) =>
+    latest?.projectId === projectId && latest.state !== 'cancelled' && latest.id !== staleJobId
+      ? latest
+      : undefined,
   );
   const [options, setOptions] = useState(() => job?.plan.options ?? exports.getDefaultOptions());
   const [check, setCheck] = useState<ExportCheck>();
@@ -37,13 +50,18 @@ export function useExport(): ExportState {
 
   useEffect(() => {
     let isCurrent = true;
-    void messages
-      .attempt(exports.checkExport(options), 'The free space could not be checked.')
-      .then((result) => isCurrent && setCheck(result));
+    const runCheck = (): void =>
+      void messages
+        .attempt(exports.checkExport(options), 'The free space could not be checked.')
+        .then((result) => isCurrent && setCheck(result));
+    runCheck();
+    // The user may have left to clear some space.
+    const unsubscribe = ports.appLifecycle.subscribe((state) => state === 'foreground' && runCheck());
     return () => {
       isCurrent = false;
+      unsubscribe();
     };
-  }, [exports, messages, options]);
+  }, [exports, messages, options, ports]);
 
   // A running job outlives the screen; an ended one does not, as later edits would make it stale.
   useEffect(() => exports.clearJob, [exports]);
@@ -52,7 +70,7 @@ export function useExport(): ExportState {
     options,
     check,
     job,
-    isRunning: job?.state === 'queued' || job?.state === 'rendering',
+    isRunning: isJobRunning(job),
     activeDestination,
     cancelExport: exports.cancelExport,
     changeOptions(changes) {
@@ -65,7 +83,11 @@ export function useExport(): ExportState {
       if (!endedJob || endedJob.state === 'cancelled') return;
       const text = endedJob.state === 'failed' ? endedJob.message : 'Export finished';
       if (navigation.isFocused()) AccessibilityInfo.announceForAccessibility(text);
-      else messages.showToast(text, { label: 'Show', run: () => navigation.navigate('Export') });
+      else
+        messages.showToast(text, {
+          label: 'Show',
+          run: () => navigation.navigate('Export', { jobId: endedJob.id }),
+        });
     },
     async sendFiles(destination) {
       setActiveDestination(destination);

@@ -15,7 +15,7 @@ import {
   SEGMENT_GAP,
   SEGMENT_HEIGHT,
   type MeterPaths,
-  type PlacedMeter,
+  type PositionedMeter,
 } from './meterPaths';
 import { FADER_TOP, MASTER_GAP, METER_X, SCALE_WIDTH, STRIP_WIDTH } from './mixerMetrics';
 
@@ -59,7 +59,7 @@ export function LevelMeters({ stripIds, scrollX, listWidth, height }: LevelMeter
 
   const paths = useDerivedValue(() => {
     const readingsById = readings.get();
-    const meters: PlacedMeter[] = [
+    const meters: PositionedMeter[] = [
       { x: listWidth + MASTER_GAP + METER_X, reading: readingsById[MASTER_STRIP_ID] },
     ];
     stripIds.forEach((stripId, index) => {

@@ -13,6 +13,8 @@ import { SelectTile } from '../controls/SelectTile';
 import { Text } from '../controls/Text';
 import { useLayout } from '../controls/useLayout';
 import { EffectChain } from '../effects/EffectChain';
+import { isPatternOnlyChannel } from '../../project/lookups';
+import type { MixerStrip } from '../../project/schema';
 import { useOpenProject } from '../studio/useOpenProject';
 import { formatSendLevel } from './levelText';
 import { ParameterKnob } from './ParameterKnob';
@@ -21,6 +23,13 @@ const SEND_POSITIONS = [
   { value: 'pre', label: 'Pre' },
   { value: 'post', label: 'Post' },
 ] as const;
+
+/** For the strips that show no sends. */
+const NOTES_BY_TYPE: Readonly<Partial<Record<MixerStrip['type'], string>>> = {
+  master: 'Everything ends here, and exports as it sounds.',
+  bus: 'Tracks reach this return through their sends.',
+  channel: 'Patterns use their own tracks’ effects, sends and routes.',
+};
 
 export function StripInspector({
   onShowRoute,
@@ -32,6 +41,7 @@ export function StripInspector({
   const strip = useOpenProject((project) => findById(project.strips, stripId));
   const name = useOpenProject((project) => getOwnerName(project, stripId));
   const destinationName = useOpenProject((project) => getOwnerName(project, strip?.routeTo ?? ''));
+  const playsOnlyPatterns = useOpenProject((project) => isPatternOnlyChannel(project, stripId));
   if (!strip) return null;
 
   const knob = { targetId: stripId, size: 'small', isInline: true, style: styles.knob } as const;
@@ -42,7 +52,7 @@ export function StripInspector({
     >
       <View style={styles.row}>
         <ParameterKnob {...knob} param="pan" style={styles.panKnob} />
-        {hasSends(strip) ? (
+        {hasSends(strip) && !playsOnlyPatterns ? (
           <>
             <ParameterKnob {...knob} param="sendReverb" formatValue={formatSendLevel} />
             <ParameterKnob {...knob} param="sendDelay" formatValue={formatSendLevel} />
@@ -58,9 +68,7 @@ export function StripInspector({
           </>
         ) : (
           <Text variant="note" color="textSecondary" numberOfLines={2} style={styles.note}>
-            {strip.type === 'master'
-              ? 'Everything ends here, and exports as it sounds.'
-              : 'Tracks reach this return through their sends.'}
+            {NOTES_BY_TYPE[strip.type]}
           </Text>
         )}
       </View>

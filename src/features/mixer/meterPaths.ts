@@ -11,7 +11,7 @@ const CLIP_CELL_HEIGHT = 7;
 const CLIP_CELL_GAP = 4;
 
 /** `x` is the centre of the left column. A silent strip has no reading. */
-export type PlacedMeter = Readonly<{ x: number; reading: MeterReading | undefined }>;
+export type PositionedMeter = Readonly<{ x: number; reading: MeterReading | undefined }>;
 
 export type MeterPaths = Record<'scale' | 'peak' | 'rms' | 'hold' | 'clipCells' | 'clipped', string>;
 
@@ -23,7 +23,7 @@ function getBarHeight(gain: number, height: number): number {
   return Math.round(barHeight / pitch) * pitch;
 }
 
-export function buildMeterPaths(meters: readonly PlacedMeter[], height: number): MeterPaths {
+export function buildMeterPaths(meters: readonly PositionedMeter[], height: number): MeterPaths {
   'worklet';
   const paths: MeterPaths = { scale: '', peak: '', rms: '', hold: '', clipCells: '', clipped: '' };
   const bottom = Math.round(getLevelY(SILENCE_DB, height));

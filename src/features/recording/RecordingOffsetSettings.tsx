@@ -26,7 +26,9 @@ export function RecordingOffsetSettings(): ReactElement {
   async function calibrate(): Promise<void> {
     playback.stop();
     setIsCalibrating(true);
-    if (await input.openInput()) {
+    // Capture of other apps cannot hear the clicks.
+    const { source, sources } = input.store.getState();
+    if (await input.openInput(source?.kind === 'internal' ? sources[0]?.id : undefined)) {
       const seconds = await messages.attempt(input.calibrate(), 'The calibration failed.');
       if (seconds !== undefined)
         messages.showToast(`The round trip is ${Math.round(seconds * 1000)} ms. Takes now allow for it.`);

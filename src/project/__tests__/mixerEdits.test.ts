@@ -4,7 +4,8 @@ import { REVERB } from '../../mixer/effects/timeEffects';
 import { addEffect, applyEffectPreset, moveEffect, removeEffect, setEffectSidechain } from '../edits/effects';
 import { addBus, removeBus, setStripRoute } from '../edits/mixer';
 import { addQuickControl, getQuickControlSlots } from '../edits/quickControls';
-import { findEffect, getStrip } from '../lookups';
+import { addTrack, removeTrack } from '../edits/tracks';
+import { findEffect, getStrip, getTrack } from '../lookups';
 
 const DUCK_FROM_KICK = COMPRESSOR.presets.find(({ id }) => id === 'duck-from-kick');
 
@@ -20,6 +21,23 @@ test('a route that would close a loop is refused', () => {
   const [firstId, secondId] = [addBus(project, 'A'), addBus(project, 'B')];
   setStripRoute(project, firstId, secondId);
   expect(() => setStripRoute(project, secondId, firstId)).toThrow('loop');
+});
+
+test('the sidechain of a pad with no track counts towards a loop', () => {
+  const { project } = createMixer();
+  const busId = addBus(project, 'A');
+  setEffectSidechain(project, addEffect(project, project.kits[0].pads[15].id, 'comp'), busId);
+  expect(() => setStripRoute(project, project.kits[0].busId, busId)).toThrow('loop');
+});
+
+test('a pad that loses its track loses a sidechain that would then make a loop', () => {
+  const { project } = createMixer();
+  const { busId, pads } = project.kits[0];
+  const trackId = addTrack(project, 1, pads[15].id);
+  setStripRoute(project, getTrack(project, 1, trackId).mixerChannelId, 'master');
+  setEffectSidechain(project, addEffect(project, pads[15].id, 'comp'), busId);
+  removeTrack(project, 1, trackId);
+  expect(pads[15].effects[0].sidechainStripId).toBeUndefined();
 });
 
 test("a deleted bus's sources go to the master", () => {

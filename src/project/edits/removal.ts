@@ -1,4 +1,5 @@
 // Removal of whatever refers to a deleted entity.
+import { removeCyclicSidechains } from '../../mixer/routing';
 import { removeWhere } from '../../core/arrays';
 import { getUsedSampleIds, listEffects, listPads, listTracks } from '../lookups';
 import { MASTER_STRIP_ID, type Project } from '../schema';
@@ -54,4 +55,5 @@ export function removeDanglingReferences(project: Project): void {
   removeOrphanedControls(project);
   const usedSampleIds = getUsedSampleIds(project);
   removeWhere(project.samples, (sample) => !usedSampleIds.has(sample.id));
+  removeCyclicSidechains(project);
 }

@@ -49,6 +49,18 @@ describe('unused audio', () => {
     expect(hasFile(runtime, filePath)).toBe(false);
   });
 
+  test('is deleted once its take is deleted for good', async () => {
+    const runtime = await createTestStudio();
+    const takeId = await addTake(runtime);
+    const { id, filePath } = runtime.library.getLibrary().samples[0]!;
+    await runtime.library.deleteItem('sample', id);
+    await runtime.saveNow();
+    await runtime.recentlyDeleted.deleteTake(takeId);
+    const restarted = await runtime.restart();
+    await restarted.recentlyDeleted.deleteNow();
+    expect(hasFile(restarted, filePath)).toBe(false);
+  });
+
   test('does not include a deleted sample that a project uses', async () => {
     const runtime = await createTestStudio();
     expect(hasFile(runtime, await addProjectOnlyAudio(runtime))).toBe(true);

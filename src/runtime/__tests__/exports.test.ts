@@ -152,6 +152,19 @@ describe('MIDI', () => {
     ]);
   });
 
+  test('does not drift over 500 bars', async () => {
+    const runtime = await createTestStudio();
+    runtime.session.applyEdit((project) => {
+      project.tempo = 133.3;
+      addTestInstrument(project, 'Keys', [NOTES[2]]);
+      addTestClip(project, { lengthBars: 500 });
+    });
+    const [track] = readMidiTracks(await exportMix(runtime, { format: 'midi' }));
+    expect(track!.notes.map((note) => note.startTick)).toEqual(
+      Array.from({ length: 500 }, (_, bar) => 3840 * bar + 1001),
+    );
+  });
+
   test('holds swing, nudge and repeats', async () => {
     const runtime = await createTestStudio();
     runtime.session.applyEdit((project) => {

@@ -160,6 +160,16 @@ describe('a backup', () => {
     expect(restarted.library.getLibrary()).toEqual(source.library.getLibrary());
   });
 
+  test('holds the projects when the library cannot be opened', async () => {
+    const source = await createTestRuntime();
+    await source.projects.createProject({ name: 'Night Ferry' });
+    await source.ports.fileSystem.makeDirectory('library');
+    await source.ports.audioEngine.writeTextFileAtomically('library/current.json', '{');
+    const restarted = await source.restart();
+    const bytes = readWholeFile(restarted.fileStore, await restarted.packages.exportBackup());
+    expect((await importPackageBytes(await createTestRuntime(), bytes)).projectIds).toHaveLength(1);
+  });
+
   test('adds nothing that the phone already has', async () => {
     const { source, bytes } = await createBackup();
     expect((await importPackageBytes(source, bytes)).projectIds).toEqual([]);

@@ -8,13 +8,15 @@ import {
   decodeEngineWav,
   encodeFloatWav,
   findOnsets,
+  joinSamples,
   measureCents,
   measureFrequencyHz,
   measurePeak,
 } from '../../../test/support/signals';
 import { connectInput, connectLoopback, runAudio } from '../../../test/support/simulatedInput';
+import { createSample } from '../../library/sampleRecords';
 import type { Take } from '../../project/schema';
-import { getTakeSample } from '../../recording/takeEdits';
+import { addTake, getTakeSample } from '../../recording/takeEdits';
 import { RESERVE_BYTES } from '../../storage/freeSpace';
 
 const getTakes = (runtime: TestRuntime) => runtime.session.getProject().takes;
@@ -218,6 +220,14 @@ describe('a recording that is cut short keeps its audio and says why', () => {
     expect(messages).toContain(text);
   });
 
+  test('when the output moves to another route', async () => {
+    const { seconds, messages } = await recordUntil((runtime) =>
+      runtime.ports.audioInput.changeRoute({ id: 'earbuds', kind: 'bluetooth', name: 'Earbuds' }),
+    );
+    expect(seconds).toBeGreaterThan(1.9);
+    expect(messages).toContain('audio device changed');
+  });
+
   test('when the disk reaches the reserve', async () => {
     const { seconds, messages } = await recordUntil(
       () => undefined,
@@ -241,6 +251,62 @@ test('an input of only zeros raises a warning', async () => {
   connectInput(runtime, [new Float32Array(480)]);
   await recordFor(runtime, () => runAudio(runtime, 2.5));
   expect(runtime.listMessageTexts()).toEqual([expect.stringContaining('completely silent')]);
+});
+
+test('an input that falls to zeros during a take raises a warning', async () => {
+  const runtime = await createStudio();
+  connectInput(runtime, [joinSamples(createSine(440, 1), new Float32Array(5 * 48000))]);
+  await recordFor(runtime, () => runAudio(runtime, 4));
+  expect(runtime.listMessageTexts()).toEqual([expect.stringContaining('completely silent')]);
+});
+
+test('undo keeps a take and takes back the edit before it', async () => {
+  const runtime = await createStudio();
+  runtime.session.applyEdit((project) => void (project.tempo = 90));
+  connectInput(runtime, [createSine(440, 1)]);
+  await recordFor(runtime, () => runAudio(runtime, 1));
+  runtime.session.undo();
+  expect([getTakes(runtime).length, runtime.session.getProject().tempo]).toEqual([1, 120]);
+});
+
+test('the built-in microphone records its first channel after an interface is unplugged', async () => {
+  const { input, ports } = await createTestStudio();
+  const { state } = ports.audioInput;
+  state.sources.push({ id: 'usb', kind: 'external', name: 'Interface', channelCount: 2 });
+  await input.openInput('usb');
+  input.setChannels('second');
+  state.sources = state.sources.slice(0, 1);
+  await input.refreshDevices();
+  expect(input.store.getState().channels).toBe('first');
+});
+
+describe('recovery', () => {
+  async function startUnfinishedTake() {
+    const runtime = await createStudio();
+    connectInput(runtime, [createSine(440, 1)]);
+    void runtime.recorder.recordTakes();
+    await runAudio(runtime, 1.5);
+    return runtime;
+  }
+
+  test('goes on past a journal that cannot be read', async () => {
+    jest.spyOn(console, 'warn').mockReturnValueOnce();
+    const runtime = await startUnfinishedTake();
+    await runtime.ports.audioEngine.writeTextFileAtomically('recordings/a.json', '{');
+    expect(getTakes(await runtime.restart())).toHaveLength(1);
+  });
+
+  test('keeps a recording that a stored take plays', async () => {
+    const runtime = await startUnfinishedTake();
+    const [journalPath] = listFilePaths(runtime.fileStore, 'recordings');
+    const { audioPath, starts } = JSON.parse(await runtime.ports.audioEngine.readTextFile(journalPath));
+    const take = { id: starts[0].takeId, recordingSessionId: 'session', startTick: 0, offsetMs: 0 };
+    const sample = createSample('Take', audioPath, { frameCount: 48000, channelCount: 1, sampleRate: 48000 });
+    await runtime.projects.editProject(runtime.session.getProject().id, (project) =>
+      addTake(project, take, sample),
+    );
+    expect(readTake(await runtime.restart()).seconds).toBeGreaterThan(0.9);
+  });
 });
 
 test('a denied microphone records nothing', async () => {

@@ -2,6 +2,7 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import type { AudioDemand, AudioOutputEvent } from '../../platform/AudioOutput';
 import type { Exports } from '../export/createExports';
+import type { Midi } from '../midi/createMidi';
 import type { Performance } from '../performance/createPerformance';
 import type { Playback } from '../playback/createPlayback';
 import type { ServiceContext } from '../ServiceContext';
@@ -13,7 +14,8 @@ export function followAudioDemand(
     playback,
     performance,
     exports,
-  }: Readonly<{ playback: Playback; performance: Performance; exports: Exports }>,
+    midi,
+  }: Readonly<{ playback: Playback; performance: Performance; exports: Exports; midi: Midi }>,
 ): () => void {
   let isForeground = true;
   let demand: AudioDemand | undefined;
@@ -28,6 +30,7 @@ export function followAudioDemand(
       bufferFrameCount: settings.store.getState().bufferFrameCount,
       isForeground,
       isPlaying: playback.store.getState().phase !== 'stopped',
+      isPerforming: performance.store.getState().isRecording || midi.store.getState().devices.length > 0,
       isExporting: isExporting(),
     };
     if (shallow(next, demand)) return;
@@ -57,6 +60,8 @@ export function followAudioDemand(
     settings.store.subscribe(updateDemand),
     playback.store.subscribe(updateDemand),
     exports.store.subscribe(updateDemand),
+    performance.store.subscribe(updateDemand),
+    midi.store.subscribe(updateDemand),
     appLifecycle.subscribe((state) => {
       isForeground = state === 'foreground';
       updateDemand();

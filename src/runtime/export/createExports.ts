@@ -41,7 +41,13 @@ type JobState = Readonly<
   | { state: 'failed'; message: string }
 >;
 
-export type ExportJob = Readonly<{ id: string; projectId: string; plan: ExportPlan }> & JobState;
+export type ExportJob = Readonly<{
+  id: string;
+  projectId: string;
+  projectUpdatedAt: string;
+  plan: ExportPlan;
+}> &
+  JobState;
 
 export type Exports = Readonly<{
   /** The running or latest job. */
@@ -152,6 +158,7 @@ export function createExports(context: ServiceContext, session: Session): Export
       const queuedJob: ExportJob = {
         id: createId(),
         projectId: project.id,
+        projectUpdatedAt: project.updatedAt,
         plan: planExport(project, options),
         state: 'queued',
       };

@@ -1,6 +1,7 @@
 // Project packages and backups: out through the share sheet, in through the picker. An import overwrites nothing.
 import { format } from 'date-fns/format';
 import { findById } from '../../core/arrays';
+import { getFileName } from '../../core/paths';
 import { createSerialQueue } from '../../core/serialQueue';
 import { formatCount } from '../../core/text';
 import { LIBRARY_PATH } from '../../export/packages/manifest';
@@ -17,6 +18,7 @@ import type { Project, Sample } from '../../project/schema';
 import { hasHash, storeAudioFile, type StoredAudio } from '../../storage/audioFiles';
 import type { DecodedDocument } from '../../storage/documentFormat';
 import { discardPath } from '../../storage/files';
+import { RECORDING_FILE_PREFIX } from '../../storage/layout';
 import type { LibraryService } from '../library/createLibrary';
 import type { Projects } from '../projects/createProjects';
 import type { ServiceContext } from '../ServiceContext';
@@ -46,14 +48,14 @@ export type Packages = Readonly<{
 }>;
 
 /** By the path in the package. */
-type PlacedAudio = Map<string, StoredAudio>;
+type StoredAudioByPath = Map<string, StoredAudio>;
 
 function decodeProject(unpacked: UnpackedPackage, value: unknown): Promise<DecodedDocument<Project>> {
   return unpacked.decodeContent(PROJECT_FORMAT, value, (project) => project.samples);
 }
 
-function relinkSamples(samples: readonly Sample[], placedAudio: PlacedAudio): void {
-  for (const sample of samples) sample.filePath = placedAudio.get(sample.filePath)?.path ?? sample.filePath;
+function relinkSamples(samples: readonly Sample[], storedAudio: StoredAudioByPath): void {
+  for (const sample of samples) sample.filePath = storedAudio.get(sample.filePath)?.path ?? sample.filePath;
 }
 
 function describeImport({ kind, projectIds, repairs }: PackageImport): string {
@@ -76,16 +78,19 @@ export function createPackages(
     return sweeper.protectAudio(() => enqueue(operation));
   }
 
-  async function placeAudio(
+  async function storePackageAudio(
     { directory, manifest }: UnpackedPackage,
-    placedAudio: PlacedAudio,
+    storedAudio: StoredAudioByPath,
   ): Promise<void> {
     for (const { path, sha256 } of manifest.audio) {
-      if (placedAudio.has(path)) continue;
-      const isOnPhone = await hasHash(fileSystem, path, sha256);
-      placedAudio.set(
+      if (storedAudio.has(path)) continue;
+      const isStored = await hasHash(fileSystem, path, sha256);
+      const namePrefix = getFileName(path).startsWith(RECORDING_FILE_PREFIX) ? RECORDING_FILE_PREFIX : '';
+      storedAudio.set(
         path,
-        isOnPhone ? { path, isNew: false } : await storeAudioFile(fileSystem, `${directory}/${path}`, sha256),
+        isStored
+          ? { path, isNew: false }
+          : await storeAudioFile(fileSystem, `${directory}/${path}`, sha256, namePrefix),
       );
     }
   }
@@ -98,14 +103,14 @@ export function createPackages(
 
   async function importProject(unpacked: UnpackedPackage): Promise<PackageImport> {
     const { document: project, repairs } = await decodeProject(unpacked, unpacked.manifest.project);
-    const placedAudio: PlacedAudio = new Map();
+    const storedAudio: StoredAudioByPath = new Map();
     try {
-      await placeAudio(unpacked, placedAudio);
-      relinkSamples(project.samples, placedAudio);
+      await storePackageAudio(unpacked, storedAudio);
+      relinkSamples(project.samples, storedAudio);
       const projectId = await addProjectCopy({ ...project, updatedAt: new Date().toISOString() });
       return { kind: 'project', projectIds: [projectId], repairs };
     } catch (error) {
-      for (const { path, isNew } of placedAudio.values()) if (isNew) await discardPath(fileSystem, path);
+      for (const { path, isNew } of storedAudio.values()) if (isNew) await discardPath(fileSystem, path);
       throw error;
     }
   }
@@ -134,15 +139,15 @@ export function createPackages(
     const { problem } = library.store.getState();
     if (problem !== undefined) repairs.push(`The library was not restored. ${problem}`);
 
-    const placedAudio: PlacedAudio = new Map();
-    await placeAudio(unpacked, placedAudio);
-    relinkSamples(listLibrarySamples(items), placedAudio);
+    const storedAudio: StoredAudioByPath = new Map();
+    await storePackageAudio(unpacked, storedAudio);
+    relinkSamples(listLibrarySamples(items), storedAudio);
     library.applyEdit((draft) => mergeItems(draft, items));
     await library.autosave.flush();
     const projectIds: string[] = [];
     for (const path of projectPaths) {
       const { document: project } = await readProject(path);
-      relinkSamples(project.samples, placedAudio);
+      relinkSamples(project.samples, storedAudio);
       const projectId = await restoreProject(project);
       if (projectId !== undefined) projectIds.push(projectId);
     }
@@ -161,13 +166,16 @@ export function createPackages(
   async function exportBackup(): Promise<string> {
     const { summaries } = projects.store.getState();
     const projectIds = summaries.filter((summary) => summary.problem === undefined).map(({ id }) => id);
+    const libraryState = library.store.getState();
     const name = `Tactus backup ${format(new Date(), 'yyyy-MM-dd')}`;
     const path = await writeBackupPackage(context, {
       name,
-      library: library.getLibrary(),
+      library: libraryState.library,
       projectIds,
       readProject: projects.readProject,
     });
+    if (libraryState.problem !== undefined)
+      messages.showFailure('backup-library', 'The backup leaves out the library, which cannot be opened.');
     const skippedCount = summaries.length - projectIds.length;
     if (skippedCount > 0) {
       messages.showFailure(

@@ -12,7 +12,7 @@ const SUSTAIN_THRESHOLD = 64;
 
 export type DevicePlayer = Readonly<{
   playEvent(event: MidiInputEvent): void;
-  /** Lets go of this device's keys, pedal and wheels. */
+  /** Releases this device's keys, pedal and wheels. */
   releaseControls(): void;
 }>;
 

@@ -39,7 +39,11 @@ export type Projects = Readonly<{
   /** Returns the latest state of a project without opening it. */
   readProject(projectId: string): Promise<Project>;
   /** Edits a project, open or not. */
-  editProject(projectId: string, recipe: EditRecipe): Promise<void>;
+  editProject(
+    projectId: string,
+    recipe: EditRecipe,
+    options?: Readonly<{ isUndoable: boolean }>,
+  ): Promise<void>;
   renameProject(projectId: string, name: string): Promise<void>;
   /** Returns the copy's id. */
   duplicateProject(projectId: string): Promise<string>;
@@ -49,6 +53,8 @@ export type Projects = Readonly<{
   deleteProject(projectId: string): Promise<string>;
   /** Gives up the changes that could not be saved. */
   discardChanges(projectId: string): Promise<void>;
+  /** Replaces the project's older copies, which would keep audio that it no longer uses. Never rejects. */
+  releaseDeletedAudio(projectId: string): Promise<void>;
   /** Call after moving a project's directory into place or deleting it. */
   refreshProject(projectId: string): Promise<void>;
 }>;
@@ -132,9 +138,9 @@ export function createProjects(
     else messages.dismiss('missing-samples');
   }
 
-  async function editProject(projectId: string, recipe: EditRecipe): Promise<void> {
+  async function editProject(projectId: string, recipe: EditRecipe, isUndoable = true): Promise<void> {
     const { next } = applyRecipe(await loadForEditing(projectId), recipe);
-    if (isOpen(projectId)) session.applyEdit(recipe);
+    if (isOpen(projectId)) (isUndoable ? session.applyEdit : session.applyPermanentEdit)(recipe);
     else autosave.scheduleSave(projectId, { ...next, updatedAt: new Date().toISOString() });
     await autosave.flush();
   }
@@ -182,9 +188,12 @@ export function createProjects(
     store: index.store,
     autosave,
     refreshProject: index.refreshProject,
+    releaseDeletedAudio: (projectId) =>
+      documents.renewCopies(getProjectDirectory(projectId)).catch(() => undefined),
     readProject: (projectId) => runExclusively(() => readProject(projectId)),
     openProject: (projectId) => runExclusively(() => openProject(projectId)),
-    editProject: (projectId, recipe) => runExclusively(() => editProject(projectId, recipe)),
+    editProject: (projectId, recipe, options) =>
+      runExclusively(() => editProject(projectId, recipe, options?.isUndoable)),
     addProject: (project) => runExclusively(() => addProject(project)),
     deleteProject: (projectId) => runExclusively(() => deleteProject(projectId)),
     discardChanges: (projectId) => runExclusively(() => discardChanges(projectId)),

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { InputChannels } from '../../audio/AudioEngine';
 import { findById } from '../../core/arrays';
 import { createSerialQueue } from '../../core/serialQueue';
+import type { LifecycleState } from '../../platform/AppLifecycle';
 import type { AudioRoute, InputSource } from '../../platform/AudioInput';
 import type { ServiceContext } from '../ServiceContext';
 import type { RecordingOffset } from '../settings';
@@ -34,7 +35,13 @@ export type Input = Readonly<{
 
 export const NO_OFFSET: RecordingOffset = { manualMs: 0 };
 
-export function createInput({ audioEngine, audioInput, messages, settings }: ServiceContext): Input {
+export function createInput({
+  appLifecycle,
+  audioEngine,
+  audioInput,
+  messages,
+  settings,
+}: ServiceContext): Input {
   const store = createStore<InputState>(() => ({
     status: 'closed',
     sources: [],
@@ -44,10 +51,13 @@ export function createInput({ audioEngine, audioInput, messages, settings }: Ser
   }));
   const enqueue = createSerialQueue();
   let isOpenRequested = false;
+  let isSuspended = false;
 
   async function refreshDevices(): Promise<void> {
     const [sources, route] = await Promise.all([audioInput.listSources(), audioInput.getRoute()]);
-    store.setState(({ source }) => ({ sources, route, source: findById(sources, source?.id) ?? sources[0] }));
+    const source = findById(sources, store.getState().source?.id);
+    if (!source) setChannels('first');
+    store.setState({ sources, route, source: source ?? sources[0] });
   }
 
   function setChannels(channels: InputChannels): void {
@@ -57,6 +67,7 @@ export function createInput({ audioEngine, audioInput, messages, settings }: Ser
 
   function closeInput(): void {
     isOpenRequested = false;
+    isSuspended = false;
     audioInput.closeInput();
     store.setState({ status: 'closed' });
   }
@@ -81,6 +92,29 @@ export function createInput({ audioEngine, audioInput, messages, settings }: Ser
     return outcome === 'opened';
   }
 
+  async function openInput(sourceId?: string): Promise<boolean> {
+    isOpenRequested = true;
+    store.setState({ status: 'opening' });
+    const isOpen = await messages.attempt(
+      enqueue(() => openSource(sourceId)),
+      'The input could not be opened.',
+    );
+    if (isOpen === undefined) closeInput();
+    return isOpen ?? false;
+  }
+
+  /** An idle microphone is closed in the background. Capture of other apps stays, as the user leaves to start them. */
+  function followLifecycle(state: LifecycleState): void {
+    const { status, source } = store.getState();
+    if (state === 'foreground') {
+      if (isSuspended) void openInput();
+      isSuspended = false;
+    } else if (status === 'open' && source?.kind !== 'internal' && !audioEngine.isRecording()) {
+      closeInput();
+      isSuspended = true;
+    }
+  }
+
   function getOffset(): RecordingOffset {
     return settings.store.getState().recordingOffsets[store.getState().route?.id ?? ''] ?? NO_OFFSET;
   }
@@ -90,22 +124,21 @@ export function createInput({ audioEngine, audioInput, messages, settings }: Ser
     return latencySeconds + inputLatencySeconds;
   }
 
+  const subscriptions = [
+    appLifecycle.subscribe(followLifecycle),
+    audioInput.subscribe((event) => {
+      if (event.type === 'inputLost') store.setState({ status: 'closed' });
+      else void messages.attempt(refreshDevices(), 'The audio devices could not be listed.');
+    }),
+  ];
+
   return {
     store,
     refreshDevices,
     closeInput,
     setChannels,
     getReportedRoundTripSeconds,
-    async openInput(sourceId) {
-      isOpenRequested = true;
-      store.setState({ status: 'opening' });
-      const isOpen = await messages.attempt(
-        enqueue(() => openSource(sourceId)),
-        'The input could not be opened.',
-      );
-      if (isOpen === undefined) closeInput();
-      return isOpen ?? false;
-    },
+    openInput,
     updateOffset(changes) {
       const routeId = store.getState().route?.id;
       if (routeId === undefined) return;
@@ -120,9 +153,6 @@ export function createInput({ audioEngine, audioInput, messages, settings }: Ser
       const { calibrationMs = 0, manualMs } = getOffset();
       return getReportedRoundTripSeconds() + (calibrationMs + manualMs) / 1000;
     },
-    dispose: audioInput.subscribe((event) => {
-      if (event.type === 'inputLost') store.setState({ status: 'closed' });
-      else void messages.attempt(refreshDevices(), 'The audio devices could not be listed.');
-    }),
+    dispose: () => subscriptions.forEach((unsubscribe) => unsubscribe()),
   };
 }

@@ -20,6 +20,8 @@ import type { Projects } from '../projects/createProjects';
 import type { ServiceContext } from '../ServiceContext';
 
 const BYTES_PER_SAMPLE = 3;
+const RECOVERY_FAILURE_TEXT =
+  'An unfinished take could not be recovered yet. Tactus will try again at the next start.';
 
 /** Calls run one at a time, in order. `journal.starts` may grow between them. */
 export type TakeStore = Readonly<{
@@ -48,6 +50,10 @@ export function createTakeStore(
   const writeJournal = (journal: TakeJournal): Promise<void> =>
     audioEngine.writeTextFileAtomically(getJournalPath(journal), JSON.stringify(journal));
 
+  function hasProject(projectId: string): boolean {
+    return projects.store.getState().summaries.some(({ id }) => id === projectId);
+  }
+
   async function cutTake(journal: TakeJournal, range: TakeRange, info: AudioFileInfo): Promise<Sample> {
     const [startFrame, endFrame] = [
       Math.round(range.fromSeconds * info.sampleRate),
@@ -68,7 +74,7 @@ export function createTakeStore(
     );
   }
 
-  /** The journal lets go of a take only once a saved document has it. */
+  /** A take leaves the journal only once a saved document has it. */
   async function storeTake(journal: TakeJournal, range: TakeRange, sample: Sample): Promise<void> {
     const skippedSeconds =
       sample.filePath === journal.audioPath
@@ -80,14 +86,23 @@ export function createTakeStore(
       startTick: range.startTick,
       offsetMs: 1000 * (range.offsetSeconds - skippedSeconds),
     };
-    const hasProject = projects.store.getState().summaries.some(({ id }) => id === journal.projectId);
-    if (hasProject)
-      await projects.editProject(journal.projectId, (project) => addTake(project, take, sample));
+    if (hasProject(journal.projectId))
+      await projects.editProject(journal.projectId, (project) => addTake(project, take, sample), {
+        isUndoable: false,
+      });
     else if (library.applyEdit((draft) => void addLibrarySample(draft, sample)).isApplied)
       messages.showToast('The take’s project is gone, so it is in the Library.');
     else throw new Error(`take ${take.id} has neither its project nor the library`);
-    if (!(await (hasProject ? projects : library).autosave.flush()))
+    if (!(await (hasProject(journal.projectId) ? projects : library).autosave.flush()))
       throw new Error(`the document with take ${take.id} is not saved`);
+  }
+
+  /** An earlier attempt, on a full disk, may have stored a take that plays the whole recording. */
+  async function isRecordingUsed({ projectId, audioPath }: TakeJournal): Promise<boolean> {
+    const { samples } = hasProject(projectId)
+      ? await projects.readProject(projectId)
+      : library.store.getState().library;
+    return samples.some(({ filePath }) => filePath === audioPath);
   }
 
   async function finishRecording(journal: TakeJournal): Promise<number> {
@@ -99,15 +114,13 @@ export function createTakeStore(
         throw error;
       });
     const ranges = info ? listTakeRanges(journal, info.frameCount / info.sampleRate, true) : [];
-    let isRecordingUsed = false;
     for (const range of ranges) {
       // Without room for a copy, the take plays its part of the whole recording.
       const copy = await cutTake(journal, range, info as AudioFileInfo).catch(() => undefined);
-      isRecordingUsed ||= !copy;
       await storeTake(journal, range, copy ?? createSample('Take', journal.audioPath, info as AudioFileInfo));
     }
     await deleteIfPresent(fileSystem, getJournalPath(journal));
-    if (!isRecordingUsed) await deleteIfPresent(fileSystem, journal.audioPath);
+    if (!(await isRecordingUsed(journal))) await deleteIfPresent(fileSystem, journal.audioPath);
     return ranges.length;
   }
 
@@ -123,17 +136,18 @@ export function createTakeStore(
     }
   }
 
+  async function recoverRecording(journalPath: string): Promise<void> {
+    const journal = takeJournalSchema.parse(JSON.parse(await audioEngine.readTextFile(journalPath)));
+    if ((await finishRecording(journal)) > 0)
+      messages.showFailure(
+        'recovered-take',
+        'Tactus closed while recording. The take was recovered and is in Record.',
+      );
+  }
+
   async function recoverRecordings(): Promise<void> {
     for (const { path } of await listFiles(fileSystem, RECORDINGS_DIRECTORY)) {
-      if (!path.endsWith('.json')) continue;
-      const takeCount = await finishRecording(
-        takeJournalSchema.parse(JSON.parse(await audioEngine.readTextFile(path))),
-      );
-      if (takeCount > 0)
-        messages.showFailure(
-          'recovered-take',
-          'Tactus closed while recording. The take was recovered and is in Record.',
-        );
+      if (path.endsWith('.json')) await messages.attempt(recoverRecording(path), RECOVERY_FAILURE_TEXT);
     }
   }
 
@@ -142,10 +156,6 @@ export function createTakeStore(
     storeEndedTakes: (journal, recordedSeconds) =>
       runProtected(() => storeEndedTakes(journal, recordedSeconds)),
     finishRecording: (journal) => runProtected(() => finishRecording(journal)),
-    recoverRecordings: () =>
-      messages.attempt(
-        runProtected(recoverRecordings),
-        'An unfinished take could not be recovered yet. Tactus will try again at the next start.',
-      ),
+    recoverRecordings: () => messages.attempt(runProtected(recoverRecordings), RECOVERY_FAILURE_TEXT),
   };
 }

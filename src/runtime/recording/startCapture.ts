@@ -1,4 +1,4 @@
-// One recording to one file, which ends by itself, keeping its audio, when the input or the disk gives out.
+// One recording to one file, which ends by itself, keeping its audio, when the input or the disk fails.
 import type { EngineEvent, RecordedAudio } from '../../audio/AudioEngine';
 import type { InputLossReason } from '../../platform/AudioInput';
 import { assertFreeSpace, RESERVE_BYTES } from '../../storage/freeSpace';
@@ -16,6 +16,7 @@ type EndReason = InputLossReason | 'storageFull' | 'writeFailed' | 'deviceChange
 const END_TEXTS: Readonly<Record<EndReason, string>> = {
   unplugged: 'the input was unplugged',
   interrupted: 'a call or another app took the audio',
+  outputUnplugged: 'the headphones were unplugged',
   consentRevoked: 'capture was turned off',
   storageFull: 'the phone is out of room',
   writeFailed: 'the file could not be written',
@@ -49,6 +50,7 @@ export async function startCapture(
     options.maximumSeconds,
     ((await fileSystem.getFreeBytes()) - RESERVE_BYTES) / bytesPerSecond,
   );
+  const { id: routeId } = await audioInput.getRoute();
   let endReason: EndReason | undefined;
   let isStopRequested = false;
   let hasWarnedOfSilence = nodeId !== undefined;
@@ -58,11 +60,21 @@ export async function startCapture(
     audioEngine.stopRecord(path);
   }
 
+  function cutShort(reason: EndReason): void {
+    endReason ??= reason;
+    stopCapture();
+  }
+
+  /** Another route has another latency, which would misalign the rest of the recording. */
+  async function checkRoute(): Promise<void> {
+    if ((await audioInput.getRoute()).id !== routeId) cutShort('deviceChanged');
+  }
+
   const subscriptions = [
     audioInput.subscribe((event) => {
-      if (event.type !== 'inputLost' || nodeId !== undefined) return;
-      endReason = event.reason;
-      stopCapture();
+      if (nodeId !== undefined) return;
+      if (event.type === 'inputLost') cutShort(event.reason);
+      else checkRoute().catch(() => cutShort('deviceChanged'));
     }),
     audioEngine.subscribe((event) => {
       if (event.type === 'reset') endReason = 'deviceChanged';
@@ -70,8 +82,7 @@ export async function startCapture(
       onEvent?.(event);
       if (
         event.type !== 'recordProgress' ||
-        event.peak > 0 ||
-        event.seconds < SILENCE_WARNING_SECONDS ||
+        event.silentSeconds < SILENCE_WARNING_SECONDS ||
         hasWarnedOfSilence
       )
         return;

@@ -4,7 +4,14 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { applyRecipe } from '../../core/drafts';
 import { UserError } from '../../core/errors';
 import type { Haptics } from '../../platform/Haptics';
-import { createHistory, recordEdit, redoEdit, undoEdit, type History } from '../../project/history';
+import {
+  amendHistory,
+  createHistory,
+  recordEdit,
+  redoEdit,
+  undoEdit,
+  type History,
+} from '../../project/history';
 import { findKitOfPad } from '../../project/lookups';
 import type { Pattern, Project, Sample } from '../../project/schema';
 import type { Messages } from '../messages';
@@ -32,6 +39,8 @@ export type Session = Readonly<{
    * Consecutive edits with the same mergeKey, such as those of one recording pass, make one step.
    */
   applyEdit<Value>(recipe: EditRecipe<Value>, mergeKey?: string): EditResult<Value>;
+  /** An edit that undo leaves in place, such as a new take, which cannot be made again. */
+  applyPermanentEdit(recipe: EditRecipe): void;
   /** Makes the edit audible without changing the document. It replaces the previous preview. */
   previewEdit(recipe: EditRecipe<unknown>): void;
   clearPreview(): void;
@@ -111,6 +120,8 @@ export function createSession(messages: Messages, haptics: Haptics): Session {
       else publishChange(recordEdit(getHistory(), result.next, mergeKey));
       return { isApplied: true, value: result.value };
     },
+    applyPermanentEdit: (recipe) =>
+      publishChange(amendHistory(getHistory(), (project) => applyRecipe(project, recipe).next)),
     previewEdit(recipe) {
       // A drag may pass through refused values; applyEdit reports the one that it ends on.
       const result = runRecipe(recipe);

@@ -138,6 +138,7 @@ export function createRecentlyDeleted(
           removeWhere(project.takes, ({ id }) => id === takeId);
           removeDanglingReferences(project);
         });
+        await projects.releaseDeletedAudio(projectId);
         return itemId;
       }),
   };

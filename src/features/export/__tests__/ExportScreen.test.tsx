@@ -14,7 +14,7 @@ async function createStudio(stepIndexes = [0]) {
 }
 
 async function openExport(runtime) {
-  await renderWithRuntime(runtime, <ExportScreen />);
+  await renderWithRuntime(runtime, <ExportScreen route={{}} />);
 }
 
 async function runExport(runtime) {
@@ -36,6 +36,24 @@ test('low storage blocks the start', async () => {
   await openExport(runtime);
   expect(screen.getByText('Not enough room')).toBeTruthy();
   expect(getExportButton()).toBeDisabled();
+});
+
+test('space that was cleared in another app lifts the block', async () => {
+  const runtime = await createStudio();
+  runtime.fileStore.setFreeBytes(1e6);
+  await openExport(runtime);
+  runtime.fileStore.setFreeBytes(1e10);
+  await act(async () => runtime.ports.appLifecycle.emitState('foreground'));
+  await advanceTime();
+  expect(getExportButton()).toBeEnabled();
+});
+
+test('an export that ended before the last edit is not offered for sharing', async () => {
+  const runtime = await createStudio();
+  await runtime.exports.startExport(runtime.exports.getDefaultOptions());
+  runtime.session.applyEdit((project) => enableSteps(project, 0, [4]));
+  await openExport(runtime);
+  expect(screen.queryByLabelText('Share')).toBeNull();
 });
 
 test('a soloed track is named before the start', async () => {

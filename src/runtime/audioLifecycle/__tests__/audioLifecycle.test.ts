@@ -27,7 +27,9 @@ async function createPhone() {
   const fileStore = copyFileStore(initialFiles);
   const host = createNodeAudioEngine(fileStore);
   const ports = { ...createStandInPorts(fileStore, new Map(initialItems)), audioEngine: host.audioEngine };
-  const device = createScriptedAudioDevice();
+  const device = createScriptedAudioDevice(({ bufferFrameCount }) =>
+    host.wasm.setOutputLatency(bufferFrameCount / 48000),
+  );
   runtime = createRuntime({ ...ports, ...createAudioLifecycle(device, ports) });
   await runtime.start();
   await flushPromises();
@@ -73,6 +75,15 @@ describe('routes', () => {
     await play();
     await emitEvents('outputUnplugged');
     expect(getPhase()).toBe('stopped');
+  });
+
+  test('unplugging headphones ends a take and says why', async () => {
+    const { startTake, emitEvents, renderSeconds, listMessageTexts } = await createPhone();
+    const { recording } = await startTake();
+    await emitEvents('outputUnplugged');
+    await renderSeconds(0.1);
+    await recording;
+    expect(listMessageTexts()).toEqual([expect.stringContaining('headphones were unplugged')]);
   });
 
   test('the stream moves to a new route even when the system reports no failure', async () => {
@@ -205,6 +216,21 @@ describe('background', () => {
     expect([state.openStreams, state.hasFocus]).toEqual([[], false]);
   });
 
+  test('an armed microphone is closed in the background and opened on return', async () => {
+    const { state, input, ports, lockScreen, runAction } = await createPhone();
+    await input.openInput('microphone');
+    await lockScreen();
+    expect(state.openStreams).toEqual([]);
+    await runAction(() => ports.appLifecycle.emitState('foreground'));
+    expect(state.openStreams).toMatchObject([{ inputId: 'microphone' }]);
+  });
+
+  test('the screen stays on while notes are recorded', async () => {
+    const { ports, performance, runAction } = await createPhone();
+    await runAction(performance.startRecording);
+    expect(ports.appWindow.state.isKeptAwake).toBe(true);
+  });
+
   test('Stop in the notification ends playback and closes the stream', async () => {
     const { state, play, lockScreen, emitEvents } = await createPhone();
     await play();
@@ -302,4 +328,14 @@ test('changing the buffer size reopens the stream and keeps the position', async
   expect(state.openStreams).toMatchObject([{ bufferFrameCount: 1024 }]);
   expect(getPhase()).toBe('playing');
   expect(ports.audioEngine.pollStatus().positionTick).toBeGreaterThan(positionTick);
+});
+
+test('changing the buffer size updates the recording offset', async () => {
+  const { input, settings, runAction, renderSeconds } = await createPhone();
+  async function measureRoundTrip(bufferFrameCount) {
+    await runAction(() => settings.update({ bufferFrameCount }));
+    await renderSeconds(0.1);
+    return input.getRoundTripSeconds();
+  }
+  expect((await measureRoundTrip(1024)) - (await measureRoundTrip(256))).toBeCloseTo(768 / 48000, 6);
 });

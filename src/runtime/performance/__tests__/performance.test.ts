@@ -1,8 +1,10 @@
 import { createTestStudio } from '../../../../test/support/createTestRuntime';
 import { findFactoryPreset } from '../../../instruments/presets/factoryPresets';
 import { addInstrument } from '../../../project/edits/instruments';
+import { createNote, putNotes } from '../../../project/edits/notes';
 import { setPatternSwing } from '../../../project/edits/patterns';
 import { toggleStep } from '../../../project/edits/steps';
+import { addTrack } from '../../../project/edits/tracks';
 
 /** At 120 BPM and 48 kHz. */
 const FRAMES_PER_TICK = 25;
@@ -49,6 +51,18 @@ async function startRecording(settings = {}) {
   studio.performance.startRecording();
   return studio;
 }
+
+test('undoing a sounding note leaves no voice active', async () => {
+  const { session, playback, synthId, advanceTicks, countVoices } = await createStudio();
+  const note = createNote({ startTick: 0, lengthTicks: BAR_TICKS, pitch: 60, velocity: 100 });
+  session.applyEdit((project) => putNotes(project, 1, addTrack(project, 1, synthId), [note]));
+  playback.play();
+  advanceTicks(480);
+  expect(countVoices()).toBe(1);
+  session.undo();
+  advanceTicks(1920);
+  expect(countVoices()).toBe(0);
+});
 
 describe('recording', () => {
   test('a note played in time with the heard output lands on the beat', async () => {
