@@ -1,9 +1,11 @@
-// Parses the Kotlin and Objective-C. No parser reads Objective-C++, so the .mm files only forward calls.
+// Parses the Kotlin and Objective-C.
 import { Language, Parser } from 'web-tree-sitter';
 import { IOS_DIRECTORY, KOTLIN_DIRECTORY, listFiles, readText } from './sourceFiles.mjs';
 
 /** The grammar cannot expand Foundation's annotation macros. */
 const ANNOTATION_MACROS = /NS_ASSUME_NONNULL_(BEGIN|END)|NS_SWIFT_NAME\(.*\)/g;
+/** The only C++ in the .mm files, which is the same boilerplate in each. */
+const TURBO_MODULE_FACTORY = /^- \(std::shared_ptr.*\n.*\n {2}return std::make_shared.*\n\}/gm;
 
 function findErrorRow(node) {
   const child = node.children.find((candidate) => candidate.hasError);
@@ -13,7 +15,9 @@ function findErrorRow(node) {
 async function checkFiles(grammarPath, paths) {
   const parser = new Parser().setLanguage(await Language.load(grammarPath));
   return paths.flatMap((path) => {
-    const { rootNode } = parser.parse(readText(path).replace(ANNOTATION_MACROS, ''));
+    const { rootNode } = parser.parse(
+      readText(path).replace(ANNOTATION_MACROS, '').replace(TURBO_MODULE_FACTORY, '\n\n\n'),
+    );
     return rootNode.hasError ? [`${path}:${findErrorRow(rootNode) + 1}: syntax error`] : [];
   });
 }
@@ -27,7 +31,7 @@ export async function checkSyntax() {
     )),
     ...(await checkFiles(
       'node_modules/tree-sitter-objc/tree-sitter-objc.wasm',
-      listFiles(IOS_DIRECTORY, /\.[hm]$/),
+      listFiles(IOS_DIRECTORY, /\.(h|mm?)$/),
     )),
   ];
 }
