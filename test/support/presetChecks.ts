@@ -70,6 +70,7 @@ export function definePresetChecks(
         notes,
         1.5,
       );
+      expect(faultCount).toBe(0);
       expect(measurePeakDb(left)).toBeLessThan(HIGHEST_EXTREME_PEAK_DB);
     }
   });
@@ -104,4 +105,3 @@ export function definePresetChecks(
     }
   });
 }
-expect(faultCount).toBe(0);
