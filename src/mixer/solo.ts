@@ -1,7 +1,7 @@
 // Which strips are heard, given every mute and solo.
 import { SILENCE_DB } from '../core/decibels';
 import { isReturnStrip } from '../project/lookups';
-import { DELAY_RETURN_ID, REVERB_RETURN_ID, type Effect, type MixerStrip } from '../project/schema';
+import { DELAY_RETURN_ID, REVERB_RETURN_ID, type MixerStrip } from '../project/schema';
 
 /**
  * `sendsOnly`: heard through a soloed return and not through its route.
@@ -38,7 +38,7 @@ const WITHOUT_SOLO: SoloState = {
 /** `trackStripIdsByChannel` maps a channel's strip id to the strips of the tracks that its pattern clips play. */
 export function resolveSolo(
   strips: readonly MixerStrip[],
-  sourceEffects: readonly Pick<Effect, 'sidechainStripId'>[],
+  padSidechainIds: readonly string[],
   trackStripIdsByChannel: ReadonlyMap<string, readonly string[]>,
 ): SoloState {
   const soloedStrips = strips.filter((strip) => strip.solo);
@@ -61,9 +61,7 @@ export function resolveSolo(
   const isHeard = (id: string): boolean => forcedIds.has(id) || openIds.has(id) || feedsSoloedStrip(id);
 
   const isReturnSoloed = soloedStrips.some(({ id }) => isReturnStrip(id));
-  const sidechainIds = new Set(
-    [...sourceEffects, ...strips.flatMap((strip) => strip.effects)].map((effect) => effect.sidechainStripId),
-  );
+  const sidechainIds = new Set([...padSidechainIds, ...strips.flatMap((strip) => strip.effects.map((effect) => effect.sidechainStripId))]);
 
   return {
     getAudibility(strip) {

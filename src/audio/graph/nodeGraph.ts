@@ -114,6 +114,10 @@ const buildStripNodes = memoizeByKey((strip: MixerStrip, audibility: Audibility)
   ];
 });
 
+const listPadSidechainIds = memoizeByKey((sources: ReadonlyMap<string, ProjectSource>) =>
+  [...sources.values()].flatMap(({ part }) => part.effects.flatMap((effect) => effect.sidechainNodeId ?? [])),
+);
+
 export function buildNodes(
   strips: readonly MixerStrip[],
   sources: ReadonlyMap<string, ProjectSource>,
@@ -123,9 +127,7 @@ export function buildNodes(
     usage.stripIdBySource.get(sourceId) ?? sources.get(sourceId)?.defaultStripId ?? '';
   const solo = resolveSolo(
     strips,
-    [...sources.values()].flatMap(({ part }) =>
-      part.effects.map((effect) => ({ sidechainStripId: effect.sidechainNodeId })),
-    ),
+    listPadSidechainIds(sources),
     new Map(usage.channels.map(({ stripId, sourceIds }) => [stripId, sourceIds.map(getStripId)])),
   );
   const nodes: GraphNode[] = [];
