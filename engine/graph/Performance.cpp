@@ -5,6 +5,12 @@
 namespace tactus {
 namespace {
 
+void chokePads(const Graph& graph) {
+  for (const SourceWiring& wiring : graph.sources) {
+    if (wiring.source->getPlayer().isPad()) wiring.source->chokeVoices(0);
+  }
+}
+
 uint8_t convertToMidiValue(double value) { return static_cast<uint8_t>(std::clamp(value, 0.0, 127.0)); }
 
 }  // namespace
@@ -19,7 +25,11 @@ void Performance::applyEvent(const RealtimeEvent& event, const Graph& graph) {
                        .runsPastEnd = event.handle == 1},
                       graph);
       break;
-    case EventType::stop: stopPlayback(graph); break;
+    case EventType::stop:
+      stopPlayback(graph);
+      // Also while the transport is stopped, since nothing else ends a one-shot that was played live.
+      chokePads(graph);
+      break;
     case EventType::setTempo: transport_.setTempo(event.first); break;
     case EventType::schedulePattern:
       transport_.schedulePattern(event.handle, static_cast<LaunchQuantize>(event.first), graph.song.timing);
@@ -67,10 +77,8 @@ void Performance::stopPlayback(const Graph& graph) {
   playRequest_.reset();
   if (!transport_.isRunning()) return;
   transport_.stopPlaying();
-  for (const SourceWiring& wiring : graph.sources) {
-    wiring.source->getPlayer().endSequencedKeys();
-    if (wiring.source->getPlayer().isPad()) wiring.source->chokeVoices(0);
-  }
+  for (const SourceWiring& wiring : graph.sources) wiring.source->getPlayer().endSequencedKeys();
+  chokePads(graph);
 }
 
 void Performance::adoptGraph(const Graph& graph, const Timing& previousTiming) {

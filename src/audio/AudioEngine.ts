@@ -111,6 +111,7 @@ export type AudioEngine = Readonly<{
 
   /** While playing, moves to `options.startTick`. */
   play(options: PlayOptions): void;
+  /** Also fades out every sounding pad. */
   stop(): void;
   /** Lasts until the next graph with a different tempo. */
   setTempo(tempoBpm: number): void;

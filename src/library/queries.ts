@@ -36,12 +36,19 @@ export function listSubfolders(library: Library, folderId: string | undefined): 
   return sortByName(library.folders.filter((folder) => folder.parentId === folderId));
 }
 
-export function listFolderSamples(library: Library, folderId: string | undefined): Sample[] {
-  return sortByName(library.samples.filter((sample) => sample.folderId === folderId));
-}
+/** A search looks in every folder, and so do favorites. */
+export type SampleFilter = Readonly<{ query?: string; folderId?: string; isFavoritesOnly?: boolean }>;
 
-export function listFavoriteSamples(library: Library): Sample[] {
-  return sortByName(library.samples.filter((sample) => sample.favorite));
+/** Keeps the order of `samples`. */
+export function filterSamples(
+  samples: readonly Sample[],
+  { query = '', folderId, isFavoritesOnly }: SampleFilter,
+): Sample[] {
+  const isSearching = query.trim() !== '';
+  const candidates = samples.filter((sample) =>
+    isFavoritesOnly ? sample.favorite : isSearching || sample.folderId === folderId,
+  );
+  return isSearching ? searchByName(candidates, query) : candidates;
 }
 
 /** Returns the folders from the top level down to `folderId`, which comes last. */

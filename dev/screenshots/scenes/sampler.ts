@@ -95,7 +95,7 @@ export const SCENES: Scene[] = [
       await capture(`pads-${viewport}`);
       await phone.tap('Options for pad 1');
       await phone.tap('Edit sample');
-      await phone.find('button', 'Normalize').waitFor();
+      await phone.find('button', 'Chop to new kit').tap({ trial: true });
       await capture(`sample-editor-${viewport}`);
     },
   })),

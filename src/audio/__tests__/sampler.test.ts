@@ -60,6 +60,19 @@ test('a gate pad stops when it is released', () => {
   expect(measurePeak(rig.renderSeconds(0.1).subarray(1000))).toBe(0);
 });
 
+test('stop ends a one-shot while the transport is stopped', () => {
+  const rig = createSineRig();
+  tapPad(rig, 0, 0.1);
+  rig.engine.stop();
+  expect(measurePeak(rig.renderSeconds(0.1).subarray(1000))).toBe(0);
+});
+
+test('a pad that is hit right after stop sounds', () => {
+  const rig = createSineRig();
+  rig.engine.stop();
+  expect(measurePeak(tapPad(rig, 0, 0.1).subarray(1000))).toBeGreaterThan(0.3);
+});
+
 test('a sample played from frame 0 keeps its attack', () => {
   expect(tapPad(createSineRig(), 1, 0.01)[0]).toBeCloseTo(0.5 * Math.SQRT1_2, 6);
 });

@@ -1,13 +1,10 @@
 // React's access to the library, and the samples that a list shows.
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import { searchByName, sortByName } from '../../library/queries';
+import { filterSamples, sortByName, type SampleFilter } from '../../library/queries';
 import type { Library } from '../../library/schema';
 import type { Sample } from '../../project/schema';
 import { useRuntime } from '../../runtime/RuntimeContext';
-
-/** A search looks in every folder. A `folderId` of undefined is the top level. */
-export type SampleFilter = Readonly<{ query: string; folderId?: string; isFavoritesOnly?: boolean }>;
 
 export function useLibrary(): Library {
   return useStore(useRuntime().library.store, (state) => state.library);
@@ -17,9 +14,8 @@ export function useLibrary(): Library {
 export function useFilteredSamples({ query, folderId, isFavoritesOnly }: SampleFilter): Sample[] {
   const { samples } = useLibrary();
   const sorted = useMemo(() => sortByName(samples), [samples]);
-  return useMemo(() => {
-    const candidates = isFavoritesOnly ? sorted.filter((sample) => sample.favorite) : sorted;
-    if (query.trim() !== '') return searchByName(candidates, query);
-    return isFavoritesOnly ? candidates : candidates.filter((sample) => sample.folderId === folderId);
-  }, [sorted, query, folderId, isFavoritesOnly]);
+  return useMemo(
+    () => filterSamples(sorted, { query, folderId, isFavoritesOnly }),
+    [sorted, query, folderId, isFavoritesOnly],
+  );
 }

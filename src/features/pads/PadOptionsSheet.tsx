@@ -24,7 +24,7 @@ import { EffectsRow } from './EffectsSheet';
 import { PadChooserSheet } from './PadChooserSheet';
 import { PadRecordSheet } from './PadRecordSheet';
 import { PadSettingRows } from './PadSettingRows';
-import { useIsResampling, useResample } from './ResampleButton';
+import { useIsResampling } from './ResampleButton';
 
 const GRAPHIC_SIZE = 66;
 
@@ -77,11 +77,10 @@ function PlacementRows({ pad }: Readonly<{ pad: PadSlot }>): ReactElement {
 
 function OptionsPanel({ kitName, pad }: PanelProps): ReactElement {
   const styles = useStyles();
-  const { session } = useRuntime();
+  const { session, padRecorder } = useRuntime();
   const navigation = useAppNavigation();
   const { dismiss } = useOverlay();
   const showUndoToast = useUndoToast();
-  const resample = useResample();
   const isResampling = useIsResampling();
   const sample = useOpenProject((project) => findById(project.samples, pad.sampleId));
   const [openSheet, setOpenSheet] = useState<'library' | 'record'>();
@@ -141,7 +140,7 @@ function OptionsPanel({ kitName, pad }: PanelProps): ReactElement {
             label="Resample"
             icon="resample"
             isDisabled={isResampling}
-            onPress={() => dismiss(() => void resample(pad.id))}
+            onPress={() => dismiss(() => void padRecorder.recordToPad('resample', pad.id))}
           />
           {sample && (
             <ToolButton

@@ -33,7 +33,7 @@ export function PadsView({ selector, menuItems }: BeatViewProps): ReactElement {
   const optionsPad = findById(kit.pads, optionsPadId);
 
   function getStatus(): string {
-    if (isResampling) return 'Resampling';
+    if (isResampling) return 'Resampling. Play, then Finish';
     return isErasing ? 'Play, and hold a pad to erase' : describeKit(kit);
   }
 

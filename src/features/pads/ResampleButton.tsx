@@ -1,7 +1,8 @@
-// Starts and ends the recording of everything that plays into a pad.
+// Starts and ends the recording of everything that plays into an empty pad.
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { findKitOfPad, findPad } from '../../project/lookups';
+import { findKitOfPad, getPad } from '../../project/lookups';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { ToolButton } from '../controls/ToolButton';
 
@@ -9,30 +10,31 @@ export function useIsResampling(): boolean {
   return useStore(useRuntime().padRecorder.store, ({ kind }) => kind === 'resample');
 }
 
-/** Without `padId`, the result goes to an empty pad. */
-export function useResample(): (padId?: string) => Promise<void> {
+/** Set `namesPad` where the pads are not shown. Over the pads, its toast would cover the bottom row. */
+export function ResampleButton({ namesPad = false }: Readonly<{ namesPad?: boolean }>): ReactElement {
   const { padRecorder, messages, session } = useRuntime();
-  return async (padId) => {
-    messages.showToast('Resampling. Play, then tap Finish.');
-    const filledPadId = await padRecorder.recordToPad('resample', padId);
-    if (filledPadId === undefined) return;
-    const project = session.getProject();
-    const padNumber = (findPad(project, filledPadId)?.index ?? 0) + 1;
-    messages.showToast(`Resampled to pad ${padNumber} of ${findKitOfPad(project, filledPadId)?.name}.`);
-  };
-}
-
-export function ResampleButton(): ReactElement {
-  const { padRecorder } = useRuntime();
   const isResampling = useIsResampling();
-  const resample = useResample();
+
+  async function resampleOutput(): Promise<void> {
+    const padId = await padRecorder.recordToPad('resample');
+    if (padId === undefined || !namesPad) return;
+    const project = session.getProject();
+    messages.showToast(
+      `Resampled to pad ${getPad(project, padId).index + 1} of ${findKitOfPad(project, padId)?.name}.`,
+    );
+  }
+
   return (
     <ToolButton
       label="Resample"
       caption={isResampling ? 'Finish' : 'Resample'}
       icon={isResampling ? 'stop' : 'resample'}
       isLatched={isResampling}
-      onPress={isResampling ? padRecorder.stopRecording : () => void resample()}
+      style={styles.button}
+      onPress={isResampling ? padRecorder.stopRecording : () => void resampleOutput()}
     />
   );
 }
+
+// The caption is the longest of its row.
+const styles = StyleSheet.create({ button: { flexBasis: 54 } });

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { FrameRange } from '../../library/slicing';
 import { getFrameRange, type SampleEditor } from '../../runtime/library/createSampleEditor';
-import { useAudition } from '../beat/useAudition';
 import { ActionFooter } from '../controls/ActionFooter';
 import { formatNumber } from '../controls/parameterText';
 import { PropertyBreak, PropertyList } from '../controls/PropertyList';
@@ -15,6 +14,7 @@ import { useAudioPreview } from '../library/useAudioPreview';
 import { ChopRows } from './ChopRows';
 import { RangeControls } from './RangeControls';
 import { useChop } from './useChop';
+import { usePadPreview } from './usePadPreview';
 import { useSlices } from './useSlices';
 import { PitchRow, WarpRows } from './WarpRows';
 import { WaveformEditor } from './WaveformEditor';
@@ -47,7 +47,7 @@ export function SampleEditorView({
   const slices = useSlices(sample, range);
   const chop = useChop(sound, slices.edges);
   const preview = useAudioPreview();
-  const { playSound } = useAudition();
+  const padPreview = usePadPreview(editor.target.id, sound);
 
   function playFrames(startFrame = 0, endFrame = 0): void {
     const { filePath: path, sampleRate } = sample;
@@ -55,8 +55,7 @@ export function SampleEditorView({
   }
 
   function playSelection(): void {
-    // Only the pad itself plays with its pitch and warp.
-    if (sound.pitch !== 0 || sound.warp) playSound(editor.target.id);
+    if (sound.pitch !== 0 || sound.warp) padPreview.playPad();
     else playFrames(range.startFrame, range.endFrame);
   }
 
@@ -140,8 +139,12 @@ export function SampleEditorView({
           {...chop.footer}
           isBusy={isBusy || (slices.settings.mode === 'transient' && !slices.onsets)}
           secondary={
-            preview.playing
-              ? { label: 'Stop', icon: 'stop', onPress: preview.stopPreview }
+            preview.playing || padPreview.isPlaying
+              ? {
+                  label: 'Stop',
+                  icon: 'stop',
+                  onPress: preview.playing ? preview.stopPreview : padPreview.stopPad,
+                }
               : { label: 'Preview', icon: 'play', onPress: playSelection }
           }
         />

@@ -41,6 +41,11 @@ type Scene = Readonly<{
 
 type Box = Readonly<{ x: number; y: number; width: number; height: number }>;
 
+/** Extends each bin to the axis, so that a low tone is a solid shape instead of a hairline. */
+function extendToAxis(peaks: Peaks): number[] {
+  return Array.from(peaks, (peak, index) => (index % 2 === 0 ? Math.min(0, peak) : Math.max(0, peak)));
+}
+
 function getClampedX(view: FrameRange, width: number, frame = 0): number {
   'worklet';
   return clampNumber(convertFrameToX(view, width, frame), -OFFSCREEN_DISTANCE, width + OFFSCREEN_DISTANCE);
@@ -67,7 +72,7 @@ function Overview({ scene, peaks }: Readonly<{ scene: Scene; peaks: Peaks | unde
   const { width, colors, frameCount, view } = scene;
   const innerWidth = width - 2 * SIDE_INSET;
   const path = useMemo(
-    () => peaks && buildWaveformPath(peaks, innerWidth, OVERVIEW_HEIGHT),
+    () => peaks && buildWaveformPath(extendToAxis(peaks), innerWidth, OVERVIEW_HEIGHT),
     [peaks, innerWidth],
   );
   const window = useDerivedValue(() => ({
@@ -92,7 +97,7 @@ function Detail({ scene, peaks }: Readonly<{ scene: Scene; peaks: LoadedPeaks }>
   const waveformHeight = height - WAVEFORM_TOP - RULER_HEIGHT;
   // One unit of the path's x is one bin.
   const path = useMemo(
-    () => buildWaveformPath(values, binCount - 1, waveformHeight, 0.94),
+    () => buildWaveformPath(extendToAxis(values), binCount - 1, waveformHeight, 0.94),
     [values, binCount, waveformHeight],
   );
   const transform = useDerivedValue(() => {

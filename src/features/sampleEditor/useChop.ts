@@ -12,7 +12,7 @@ type Chop = Readonly<{
   /** Each slice's destination pad, or a dash for one that does not fit. */
   sliceLabels: readonly string[];
   footer: ActionFooterProps;
-  /** Set while the footer chops into the selected kit. */
+  /** Undefined while no project is open. */
   chopIntoNewKit?: () => void;
 }>;
 
@@ -43,11 +43,8 @@ export function useChop(sound: PadSound, edges: readonly number[]): Chop {
     const padCount = result.value.length;
     session.select({ padId: result.value[0] });
     showPads();
-    showUndoToast(
-      padCount < sliceCount
-        ? `Only ${padCount} of ${sliceCount} slices fit in the empty pads.`
-        : `Chopped into ${formatCount(padCount, 'pad')}.`,
-    );
+    if (padCount < sliceCount)
+      showUndoToast(`Only ${padCount} of ${sliceCount} slices fit in the empty pads.`);
   }
 
   const chopIntoNewKit = (): void => chopSample();
@@ -55,7 +52,8 @@ export function useChop(sound: PadSound, edges: readonly number[]): Chop {
     const note = kit ? 'No empty pads' : 'Open a project first';
     return {
       sliceLabels: sliceNumbers,
-      footer: { label: 'Chop into a new kit', note, isDisabled: !kit, onPress: chopIntoNewKit },
+      chopIntoNewKit: kit && chopIntoNewKit,
+      footer: { label: 'Chop to new kit', note, isDisabled: !kit, onPress: chopIntoNewKit },
     };
   }
   return {
