@@ -8,7 +8,12 @@ export const POINTS_PER_BAR = 36;
 const RULER_Y = 55;
 
 /** `bar` counts from 0. `yRatio` runs down the header button of the row, named as in "Drums channel". */
-export async function getRowPoint(phone: Phone, headerName: string, bar: number, yRatio = 1): Promise<Point> {
+export async function getRowPoint(
+  phone: Phone,
+  headerName: string,
+  bar: number,
+  yRatio = 0.5,
+): Promise<Point> {
   const { x } = await getPoint(phone.find('slider', 'Timeline'), 0, 0);
   const { y } = await getPoint(phone.find('button', headerName), 0, yRatio);
   return { x: x + HEADER_WIDTH + bar * POINTS_PER_BAR, y };
@@ -36,7 +41,8 @@ export async function addAudioFile(phone: Phone, filePath: string, channelName: 
 
 /** Opens a lane of the channel's own strip or effects. */
 export async function addLane(phone: Phone, channelName: string, parameterName: string): Promise<void> {
-  await phone.tap(`${channelName} automation`);
+  await phone.tap(`${channelName} channel`);
+  await phone.tap('Automate');
   await phone.tap(new RegExp(`(^|, )${parameterName}$`));
   await phone.find('button', `${parameterName} lane`).waitFor();
   await waitForSheetToClose(phone);

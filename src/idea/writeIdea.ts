@@ -9,7 +9,7 @@ import { getDefaultPatternSteps } from '../project/edits/settings';
 import { getStep, updateStep } from '../project/edits/steps';
 import { addTrack, clearTrack } from '../project/edits/tracks';
 import { MAXIMUM_PATTERN_STEPS } from '../project/limits';
-import { getPattern, getPatternTicks, getTrack, requireEntity } from '../project/lookups';
+import { getPattern, getPatternTicks, getTrack, hasStoredEvents, requireEntity } from '../project/lookups';
 import type { KitTemplate, PadRole, Pattern, Project, Track } from '../project/schema';
 import { ROOT_PITCH } from '../sequencer/trackEvents';
 import type { QuantizedEvent } from './quantizeIdea';
@@ -30,11 +30,6 @@ export type IdeaPlan = Readonly<{
   /** Whether the first pattern loses notes. */
   isReplacing: boolean;
 }>;
-
-/** Unlike hasTrackEvents, this counts what is hidden past the pattern's end. */
-function hasStoredEvents(track: Track): boolean {
-  return track.notes.length > 0 || track.steps.some((step) => step.on);
-}
 
 function hasHiddenEvents(pattern: Pattern): boolean {
   return pattern.tracks.some(

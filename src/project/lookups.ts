@@ -119,6 +119,11 @@ export function isPatternEmpty(pattern: Pattern): boolean {
   return !pattern.tracks.some((track) => hasTrackEvents(pattern, track));
 }
 
+/** Unlike hasTrackEvents, this counts what is hidden past the pattern's end. */
+export function hasStoredEvents(track: Track): boolean {
+  return track.notes.length > 0 || track.steps.some((step) => step.on);
+}
+
 /** Returns the end of the last clip, or 0 without clips. */
 export function getSongTicks(project: Project): number {
   const endBar = project.clips.reduce((end, clip) => Math.max(end, clip.startBar + clip.lengthBars), 0);

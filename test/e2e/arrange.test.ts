@@ -78,8 +78,8 @@ test('a filter sweep over an intro, a verse and a chorus is measured in the expo
   await phone.tap('Back');
   await phone.tap('Arrange', 'tab');
   await addLane(phone, 'Drums', 'Cutoff');
-  await phone.touch.tap(await getRowPoint(phone, 'Cutoff lane', 0.4, 0.65));
-  await phone.touch.tap(await getRowPoint(phone, 'Cutoff lane', 3, 0.1));
+  await phone.touch.tap(await getRowPoint(phone, 'Cutoff lane', 0.4, 0.76));
+  await phone.touch.tap(await getRowPoint(phone, 'Cutoff lane', 3, 0.12));
   const song = await exportSong(phone);
   const [introHz, verseHz, lateVerseHz] = [0, 1, 2].map((bar) =>
     measureBrightnessHz(sliceBars(song, bar, bar + 1)),

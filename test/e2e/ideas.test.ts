@@ -8,16 +8,17 @@ import { startListening } from './listen';
 import { setUpPhones } from './setUpPhones';
 
 const SAMPLE_RATE = 48000;
-const LEAD_IN_SECONDS = 4;
+const LEAD_IN_SECONDS = 2;
 const RECORDING_MS = 7000;
 const ROW_HEIGHT = 18;
 /** From the Piano Roll's centre to the centre of its grid. */
 const GRID_CENTER_OFFSET = -26;
 const CLEAR_DIFFERENCE_DB = 15;
 
-// The microphone opens with the screen, so the melody waits for the tap on Record.
-const microphoneSamples = new Float32Array(30 * SAMPLE_RATE);
-microphoneSamples.set(synthesizeSinging([57, 60, 62, 64, 67]), LEAD_IN_SECONDS * SAMPLE_RATE);
+const melody = synthesizeSinging([57, 60, 62, 64, 67]);
+const melodyFile = writeTemporaryWav('Melody.wav', melody);
+const microphoneSamples = new Float32Array(60 * SAMPLE_RATE);
+microphoneSamples.set(melody, LEAD_IN_SECONDS * SAMPLE_RATE);
 const startPhone = setUpPhones({ microphoneFile: writeTemporaryWav('hum.wav', microphoneSamples) });
 
 const readRollText = (phone) => phone.find('slider', 'Piano roll').getAttribute('aria-valuetext');
@@ -32,10 +33,19 @@ async function generateBeat() {
   return phone;
 }
 
-async function recordHum() {
-  const phone = await startPhone({ allowsMicrophone: true });
+async function openWithoutMicrophone() {
+  const phone = await startPhone();
   await createProject(phone, 'Night Ferry');
   await phone.tap('Idea Rec');
+  await phone.waitForText('The microphone is off');
+  await phone.tap('Not now');
+  return phone;
+}
+
+// The microphone's file starts when the input opens. A late permission makes Record open it, however slow the taps are.
+async function recordHum() {
+  const phone = await openWithoutMicrophone();
+  await phone.page.context().grantPermissions(['microphone']);
   await phone.tap('Record');
   await phone.page.waitForTimeout(RECORDING_MS);
   await phone.tap('Stop');
@@ -64,7 +74,11 @@ test('a hummed five-note melody becomes editable notes in the Piano Roll', async
 });
 
 test.each(['Notes', 'My voice'])('listening to %s plays the melody from its first note', async (choice) => {
-  const phone = await recordHum();
+  const phone = await openWithoutMicrophone();
+  await phone.tap(/^Or use/);
+  await phone.pickFiles([melodyFile], () => phone.tap('Import audio'));
+  await phone.tap('Use this sample');
+  await phone.waitForText(/^5 notes found/);
   await phone.tap(choice, 'radio');
   const readSound = await startListening(phone);
   await phone.tap('Play');
@@ -74,11 +88,7 @@ test.each(['Notes', 'My voice'])('listening to %s plays the melody from its firs
 });
 
 test('Idea Rec explains a denied microphone', async () => {
-  const phone = await startPhone();
-  await createProject(phone, 'Night Ferry');
-  await phone.tap('Idea Rec');
-  await phone.waitForText('The microphone is off');
-  await phone.tap('Not now');
+  const phone = await openWithoutMicrophone();
   await phone.waitForText('Hum, sing or whistle');
 });
 

@@ -8,10 +8,13 @@ import { PlayheadProvider } from '../../src/features/studio/Playhead';
 import { AppContent } from '../../src/navigation/AppContent';
 import type { Runtime } from '../../src/runtime/createRuntime';
 import { RuntimeContext } from '../../src/runtime/RuntimeContext';
+import type { TestRuntime } from './createTestRuntime';
 
 const PHONE_WINDOW = { width: 390, height: 844, scale: 2, fontScale: 1 };
 /** Longer than any transition. */
 const SETTLE_MS = 500;
+const DISPLAY_FRAME_MS = 16;
+const FRAMES_PER_MS = 48;
 
 beforeEach(() => Dimensions.set({ window: PHONE_WINDOW, screen: PHONE_WINDOW }));
 afterEach(() => jest.useRealTimers());
@@ -24,6 +27,16 @@ export async function advanceTime(milliseconds = SETTLE_MS) {
   if (!hiddenModal) return;
   act(() => hiddenModal.props.onDismiss());
   await advanceTime();
+}
+
+/** Runs the real engine and the interface together, a display frame at a time. Returns the left output. */
+export async function playAudio({ host }: TestRuntime, seconds: number) {
+  const samples: number[] = [];
+  for (let elapsedMs = 0; elapsedMs < 1000 * seconds; elapsedMs += DISPLAY_FRAME_MS) {
+    await advanceTime(DISPLAY_FRAME_MS);
+    act(() => void samples.push(...host.renderFrames(DISPLAY_FRAME_MS * FRAMES_PER_MS)[0]));
+  }
+  return Float32Array.from(samples);
 }
 
 /** Switches to fake timers, so create the runtime first. `getCommitCount` counts React commits. */

@@ -71,11 +71,11 @@ export const SCENES: Scene[] = [
       await addAudioFile(phone, verseFile, 'Verse');
       await addLane(phone, 'Drums', 'Volume');
       for (const [bar, yRatio] of [
-        [0, 1.2],
-        [2, 1],
-        [5, 0.3],
-        [6, 0.9],
-        [8, 0.5],
+        [0, 1.4],
+        [2, 1.17],
+        [5, 0.35],
+        [6, 1.05],
+        [8, 0.6],
       ] as const) {
         await phone.touch.tap(await getRowPoint(phone, 'Volume lane', bar + 0.4, yRatio));
       }

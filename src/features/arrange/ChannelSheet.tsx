@@ -1,6 +1,7 @@
 // One channel: mute and solo, its position in the list, and what can be added to it.
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { findById } from '../../core/arrays';
 import { formatCount } from '../../core/text';
 import { useShowTab } from '../../navigation/routes';
 import { listChannels, moveChannel, removeChannel } from '../../project/edits/channels';
@@ -15,6 +16,7 @@ import { PropertyRow } from '../controls/PropertyList';
 import { ToolButton, ToolRow } from '../controls/ToolButton';
 import { useOpenProject } from '../studio/useOpenProject';
 import { useUndoToast } from '../studio/useUndoToast';
+import { getLanesAction } from './lanesAction';
 import { SongFigure } from './SongFigure';
 import type { ArrangeEditor } from './useArrangeEditor';
 
@@ -27,6 +29,7 @@ export function ChannelSheet({ channel, editor, onClose }: ChannelSheetProps): R
   const showUndoToast = useUndoToast();
   const project = useOpenProject((openProject) => openProject);
   const { mute, solo } = getStrip(project, stripId);
+  const row = findById(editor.rows, channelId);
   const index = listChannels(project).indexOf(channel);
   const clipIds = project.clips.filter((clip) => clip.channelId === channelId).map(({ id }) => id);
   const moveTo = (toIndex: number): void =>
@@ -49,7 +52,7 @@ export function ChannelSheet({ channel, editor, onClose }: ChannelSheetProps): R
       note: 'At the playhead',
       onPress: () => editor.setSheet({ kind: 'add', channelId }),
     },
-    { icon: 'automation', label: 'Automate', onPress: () => editor.setSheet({ kind: 'parameter', stripId }) },
+    ...(row?.kind === 'channel' ? [getLanesAction(editor, row)] : []),
     { icon: 'mix', label: 'Level and effects', note: 'In Mix', onPress: showInMix },
     {
       icon: 'select',

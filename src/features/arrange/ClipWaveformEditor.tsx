@@ -187,6 +187,7 @@ export function ClipWaveformEditor({ clip, content, levels, onSeek }: EditorProp
   }
 
   const pan = usePanGesture({
+    testID: 'clip-waveform-drag',
     activeOffsetX: [-DRAG_DISTANCE, DRAG_DISTANCE],
     onBegin: ({ x, y }) => heldName.set(findHandle(restingHandles, { x, y }, size.height)),
     onUpdate: ({ translationX }) => {
@@ -203,6 +204,7 @@ export function ClipWaveformEditor({ clip, content, levels, onSeek }: EditorProp
     },
   });
   const tap = useTapGesture({
+    testID: 'clip-waveform-tap',
     maxDistance: 2 * DRAG_DISTANCE,
     onActivate: ({ x }) => scheduleOnRN(onSeek, Math.max(0, firstBar + x / pointsPerBar)),
   });

@@ -10,6 +10,7 @@ import { Icon } from '../controls/Icon';
 import type { ReadableValue } from '../controls/ReadableValue';
 import { Text } from '../controls/Text';
 import { Touchable } from '../controls/Touchable';
+import { getLanesAction } from './lanesAction';
 import { HEADER_WIDTH, type TimelineFrame } from './timelineGeometry';
 import type { OwnerRow } from './timelineRows';
 import type { ArrangeEditor } from './useArrangeEditor';
@@ -21,52 +22,55 @@ const RIGHT_GAP = 5;
 
 type OwnerHeaderProps = Readonly<{ row: OwnerRow; editor: ArrangeEditor; margin: number }>;
 
-function OwnerHeader({ row, editor, margin }: OwnerHeaderProps): ReactElement {
-  const { id, name, stripId, flag, laneCount, isExpanded } = row;
-  const isChannel = row.kind === 'channel';
+function LaneIcons({ row: { flag, laneCount, isExpanded } }: Readonly<{ row: OwnerRow }>): ReactElement {
   const color = laneCount > 0 ? 'text' : 'textSecondary';
   return (
-    <>
-      {isChannel && (
-        <Touchable
-          accessibilityLabel={`${name} channel${flag ? `, ${flag}` : ''}`}
-          onPress={() => editor.setSheet({ kind: 'channel', channelId: id })}
-          style={[styles.name, { paddingLeft: margin }]}
-        >
-          <Text variant="smallName" color={flag === 'mute' ? 'textDisabled' : 'text'} numberOfLines={1}>
-            {name}
-          </Text>
-        </Touchable>
+    <View style={styles.icons}>
+      <Icon name="automation" size={ICON_SIZE} color={color} />
+      <Icon name={isExpanded ? 'up' : 'down'} size={ICON_SIZE - 2} color={color} />
+      {flag && (
+        <Text variant="button" weight="bold">
+          {flag.charAt(0)}
+        </Text>
       )}
-      <Touchable
-        accessibilityLabel={`${name} automation`}
-        accessibilityHint={formatCount(laneCount, 'lane')}
-        aria-expanded={isExpanded}
-        onPress={() =>
-          laneCount > 0 ? editor.toggleLanes(id) : editor.setSheet({ kind: 'parameter', stripId })
-        }
-        style={[isChannel ? styles.lanes : styles.stripLanes, { paddingLeft: margin }]}
-      >
-        {!isChannel && (
-          <Text variant="button" color="textSecondary" numberOfLines={1}>
-            {name.replace(/ return$/, '')}
-          </Text>
-        )}
-        <View style={styles.icons}>
-          <Icon name="automation" size={ICON_SIZE} color={color} />
-          <Icon
-            name={laneCount === 0 ? 'add' : isExpanded ? 'up' : 'down'}
-            size={ICON_SIZE - 2}
-            color={color}
-          />
-          {flag && (
-            <Text variant="button" weight="bold">
-              {flag.charAt(0)}
-            </Text>
-          )}
-        </View>
-      </Touchable>
-    </>
+    </View>
+  );
+}
+
+/** The row is too low for two touch targets, so its lanes open from the channel's sheet or by a long press. */
+function ChannelHeader({ row, editor, margin }: OwnerHeaderProps): ReactElement {
+  const { id, name, flag, laneCount } = row;
+  const { label, onPress } = getLanesAction(editor, row);
+  return (
+    <Touchable
+      accessibilityLabel={`${name} channel${flag ? `, ${flag}` : ''}`}
+      accessibilityHint={formatCount(laneCount, 'lane')}
+      onPress={() => editor.setSheet({ kind: 'channel', channelId: id })}
+      longPress={{ label, onPress }}
+      style={[styles.header, { paddingLeft: margin }]}
+    >
+      <Text variant="smallName" color={flag === 'mute' ? 'textDisabled' : 'text'} numberOfLines={1}>
+        {name}
+      </Text>
+      <LaneIcons row={row} />
+    </Touchable>
+  );
+}
+
+function StripHeader({ row, editor, margin }: OwnerHeaderProps): ReactElement {
+  return (
+    <Touchable
+      accessibilityLabel={`${row.name} automation`}
+      accessibilityHint={formatCount(row.laneCount, 'lane')}
+      aria-expanded={row.isExpanded}
+      onPress={getLanesAction(editor, row).onPress}
+      style={[styles.header, { paddingLeft: margin }]}
+    >
+      <Text variant="button" color="textSecondary" numberOfLines={1}>
+        {row.name.replace(/ return$/, '')}
+      </Text>
+      <LaneIcons row={row} />
+    </Touchable>
   );
 }
 
@@ -91,10 +95,10 @@ export function RowHeaders({ editor, frame, control, shownTick }: RowHeadersProp
         <Animated.View style={scrollStyle}>
           {editor.rows.map((row) => (
             <View key={row.id} style={{ height: row.height }}>
-              {row.kind === 'lane' ? (
+              {row.kind === 'channel' && <ChannelHeader row={row} editor={editor} margin={frame.margin} />}
+              {row.kind === 'strip' && <StripHeader row={row} editor={editor} margin={frame.margin} />}
+              {row.kind === 'lane' && (
                 <LaneHeader row={row} editor={editor} frame={frame} shownTick={shownTick} />
-              ) : (
-                <OwnerHeader row={row} editor={editor} margin={frame.margin} />
               )}
             </View>
           ))}
@@ -106,8 +110,6 @@ export function RowHeaders({ editor, frame, control, shownTick }: RowHeadersProp
 
 const styles = StyleSheet.create({
   column: { position: 'absolute', left: 0, bottom: 0, width: HEADER_WIDTH - RIGHT_GAP, overflow: 'hidden' },
-  name: { flex: 1, justifyContent: 'flex-end' },
-  lanes: { height: 29, justifyContent: 'center' },
-  stripLanes: { flex: 1, justifyContent: 'center', gap: SPACING.xxs },
+  header: { flex: 1, justifyContent: 'center', gap: SPACING.xs },
   icons: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

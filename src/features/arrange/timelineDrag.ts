@@ -86,6 +86,13 @@ export function beginLongPressDrag(
   return { kind: 'move', clip, clipIds, rowId: row.id, shiftBars: 0, shiftChannels: 0 };
 }
 
+/** Something that is off the grid keeps its time while it is dragged only up or down. */
+function snapDraggedBar(view: TimelineView, bar: number, draggedBars: number): number {
+  'worklet';
+  const isStill = view.frame.isSnapOn && Math.abs(draggedBars) < getSnapBars(view) / 2;
+  return isStill ? bar : snapBar(view, bar + draggedBars);
+}
+
 function updateMove(
   view: TimelineView,
   rows: readonly TimelineRow[],
@@ -102,9 +109,7 @@ function updateMove(
   const fingerTop = y - view.frame.rowsTop + view.viewport.scrollY;
   const fingerIndex = channels.filter(({ top }) => top <= fingerTop).length - 1;
   const shiftChannels = fingerIndex - channels.findIndex(({ id }) => id === drag.rowId);
-  // A clip that is off the grid keeps its time while it is only carried to another channel.
-  const isStill = view.frame.isSnapOn && Math.abs(draggedBars) < getSnapBars(view) / 2;
-  const shiftBars = isStill ? 0 : snapBar(view, drag.clip.startBar + draggedBars) - drag.clip.startBar;
+  const shiftBars = snapDraggedBar(view, drag.clip.startBar, draggedBars) - drag.clip.startBar;
   return {
     ...drag,
     shiftBars: Math.max(shiftBars, -Math.min(...moved.map(({ startBar }) => startBar))),
@@ -140,7 +145,7 @@ function updatePointDrag(
   'worklet';
   const { ticksPerBar } = view.frame;
   const point = row.points[drag.index] ?? drag;
-  const tick = Math.round(snapBar(view, point.tick / ticksPerBar + draggedBars) * ticksPerBar);
+  const tick = Math.round(snapDraggedBar(view, point.tick / ticksPerBar, draggedBars) * ticksPerBar);
   return {
     ...drag,
     tick: clampNumber(

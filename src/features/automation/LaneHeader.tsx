@@ -65,6 +65,6 @@ export function LaneHeader({ row, editor, frame, shownTick }: LaneHeaderProps): 
 }
 
 const styles = StyleSheet.create({
-  words: { flex: 1, paddingTop: SPACING.sm, gap: SPACING.xxs },
-  add: { width: '100%', height: 36, alignItems: 'flex-start' },
+  words: { flex: 1, paddingTop: SPACING.xs },
+  add: { width: '100%', alignItems: 'flex-start' },
 });

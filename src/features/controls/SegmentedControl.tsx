@@ -7,7 +7,7 @@ import { TIMINGS } from '../../theme/motion';
 import { createThemedStyles } from '../../theme/useColors';
 import { EDGE_FADE_WIDTH, EdgeFade } from './EdgeFade';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Touchable, type LongPressAction } from './Touchable';
 import { useMeasuredSize } from './useMeasuredSize';
 
 const WORD_PADDING = SPACING.sm;
@@ -20,6 +20,8 @@ type SegmentedControlProps<Value> = Readonly<{
   choices: readonly Choice<Value>[];
   value: Value | undefined;
   onChange: (value: Value) => void;
+  /** Offered by every choice. */
+  longPress?: LongPressAction;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }>;
@@ -43,6 +45,7 @@ export function SegmentedControl<Value extends string | number>({
   choices,
   value,
   onChange,
+  longPress,
   isDisabled = false,
   style,
 }: SegmentedControlProps<Value>): ReactElement {
@@ -87,6 +90,7 @@ export function SegmentedControl<Value extends string | number>({
               aria-checked={isSelected}
               isDisabled={isChoiceDisabled}
               onPress={() => onChange(choice.value)}
+              longPress={longPress}
               onLayout={({ nativeEvent: { layout } }) => {
                 if (layout.width > 0) setFrames((previous) => ({ ...previous, [choice.value]: layout }));
               }}

@@ -56,8 +56,9 @@ type DragOptions = Readonly<{
 
 type ParameterControl = Readonly<{
   gesture: ComposedGesture;
-  /** The dragged value, or the committed one. */
-  shownValue: ReadableValue<number>;
+  /** The dragged value, or the one that automation is playing, or the committed one. */
+  heardValue: ReadableValue<number>;
+  /** Of the dragged or committed value. */
   position: ReadableValue<number>;
   text: ReadableValue<string>;
   isHeld: ReadableValue<boolean>;
@@ -117,6 +118,7 @@ export function useParameterControl(
     onPreview,
     onCommit,
     onLongPress,
+    automatedPosition,
     isDisabled = false,
     formatValue = formatParameterValue,
   } = props;
@@ -132,6 +134,11 @@ export function useParameterControl(
   useEffect(() => {
     if (dragPosition.get() === undefined) shownValue.set(value);
   }, [value, commitCount, dragPosition, shownValue]);
+
+  const heardValue = useDerivedValue(() => {
+    const automated = dragPosition.get() === undefined ? automatedPosition?.get() : undefined;
+    return automated === undefined ? shownValue.get() : convertPositionToValue(definition, automated);
+  });
 
   const previewValue = (nextValue: number, previousValue: number): void => {
     if (hasZeroDetent && previousValue !== 0 && nextValue * previousValue <= 0) haptics.playHaptic('tick');
@@ -188,9 +195,9 @@ export function useParameterControl(
   return {
     // In a browser, attaching a disabled gesture lets the page scroll, which cancels the drag.
     gesture: useCompetingGestures(drag, tap, ...(onLongPress ? [longPress] : [])),
-    shownValue,
+    heardValue,
     position: useDerivedValue(() => convertValueToPosition(definition, shownValue.get())),
-    text: useDerivedValue(() => formatValue(definition, shownValue.get())),
+    text: useDerivedValue(() => formatValue(definition, heardValue.get())),
     isHeld,
     originPosition:
       hasZeroDetent && definition.maximum >= -definition.minimum ? convertValueToPosition(definition, 0) : 0,

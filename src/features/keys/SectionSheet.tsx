@@ -8,6 +8,7 @@ import type { Instrument, ParameterAddress, Sound } from '../../project/schema';
 import { createThemedStyles } from '../../theme/useColors';
 import { useAudition } from '../beat/useAudition';
 import { BottomSheet } from '../controls/BottomSheet';
+import { ChoiceControl } from '../controls/ChoiceControl';
 import { PropertyBreak, PropertyRow } from '../controls/PropertyList';
 import { SegmentedControl } from '../controls/SegmentedControl';
 import { Slider } from '../controls/Slider';
@@ -35,11 +36,10 @@ export function SectionGraphic({ sound, side, sectionId = 'source' }: SectionGra
 
 function ParameterRow({ label, ...address }: ParameterAddress & Readonly<{ label: string }>): ReactElement {
   const control = useParameter(address);
-  const choices = control.definition.choices?.map((choice, index) => ({ value: index, label: choice }));
   return (
     <PropertyRow label={label}>
-      {choices ? (
-        <SegmentedControl label={label} choices={choices} value={control.value} onChange={control.onCommit} />
+      {control.definition.choices ? (
+        <ChoiceControl {...control} label={label} />
       ) : (
         <Slider {...control} label={label} />
       )}

@@ -37,11 +37,11 @@ export function Fader({ height, isDimmed, ...props }: FaderProps): ReactElement 
   const styles = useStyles();
   const colors = useColors();
   const travel = height - CAP_HEIGHT;
-  const { gesture, shownValue, position, isHeld, viewProps } = useParameterControl(props, {
+  const { gesture, heardValue, position, isHeld, viewProps } = useParameterControl(props, {
     direction: 'vertical',
     travel: Math.max(travel, MINIMUM_DRAG_TRAVEL),
   });
-  const levelText = useDerivedValue(() => formatBareDecibels(shownValue.get()));
+  const levelText = useDerivedValue(() => formatBareDecibels(heardValue.get()));
   const capStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: (1 - position.get()) * travel }, { scale: isHeld.get() ? 1.12 : 1 }],
   }));

@@ -72,11 +72,11 @@ function TempoControl({ onTap }: Readonly<{ onTap: () => void }>): ReactElement 
   const styles = useStyles();
   const tempo = useOpenProject((project) => project.tempo);
   const getEditHandlers = useEditHandlers();
-  const { gesture, shownValue, isHeld, viewProps } = useParameterControl(
+  const { gesture, heardValue, isHeld, viewProps } = useParameterControl(
     { definition: TEMPO, value: tempo, ...getEditHandlers(setTempo) },
     { direction: 'vertical', travel: TEMPO_DRAG_TRAVEL, onTap },
   );
-  const text = useDerivedValue(() => formatNumber(shownValue.get(), 2));
+  const text = useDerivedValue(() => formatNumber(heardValue.get(), 2));
   const pressStyle = useAnimatedStyle(() => ({ opacity: isHeld.get() ? 1 : 0 }));
   return (
     <GestureDetector gesture={gesture}>

@@ -206,6 +206,18 @@ describe('a pattern clip', () => {
     expect(project.patterns[1].tracks[0].steps).toEqual(project.patterns[0].tracks[0].steps);
   });
 
+  test('made unique leaves alone a pattern whose notes are hidden past its end', () => {
+    const { project, clipIds } = createPatternSong();
+    project.patterns[1].tracks[0].notes.push({
+      id: 'hidden',
+      startTick: 4000,
+      lengthTicks: 240,
+      pitch: 60,
+      velocity: 90,
+    });
+    expect(makeClipUnique(project, clipIds[1])).toBe(3);
+  });
+
   test('moves up with its channel', () => {
     const { project } = createPatternSong();
     moveChannel(project, getClip(project, addPatternToSong(project, 1, 0)).channelId, 0);

@@ -96,7 +96,10 @@ export function removePoint(project: Project, laneId: string, index: number): vo
   getLane(project, laneId).points.splice(index, 1);
 }
 
-/** Replaces the curve from the first of `recorded` to the last. Outside that range it sounds as it did. */
+/**
+ * Replaces the curve from the first of `recorded` to the last. Outside that range it sounds as it did, except that
+ * a recording without duration, such as a tap on a choice, lasts until the lane's next point.
+ */
 export function overwritePoints(
   project: Project,
   address: ParameterAddress,
@@ -111,6 +114,9 @@ export function overwritePoints(
       ? cloneData(lane.points)
       : [{ tick: 0, value: getStaticPosition(project, address) }];
   // A new lane holds the value that the control was left on.
-  const following = lane.points.length > 0 ? slicePoints(points, last.tick, Infinity) : [];
+  const resumesCurve = lane.points.length > 0 && last.tick > first.tick;
+  const following = resumesCurve
+    ? slicePoints(points, last.tick, Infinity)
+    : points.filter(({ tick }) => tick > last.tick);
   lane.points = joinPoints([slicePoints(points, 0, first.tick), recorded, following]);
 }

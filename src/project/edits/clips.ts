@@ -5,7 +5,7 @@ import { clampNumber, wrapNumber } from '../../core/numbers';
 import { getTicksPerBar } from '../../core/ticks';
 import { findLoopRange, getEndBar, getSampleMs, getSourceMsPerBar } from '../../sequencer/clipTiming';
 import { MAXIMUM_BAR_COUNT } from '../limits';
-import { getPatternTicks, isPatternEmpty, requireEntity } from '../lookups';
+import { getPatternTicks, hasStoredEvents, requireEntity } from '../lookups';
 import type { Clip, Pattern, Project, Sample } from '../schema';
 import { addClip, listChannels } from './channels';
 import { pastePattern } from './patterns';
@@ -136,7 +136,7 @@ export function removeClips(project: Project, clipIds: readonly string[]): void 
 export function makeClipUnique(project: Project, clipId: string): number {
   const clip = getClip(project, clipId);
   const usedIds = new Set(project.clips.map(({ refId }) => refId));
-  const copy = project.patterns.find((pattern) => isPatternEmpty(pattern) && !usedIds.has(pattern.id));
+  const copy = project.patterns.find(({ id, tracks }) => !tracks.some(hasStoredEvents) && !usedIds.has(id));
   if (!copy) throw new UserError('Every pattern is in use. Clear one in Beat first.');
   pastePattern(project, copy.slot, getClipPattern(project, clip));
   clip.refId = copy.id;

@@ -1,30 +1,22 @@
 import { Skia } from '@shopify/react-native-skia';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { act, screen } from '@testing-library/react-native';
 import { createTestStudio } from '../../../../test/support/createTestRuntime';
 import { createTestSample, enableSteps } from '../../../../test/support/projectFixtures';
-import { advanceTime, performAction, press, renderWithRuntime } from '../../../../test/support/renderApp';
+import { performAction, playAudio, press } from '../../../../test/support/renderApp';
+import {
+  BAR_TICKS,
+  dragTimeline,
+  fireGesture,
+  getPoint,
+  getRulerPoint,
+  renderArrange,
+  tapTimeline,
+} from '../../../../test/support/renderArrange';
 import { addLane } from '../../../project/edits/automation';
 import { addChannel, addClip } from '../../../project/edits/channels';
 import { addSampleToSong } from '../../../project/edits/songPlacement';
 import { sendTakeToChannel } from '../../../recording/destinations';
 import { addTake } from '../../../recording/takeEdits';
-import { ArrangeView } from '../ArrangeView';
-
-/** Eight bars and eight channels are on screen. */
-const LAYOUT = { width: 368, height: 557 };
-const HEADER_WIDTH = 80;
-const BAR_WIDTH = 36;
-const ROWS_TOP = 69;
-const CHANNEL_HEIGHT = 61;
-const BAR_TICKS = 3840;
-
-const getPoint = (bar, channelIndex = 0) => ({
-  x: HEADER_WIDTH + bar * BAR_WIDTH,
-  y: ROWS_TOP + (channelIndex + 0.5) * CHANNEL_HEIGHT,
-});
-const getRulerPoint = (bar) => ({ ...getPoint(bar), y: ROWS_TOP - 10 });
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -60,34 +52,8 @@ function addLargeSong(project) {
 async function renderSong(buildSong, automated?) {
   const runtime = await createTestStudio({ engine: 'silent' });
   runtime.session.applyEdit((project) => void buildSong(project));
-  const view = await renderWithRuntime(
-    runtime,
-    <ArrangeView automated={automated} onAutomatedShown={() => undefined} />,
-  );
-  fireEvent(screen.getByLabelText('Timeline'), 'layout', { nativeEvent: { layout: LAYOUT } });
-  await advanceTime();
-  return { ...view, runtime, getProject: runtime.session.getProject };
+  return renderArrange(runtime, automated);
 }
-
-async function fireGesture(testId, from, ...points) {
-  const moves = [from, ...points].map((point) => ({
-    state: State.ACTIVE,
-    translationX: point.x - from.x,
-    translationY: point.y - from.y,
-    ...point,
-  }));
-  act(() =>
-    fireGestureHandler(getByGestureTestId(testId), [
-      { state: State.BEGAN, ...from },
-      ...moves,
-      { state: State.END, velocityX: 0, velocityY: 0 },
-    ]),
-  );
-  await advanceTime();
-}
-
-const tapTimeline = (point) => fireGesture('timeline-tap', point);
-const dragTimeline = (from, ...points) => fireGesture('timeline-drag', from, ...points);
 
 /** Returns a function that lists the texts of the last picture that had any. */
 function spyOnDrawnTexts() {
@@ -99,7 +65,7 @@ function spyOnDrawnTexts() {
 describe('with 32 channels, 1,000 clips and 10,000 automation points', () => {
   test('panning and zooming redraw the canvas without a React commit', async () => {
     const { getCommitCount } = await renderSong(addLargeSong);
-    await press('Part 1 automation');
+    await performAction('Part 1 channel', 'longpress');
     const listTexts = spyOnDrawnTexts();
     const commitCount = getCommitCount();
     await dragTimeline(getPoint(7, 4), getPoint(-13, 3));
@@ -121,6 +87,17 @@ describe('with 32 channels, 1,000 clips and 10,000 automation points', () => {
 test('showing a song switches the stopped transport to song mode', async () => {
   const { runtime } = await renderSong(addTwoClips);
   expect(runtime.playback.store.getState().mode).toBe('song');
+});
+
+test('the view turns a page when the playhead leaves it', async () => {
+  const runtime = await createTestStudio();
+  runtime.session.applyEdit((project) => addClips(project, 1, 8));
+  runtime.playback.seek(7.9 * BAR_TICKS);
+  await renderArrange(runtime);
+  const listTexts = spyOnDrawnTexts();
+  act(() => runtime.playback.play());
+  await playAudio(runtime, 0.5);
+  expect(listTexts()).toEqual(expect.arrayContaining(['9', '15']));
 });
 
 test('a tap on the ruler seeks to the nearest bar', async () => {
@@ -216,7 +193,8 @@ describe('automation', () => {
 
   async function renderLane() {
     const song = await renderSong(addTwoClips);
-    await press('Part 1 automation');
+    await press('Part 1 channel');
+    await press('Automate');
     await press('Pan');
     await tapTimeline(getLanePoint(2, 0.5));
     return { ...song, getPoints: () => song.getProject().automationLanes[0].points };
@@ -230,6 +208,37 @@ describe('automation', () => {
     const { getPoints } = await renderLane();
     await dragTimeline(getLanePoint(2, 0.5), getLanePoint(4, 1));
     expect(getPoints()).toEqual([{ tick: 4 * BAR_TICKS, value: 1 }]);
+  });
+
+  test('a vertical drag keeps the time of a point that is off the grid', async () => {
+    const { runtime, getPoints } = await renderLane();
+    act(
+      () =>
+        void runtime.session.applyEdit((project) => void (project.automationLanes[0].points[0].tick += 100)),
+    );
+    await dragTimeline(getLanePoint(2, 0.5), getLanePoint(2, 1));
+    expect(getPoints()).toEqual([{ tick: 2 * BAR_TICKS + 100, value: 1 }]);
+  });
+
+  test('a double tap deletes a point', async () => {
+    const { getPoints } = await renderLane();
+    await tapTimeline(getLanePoint(2, 0.5), 100);
+    await tapTimeline(getLanePoint(2, 0.5));
+    expect(getPoints()).toEqual([]);
+  });
+
+  test('two separate taps keep a point', async () => {
+    const { getPoints } = await renderLane();
+    await tapTimeline(getLanePoint(2, 0.5));
+    await tapTimeline(getLanePoint(2, 0.5));
+    expect(getPoints()).toHaveLength(1);
+  });
+
+  test("the channel's sheet hides its lanes", async () => {
+    await renderLane();
+    await press('Part 1 channel');
+    await press('Hide automation');
+    expect(screen.queryByLabelText('Pan lane')).toBeNull();
   });
 
   test("a point's sheet sets the shape of its segment", async () => {

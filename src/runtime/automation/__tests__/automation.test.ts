@@ -46,6 +46,16 @@ test('a recorded sweep is written where it was heard', async () => {
   expect(positions).toEqual([0.5, 0.75, 1].map((position) => expect.closeTo(position, 1)));
 });
 
+test('each value that is set by a tap lasts until the next one', async () => {
+  const { automation, advanceTicks, getPoints } = await createStudio();
+  automation.startRecording();
+  for (const value of [1, -1]) {
+    advanceTicks(BAR_TICKS);
+    automation.commitChanges([{ ...PAN, value }]);
+  }
+  expect([0.5, 1.5, 2.5].map((bar) => getLanePosition(getPoints(), bar * BAR_TICKS))).toEqual([0.5, 1, 0]);
+});
+
 test('a steady sweep keeps only a few points', async () => {
   const { automation, advanceTicks, sweepPan, getPoints } = await createStudio();
   automation.startRecording();
