@@ -2,6 +2,13 @@
 import type { Phone } from './openPhone';
 import { getPoint } from './touch';
 
+// The Piano Roll's measurements in portrait, at its initial zoom.
+const ROLL_FIRST_STEP_X = 49;
+const ROLL_STEP_WIDTH = 21.6;
+const ROLL_ROW_HEIGHT = 18;
+/** From the canvas's centre to the row of middle C. */
+const ROLL_MIDDLE_C_OFFSET = -26;
+
 /** Starts on any tab and ends on Beat. */
 export async function createProject(phone: Phone, name: string, tempoBpm?: number): Promise<void> {
   await phone.tap('Projects', 'tab');
@@ -72,4 +79,19 @@ export async function addInstrument(phone: Phone, engineName: string): Promise<v
 export async function pressKeys(phone: Phone, keyNames: readonly string[]): Promise<void> {
   const points = await Promise.all(keyNames.map((name) => getPoint(phone.find('button', name), 0.5, 0.8)));
   await phone.touch.press(...points);
+}
+
+/** Starts on Keys, with a track that has no notes in a 16-step pattern, and ends in the Piano Roll. */
+export async function drawNotes(
+  phone: Phone,
+  notes: readonly (readonly [stepNumber: number, semitonesFromMiddleC: number])[],
+): Promise<void> {
+  await phone.tap('Edit notes');
+  const { x, y } = await getPoint(phone.find('slider', 'Piano roll'), 0);
+  for (const [stepNumber, semitones] of notes) {
+    await phone.touch.tap({
+      x: x + ROLL_FIRST_STEP_X + (stepNumber - 1) * ROLL_STEP_WIDTH,
+      y: y + ROLL_MIDDLE_C_OFFSET - semitones * ROLL_ROW_HEIGHT,
+    });
+  }
 }

@@ -7,6 +7,7 @@ const START_TIMEOUT_MS = 180_000;
 
 export const VIEWPORTS = {
   portrait: { width: 390, height: 844 },
+  large: { width: 430, height: 932 },
   small: { width: 360, height: 640 },
   landscape: { width: 844, height: 390 },
 } as const;

@@ -4,6 +4,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useLayout } from '../features/controls/useLayout';
+import { useRuntime } from '../runtime/RuntimeContext';
 import { ArrangeScreen } from '../screens/ArrangeScreen';
 import { BeatDnaScreen } from '../screens/BeatDnaScreen';
 import { BeatScreen } from '../screens/BeatScreen';
@@ -25,12 +26,20 @@ import { TabBar } from './TabBar';
 const Tab = createBottomTabNavigator<TabRoutes>();
 const Stack = createNativeStackNavigator<StackRoutes>();
 const FORM_OPTIONS = { animation: 'slide_from_bottom' } as const;
+/** Only these tabs show note recording, so leaving them ends it. */
+const NOTE_RECORDING_TABS: readonly (keyof TabRoutes)[] = ['Beat', 'Keys'];
 
 function Tabs(): ReactElement {
+  const { performance } = useRuntime();
   const { isLandscape } = useLayout();
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
+      screenListeners={({ route }) => ({
+        focus: () => {
+          if (!NOTE_RECORDING_TABS.includes(route.name)) performance.stopRecording();
+        },
+      })}
       screenOptions={{
         headerShown: false,
         freezeOnBlur: true,

@@ -15,6 +15,7 @@ import { getEffectName } from '../mixer/parameterGroups';
 import { useAppNavigation, type StackScreenProps } from '../navigation/routes';
 import { setEffectBypass } from '../project/edits/effects';
 import { useRuntime } from '../runtime/RuntimeContext';
+import { SPACING } from '../theme/metrics';
 
 function EffectPage({ effectId }: Readonly<{ effectId: string }>): ReactElement | null {
   const { session } = useRuntime();
@@ -73,6 +74,6 @@ export function EffectScreen({ route }: StackScreenProps<'Effect'>): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center' },
+  header: { flexDirection: 'row', alignItems: 'center', marginBottom: SPACING.xs },
   heading: { flex: 1 },
 });

@@ -38,7 +38,7 @@ export const SCENES: Scene[] = [
       await phone.waitForText('Delete Marigold?');
       await phone.tap('Delete');
       await phone.waitForText('Project deleted');
-      await phone.reload();
+      await phone.page.getByText('Project deleted').waitFor({ state: 'detached' });
       await phone.tap('Settings');
       await phone.waitForText('Unused and cached');
       await capture('settings');

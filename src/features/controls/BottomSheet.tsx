@@ -52,10 +52,12 @@ export function SheetPanel({
   const { height } = useWindowDimensions();
   const { isLandscape } = useLayout();
   const isMotionReduced = useReducedMotion();
-  const { progress, dismiss } = useOverlay();
+  const { progress, dismiss, requestDismiss } = useOverlay();
   const dragOffset = useSharedValue(0);
 
-  const close = (): void => dismiss();
+  const close = (): void => {
+    if (!requestDismiss()) dragOffset.set(withTiming(0, TIMINGS.sheetOut));
+  };
 
   const drag = usePanGesture({
     enabled: !isLandscape,

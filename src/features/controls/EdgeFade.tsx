@@ -1,4 +1,4 @@
-// Fades the right edge of a row that scrolls, to show that it continues.
+// Fades an edge of a row that scrolls, to show that it continues.
 import { useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
@@ -8,11 +8,11 @@ import { useColors } from '../../theme/useColors';
 /** End the row's content with this much padding, so that its last item can scroll clear. */
 export const EDGE_FADE_WIDTH = SPACING.xl;
 
-export function EdgeFade(): ReactElement {
+export function EdgeFade({ side = 'right' }: Readonly<{ side?: 'left' | 'right' }>): ReactElement {
   const { background } = useColors();
   const gradientId = useId();
   return (
-    <View style={styles.fade}>
+    <View style={[styles.fade, styles[side]]}>
       <Svg width="100%" height="100%" aria-hidden>
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="0">
@@ -27,5 +27,7 @@ export function EdgeFade(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  fade: { position: 'absolute', top: 0, right: 0, bottom: 0, width: EDGE_FADE_WIDTH, pointerEvents: 'none' },
+  fade: { position: 'absolute', top: 0, bottom: 0, width: EDGE_FADE_WIDTH, pointerEvents: 'none' },
+  left: { left: 0, transform: [{ scaleX: -1 }] },
+  right: { right: 0 },
 });

@@ -33,6 +33,8 @@ type OverlayControls = Readonly<{
   progress: ReadableValue<number>;
   /** Animates out, calls the owner's `onClose`, then `afterClose`, which may open another sheet or a picker. */
   dismiss: (afterClose?: () => void) => void;
+  /** For a Close button or gesture. Returns false if `onDismissBlocked` ran instead of the dismissal. */
+  requestDismiss: () => boolean;
 }>;
 
 const OverlayContext = createContext<OverlayControls | undefined>(undefined);
@@ -43,10 +45,15 @@ export function useOverlay(): OverlayControls {
   return controls;
 }
 
-type OverlayProps = Readonly<{ onClose: () => void; children: ReactNode }>;
+type OverlayProps = Readonly<{
+  onClose: () => void;
+  /** While set, the scrim, the back button and `requestDismiss` call it and leave the overlay open. */
+  onDismissBlocked?: () => void;
+  children: ReactNode;
+}>;
 
 /** Shown for as long as it is mounted. */
-export function Overlay({ onClose, children }: OverlayProps): ReactElement {
+export function Overlay({ onClose, onDismissBlocked, children }: OverlayProps): ReactElement {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
   const progress = useSharedValue(0);
@@ -77,6 +84,12 @@ export function Overlay({ onClose, children }: OverlayProps): ReactElement {
     );
   }
 
+  function requestDismiss(): boolean {
+    if (onDismissBlocked) onDismissBlocked();
+    else dismiss();
+    return !onDismissBlocked;
+  }
+
   // A toast's action may show another screen while this overlay is open.
   const navigation = useContext(NavigationContext);
   const handleBlur = useEffectEvent(() => dismiss());
@@ -84,7 +97,7 @@ export function Overlay({ onClose, children }: OverlayProps): ReactElement {
 
   function handleScrimPress(): void {
     // The second tap of a double tap on the opening control must not close the overlay again.
-    if (progress.get() > OPEN_PROGRESS) dismiss();
+    if (progress.get() > OPEN_PROGRESS) requestDismiss();
   }
 
   return (
@@ -94,7 +107,7 @@ export function Overlay({ onClose, children }: OverlayProps): ReactElement {
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       visible={isVisible}
-      onRequestClose={() => dismiss()}
+      onRequestClose={requestDismiss}
       onDismiss={isVisible ? undefined : notifyClosed}
     >
       <GestureHandlerRootView style={styles.fill}>
@@ -107,7 +120,7 @@ export function Overlay({ onClose, children }: OverlayProps): ReactElement {
           />
         </Animated.View>
         <KeyboardAvoidingView behavior="padding" style={styles.content}>
-          <OverlayContext value={{ progress, dismiss }}>
+          <OverlayContext value={{ progress, dismiss, requestDismiss }}>
             <TextScaleContext value={FORM_TEXT_SCALE}>{children}</TextScaleContext>
           </OverlayContext>
         </KeyboardAvoidingView>

@@ -129,9 +129,9 @@ const useStyles = createThemedStyles((colors) => ({
     borderLeftWidth: RULE_WIDTH,
     borderColor: colors.border,
   },
-  label: { textAlign: 'right' },
+  label: { marginLeft: SPACING.sm, textAlign: 'right' },
   stackedLabel: { marginTop: SPACING.md },
   value: { minHeight: FORM_ROW_HEIGHT, justifyContent: 'center' },
   link: { minHeight: FORM_ROW_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  linkValue: { flex: 1 },
+  linkValue: { flex: 1, paddingVertical: SPACING.sm },
 }));

@@ -53,6 +53,7 @@ export function SegmentedControl<Value extends string | number>({
   const scrollView = useRef<ScrollView>(null);
   const [{ width }, handleLayout] = useMeasuredSize();
   const [frames, setFrames] = useState<Readonly<Record<string, LayoutRectangle>>>({});
+  const [isScrolled, setIsScrolled] = useState(false);
   const selectedFrame = frames[String(value)];
   const lastFrame = frames[String(choices.at(-1)?.value)];
   const isOverflowing =
@@ -74,6 +75,7 @@ export function SegmentedControl<Value extends string | number>({
         ref={scrollView}
         horizontal
         scrollEnabled={isOverflowing}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.x > WORD_PADDING)}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={isOverflowing && styles.overflowing}
@@ -108,6 +110,7 @@ export function SegmentedControl<Value extends string | number>({
         })}
         {selectedFrame && <Underline frame={selectedFrame} isDisabled={isDisabled} />}
       </ScrollView>
+      {isOverflowing && isScrolled && <EdgeFade side="left" />}
       {isOverflowing && <EdgeFade />}
     </View>
   );

@@ -76,7 +76,7 @@ export function Slider({ valuePlacement = 'right', caption, style, ...props }: S
             variant="smallValue"
             color={color}
             align="right"
-            style={styles.captionValue}
+            style={definition.unit === 'percent' ? styles.percentValue : styles.captionValue}
           />
         </View>
       )}
@@ -120,6 +120,7 @@ const useStyles = createThemedStyles((colors) => ({
   caption: { flexDirection: 'row', alignItems: 'center', marginBottom: -SPACING.sm },
   label: { flex: 1 },
   captionValue: { width: '50%' },
+  percentValue: { width: '36%' },
   track: { flexGrow: 1, height: TOUCH_TARGET },
   scale: { position: 'absolute' },
   fill: { position: 'absolute', top: RAIL_Y - 1.5, width: '100%', height: 3, transformOrigin: 'left' },

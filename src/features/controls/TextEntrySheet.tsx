@@ -5,6 +5,8 @@ import type { ParameterDefinition } from '../../core/parameters';
 import { MAXIMUM_NAME_LENGTH } from '../../project/limits';
 import { TIMINGS } from '../../theme/motion';
 import { SheetPanel } from './BottomSheet';
+import { ConfirmDialog } from './ConfirmDialog';
+import { Icon } from './Icon';
 import { Overlay, useOverlay } from './Overlay';
 import { describeTypedRange, formatTypedValue, parseTypedValue } from './parameterText';
 import { PropertyRow } from './PropertyList';
@@ -20,7 +22,8 @@ type EntryPanelProps<Value> = Readonly<{
   graphic?: ReactNode;
   fieldLabel: string;
   submitLabel: string;
-  initialText: string;
+  text: string;
+  onChangeText: (text: string) => void;
   /** Returns undefined to refuse the text and show `errorMessage`. */
   parseText: (text: string) => Value | undefined;
   errorMessage: string;
@@ -31,7 +34,8 @@ type EntryPanelProps<Value> = Readonly<{
 function EntryPanel<Value>({
   fieldLabel,
   submitLabel,
-  initialText,
+  text,
+  onChangeText,
   parseText,
   errorMessage,
   inputProps,
@@ -40,7 +44,6 @@ function EntryPanel<Value>({
 }: EntryPanelProps<Value>): ReactElement {
   const { dismiss } = useOverlay();
   const input = useRef<TextInput>(null);
-  const [text, setText] = useState(initialText);
   const [wasRefused, setWasRefused] = useState(false);
   const value = parseText(text);
 
@@ -64,13 +67,28 @@ function EntryPanel<Value>({
           submitBehavior="submit"
           label={fieldLabel}
           value={text}
-          onChangeText={setText}
+          onChangeText={onChangeText}
           onSubmitEditing={submitText}
           error={wasRefused && value === undefined ? errorMessage : undefined}
           {...inputProps}
         />
       </PropertyRow>
     </SheetPanel>
+  );
+}
+
+function DiscardNameDialog({ name, onClose }: Readonly<{ name: string; onClose: () => void }>): ReactElement {
+  const { dismiss } = useOverlay();
+  return (
+    <ConfirmDialog
+      title="Discard this name?"
+      graphic={<Icon name="edit" size={40} />}
+      message={`“${name}” has not been saved.`}
+      confirmLabel="Discard"
+      cancelLabel="Go back"
+      onConfirm={() => dismiss()}
+      onClose={onClose}
+    />
   );
 }
 
@@ -92,18 +110,24 @@ export function RenameSheet({
   onClose,
   ...panel
 }: RenameSheetProps): ReactElement {
+  const [text, setText] = useState(name);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const typedName = text.trim();
+  const hasUnsavedName = typedName !== '' && typedName !== name;
   return (
-    <Overlay onClose={onClose}>
+    <Overlay onClose={onClose} onDismissBlocked={hasUnsavedName ? () => setIsConfirming(true) : undefined}>
       <EntryPanel
         {...panel}
         title={title}
         submitLabel={submitLabel}
         fieldLabel="Name"
-        initialText={name}
-        parseText={(text) => text.trim() || undefined}
+        text={text}
+        onChangeText={setText}
+        parseText={(entry) => entry.trim() || undefined}
         errorMessage="Enter a name."
         inputProps={{ maxLength: MAXIMUM_NAME_LENGTH, autoCapitalize: 'words' }}
       />
+      {isConfirming && <DiscardNameDialog name={typedName} onClose={() => setIsConfirming(false)} />}
     </Overlay>
   );
 }
@@ -121,6 +145,7 @@ export function NumberEntrySheet({
   onSubmit,
   onClose,
 }: NumberEntrySheetProps): ReactElement {
+  const [text, setText] = useState(formatTypedValue(definition, value));
   const range = describeTypedRange(definition);
   return (
     <Overlay onClose={onClose}>
@@ -129,8 +154,9 @@ export function NumberEntrySheet({
         status={range}
         submitLabel="Set"
         fieldLabel="Value"
-        initialText={formatTypedValue(definition, value)}
-        parseText={(text) => parseTypedValue(definition, text)}
+        text={text}
+        onChangeText={setText}
+        parseText={(entry) => parseTypedValue(definition, entry)}
         errorMessage={`Enter a number from ${range}.`}
         inputProps={{ keyboardType: definition.minimum < 0 ? SIGNED_KEYBOARD : 'decimal-pad' }}
         onSubmit={onSubmit}

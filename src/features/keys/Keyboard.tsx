@@ -51,6 +51,7 @@ function Key({ frame, isOutsideScale, heldPitches, soundingPitches, onActivate }
     const silentColor = heldPitches.get().includes(pitch) ? heldKey : restingColor;
     return { backgroundColor: soundingPitches.get().includes(pitch) ? accent : silentColor };
   });
+  const soundingLabel = useAnimatedStyle(() => ({ opacity: soundingPitches.get().includes(pitch) ? 1 : 0 }));
   return (
     <View
       accessible
@@ -67,9 +68,16 @@ function Key({ frame, isOutsideScale, heldPitches, soundingPitches, onActivate }
       <Animated.View style={[styles.face, fill]}>
         {isBlack && <View style={styles.lip} />}
         {isLabelled && (
-          <Text variant="label" weight="bold" style={styles.name}>
-            {formatPitch(pitch)}
-          </Text>
+          <>
+            <Text variant="label" weight="bold" style={[styles.name, styles.silentName]}>
+              {formatPitch(pitch)}
+            </Text>
+            <Animated.View aria-hidden style={[styles.soundingLabel, soundingLabel]}>
+              <Text variant="label" weight="bold" color="onAccent" style={styles.name}>
+                {formatPitch(pitch)}
+              </Text>
+            </Animated.View>
+          </>
         )}
         {isOutsideScale && <View style={styles.dimmed} />}
       </Animated.View>
@@ -161,6 +169,8 @@ const useStyles = createThemedStyles((colors) => ({
   },
   face: { flex: 1, justifyContent: 'flex-end' },
   lip: { height: SPACING.sm, backgroundColor: DARK_COLORS.text, opacity: 0.12 },
-  name: { marginBottom: SPACING.sm, textAlign: 'center', color: LIGHT_COLORS.text },
+  name: { marginBottom: SPACING.sm, textAlign: 'center' },
+  silentName: { color: LIGHT_COLORS.text },
+  soundingLabel: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: colors.accent },
   dimmed: { position: 'absolute', inset: 0, backgroundColor: colors.textDisabled, opacity: 0.55 },
 }));

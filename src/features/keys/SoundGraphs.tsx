@@ -90,10 +90,10 @@ function SideButton({
       onPress={() => onOpenSide(side)}
       style={[styles.side, side === 'b' && styles.sideB]}
     >
-      <Text variant="label" color="textSecondary" numberOfLines={1}>
+      <Text variant="label" color="textSecondary" numberOfLines={1} style={styles.sideText}>
         {`${side} · ${ENGINE_DEFINITIONS[engine].shortLabel}`}
       </Text>
-      <Text variant="smallName" numberOfLines={1}>
+      <Text variant="smallName" numberOfLines={1} style={styles.sideText}>
         {name}
       </Text>
     </Touchable>
@@ -130,7 +130,9 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   surface: { flex: 1, backgroundColor: colors.surface },
-  side: { position: 'absolute', maxWidth: '50%', padding: SPACING.sm },
+  side: { position: 'absolute', maxWidth: '50%', alignItems: 'flex-start', padding: SPACING.sm },
   sideB: { right: 0, bottom: 0, alignItems: 'flex-end' },
+  // In a short graph the drawing passes behind the text.
+  sideText: { backgroundColor: colors.surface },
   morph: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
 }));

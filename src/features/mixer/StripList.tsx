@@ -30,16 +30,21 @@ import { Strip } from './Strip';
 
 const MASTER_COLUMN: StripColumn = { stripId: MASTER_STRIP_ID, hasSources: false, brackets: [] };
 const MINIMUM_FADER_HEIGHT = 2 * CAP_HEIGHT;
-/** A shorter fader labels only these levels. */
 const FULL_SCALE_HEIGHT = 180;
-const SHORT_SCALE_LEVELS_DB = [0, -12, -24, SILENCE_DB];
+const MEDIUM_SCALE_HEIGHT = 100;
 const LABEL_HEIGHT = 14;
+
+/** A shorter fader labels fewer levels, so that the labels stay apart. */
+function listLabelledLevels(height: number): readonly number[] {
+  if (height >= FULL_SCALE_HEIGHT) return SCALE_LEVELS_DB;
+  return height >= MEDIUM_SCALE_HEIGHT ? [0, -12, -24, SILENCE_DB] : [0, SILENCE_DB];
+}
 
 function LevelScale({ height }: Readonly<{ height: number }>): ReactElement {
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.scale}>
-      {(height < FULL_SCALE_HEIGHT ? SHORT_SCALE_LEVELS_DB : SCALE_LEVELS_DB).map((levelDb) => (
+      {listLabelledLevels(height).map((levelDb) => (
         <Text
           key={levelDb}
           variant="scale"

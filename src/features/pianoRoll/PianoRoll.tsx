@@ -74,7 +74,7 @@ export function PianoRoll({ pattern, track, tool, editor }: PianoRollProps): Rea
   const viewport = useSharedValue(createViewport(frame, []));
   const notes = useSharedValue<readonly ShownNote[]>([]);
   const drag = useSharedValue<RollDrag | undefined>(undefined);
-  const gesture = useRollGestures({ viewport, notes, drag }, frame, tool, editor);
+  const gesture = useRollGestures({ viewport, notes, drag, playhead }, frame, tool, editor);
   const fittedFrame = useRef<RollFrame>(undefined);
 
   useEffect(() => {

@@ -89,6 +89,24 @@ export function scrollViewport(frame: RollFrame, viewport: Viewport, offset: Poi
   });
 }
 
+function isTickVisible(frame: RollFrame, viewport: Viewport, tick: number): boolean {
+  'worklet';
+  return tick >= viewport.startTick && convertTickToX(viewport, tick) <= frame.width;
+}
+
+/** Turns a page when the playhead leaves the view. A view that the user has scrolled away from it stays there. */
+export function followPlayhead(
+  frame: RollFrame,
+  viewport: Viewport,
+  tick: number,
+  previousTick: number | undefined,
+): Viewport {
+  'worklet';
+  const wasVisible = previousTick === undefined || isTickVisible(frame, viewport, previousTick);
+  if (!wasVisible || isTickVisible(frame, viewport, tick)) return viewport;
+  return constrainViewport(frame, { ...viewport, startTick: tick });
+}
+
 /** Zooms each axis by the fingers' spread along it, and keeps what lies between them under them. */
 export function pinchViewport(
   frame: RollFrame,

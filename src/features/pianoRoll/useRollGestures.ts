@@ -5,9 +5,10 @@ import {
   useTapGesture,
   type ComposedGesture,
 } from 'react-native-gesture-handler';
-import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { useAnimatedReaction, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { ReadableValue } from '../controls/ReadableValue';
+import type { Playhead } from '../studio/Playhead';
 import {
   beginDrag,
   getDragChange,
@@ -21,6 +22,7 @@ import {
   convertXToTick,
   convertYToPitch,
   findNoteAt,
+  followPlayhead,
   KEY_COLUMN_WIDTH,
   listNotesInBox,
   pinchViewport,
@@ -39,10 +41,11 @@ export type RollState = Readonly<{
   notes: ReadableValue<readonly ShownNote[]>;
   /** Stays set after a note drag's release, until the committed notes arrive. */
   drag: SharedValue<RollDrag | undefined>;
+  playhead: Playhead;
 }>;
 
 export function useRollGestures(
-  { viewport, notes, drag }: RollState,
+  { viewport, notes, drag, playhead }: RollState,
   frame: RollFrame,
   tool: RollTool,
   editor: NoteEditor,
@@ -51,6 +54,17 @@ export function useRollGestures(
   const startPoint = useSharedValue<Point>({ x: 0, y: 0 });
   /** Set from a second finger's first move until the next gesture. */
   const pinch = useSharedValue<Readonly<{ viewport: Viewport; fingers: FingerPair }> | undefined>(undefined);
+
+  const isTouched = useSharedValue(false);
+
+  useAnimatedReaction(
+    () => playhead.get(),
+    (tick, previousTick) => {
+      if (tick === undefined || isTouched.get()) return;
+      const followed = followPlayhead(frame, viewport.get(), tick, previousTick ?? undefined);
+      if (followed.startTick !== viewport.get().startTick) viewport.set(followed);
+    },
+  );
 
   const getView = (): RollView => {
     'worklet';
@@ -85,6 +99,7 @@ export function useRollGestures(
     testID: 'piano-roll-drag',
     minDistance: DRAG_DISTANCE,
     onBegin: ({ x, y }) => {
+      isTouched.set(true);
       startPoint.set({ x, y });
       pinch.set(undefined);
     },
@@ -124,6 +139,7 @@ export function useRollGestures(
       if (!ended || canceled || ended.kind === 'scroll') drag.set(undefined);
       else scheduleOnRN(commitDrag, ended, viewport.get());
     },
+    onFinalize: () => isTouched.set(false),
   });
   const tap = useTapGesture({
     testID: 'piano-roll-tap',

@@ -17,6 +17,8 @@ import { TransportBar, type RecordAction } from './TransportBar';
 import { useOpenProject } from './useOpenProject';
 
 const MAXIMUM_HEADER_ACTIONS = 2;
+/** Room for the three Beat views, which a long title must leave. */
+const LANDSCAPE_SELECTOR_WIDTH = 140;
 
 export type StudioScreenProps = Omit<HeadingProps, 'overline'> &
   Readonly<{
@@ -159,6 +161,6 @@ export function StudioScreen({
 const styles = StyleSheet.create({
   content: { flex: 1 },
   landscapeHeader: { flexDirection: 'row', alignItems: 'center' },
-  landscapeTitle: { maxWidth: '20%', marginRight: SPACING.lg },
-  landscapeSelector: { flex: 1 },
+  landscapeTitle: { flexShrink: 1, maxWidth: '20%', marginRight: SPACING.md },
+  landscapeSelector: { flex: 1, minWidth: LANDSCAPE_SELECTOR_WIDTH },
 });

@@ -193,3 +193,14 @@ test('the flute has no Ring control', async () => {
   await press('Flute');
   expect(screen.queryByLabelText('Ring')).toBeNull();
 });
+
+test.each([
+  ['Beat', true],
+  ['Arrange', false],
+  ['Mix', false],
+])('after a switch to %s, note recording is armed: %s', async (tabName, expected) => {
+  const { runtime } = await renderKeys({ isInApp: true });
+  await press('Record notes');
+  await press(tabName);
+  expect(runtime.performance.store.getState().isRecording).toBe(expected);
+});

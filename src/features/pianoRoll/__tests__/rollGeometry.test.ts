@@ -1,5 +1,5 @@
 import { limitMove } from '../noteChanges';
-import { convertXToTick, convertYToPitch, pinchViewport } from '../rollGeometry';
+import { convertXToTick, convertYToPitch, followPlayhead, pinchViewport } from '../rollGeometry';
 
 const FRAME = { width: 390, height: 500, gridBottom: 424, patternTicks: 15360 };
 const VIEWPORT = { startTick: 2000, topPitch: 72, pointsPerTick: 0.1, rowHeight: 18 };
@@ -36,4 +36,16 @@ test('a move stops when the first note reaches an edge', () => {
     { startTick: 960, pitch: 125 },
   ];
   expect(limitMove(notes, { startTick: -480, pitch: 12 }, 3600)).toEqual({ startTick: -240, pitch: 2 });
+});
+
+test('the view turns a page when the playhead passes its right edge', () => {
+  expect(followPlayhead(FRAME, VIEWPORT, 5530, 5510).startTick).toBe(5530);
+});
+
+test('the view returns to the start when the pattern loops', () => {
+  expect(followPlayhead(FRAME, { ...VIEWPORT, startTick: 11900 }, 0, 15350).startTick).toBe(0);
+});
+
+test('a view that was scrolled away from the playhead stays there', () => {
+  expect(followPlayhead(FRAME, VIEWPORT, 9020, 9000)).toBe(VIEWPORT);
 });
