@@ -3,7 +3,8 @@ import { synthesizeBeatbox } from '../../../../dev/browser/microphoneFiles';
 import { encodeWav } from '../../../../dev/storage/wavBytes';
 import { importTestFile } from '../../../../test/support/audioFixtures';
 import { createTestStudio } from '../../../../test/support/createTestRuntime';
-import { advanceTime, press } from '../../../../test/support/renderApp';
+import { createTestSample } from '../../../../test/support/projectFixtures';
+import { advanceTime, playAudio, press } from '../../../../test/support/renderApp';
 import {
   fireGesture,
   getPoint,
@@ -96,4 +97,12 @@ test.each([
   const { getClip } = await inspectDrums();
   await fireGesture('clip-waveform-drag', from, to);
   for (const [field, value] of Object.entries(expected)) expect(getClip()[field]).toBeCloseTo(value);
+});
+
+test('a clip whose file is missing is named in a message', async () => {
+  const runtime = await createTestStudio();
+  runtime.session.applyEdit((project) => void addSampleToSong(project, createTestSample('Rain', 480000), 0));
+  await renderArrange(runtime);
+  await playAudio(runtime, 0.1);
+  expect(runtime.listMessageTexts()).toContain('“Rain” is silent: its audio file is missing.');
 });
