@@ -1,9 +1,11 @@
 // Array helpers. The in-place ones leave an array untouched when nothing matches, so an immer draft stays unchanged.
 
+/** Compacts in one pass. On a draft, a splice for each item is quadratic and takes seconds for thousands. */
 export function removeWhere<Item>(items: Item[], isRemoved: (item: Item) => boolean): void {
-  for (let index = items.length - 1; index >= 0; index -= 1) {
-    if (isRemoved(items[index] as Item)) items.splice(index, 1);
-  }
+  const keptItems = items.filter((item) => !isRemoved(item));
+  if (keptItems.length === items.length) return;
+  keptItems.forEach((item, index) => (items[index] = item));
+  items.length = keptItems.length;
 }
 
 export function moveItem<Item>(items: Item[], fromIndex: number, toIndex: number): void {

@@ -16,8 +16,8 @@ export type PeaksRequest = Readonly<{
 
 /** A result holds a minimum and a maximum for each bin. */
 export type Peaks = Readonly<{
-  /** Rejects with an EngineError, as when the file is missing. */
-  readPeaks(request: PeaksRequest): Promise<Float32Array>;
+  /** Rejects with an EngineError, as when the file is missing or `signal` is aborted. */
+  readPeaks(request: PeaksRequest, signal?: AbortSignal): Promise<Float32Array>;
   /** Lets a row that scrolls back into view draw in its first render. */
   findCachedPeaks(request: PeaksRequest): Float32Array | undefined;
 }>;
@@ -39,19 +39,19 @@ export function createPeaks(audioEngine: AudioEngine): Peaks {
   // Audio files are immutable, so an entry never goes stale. The least recently read one comes first.
   const results = new Map<string, Float32Array>();
 
-  async function runPeaksJob(request: PeaksRequest): Promise<Float32Array> {
+  async function runPeaksJob(request: PeaksRequest, signal?: AbortSignal): Promise<Float32Array> {
     const { sample, binCount, startFrame = 0, endFrame = sample.frameCount } = request;
     const { filePath: path } = sample;
     const cachePath = getPeaksCachePath(path);
-    return (await audioEngine.runJob('readPeaks', { path, startFrame, endFrame, binCount, cachePath }))
-      .values;
+    const jobRequest = { path, startFrame, endFrame, binCount, cachePath };
+    return (await audioEngine.runJob('readPeaks', jobRequest, { signal })).values;
   }
 
   return {
     findCachedPeaks: (request) => results.get(getCacheKey(request)),
-    async readPeaks(request) {
+    async readPeaks(request, signal) {
       const key = getCacheKey(request);
-      const values = results.get(key) ?? (await runPeaksJob(request));
+      const values = results.get(key) ?? (await runPeaksJob(request, signal));
       results.delete(key);
       results.set(key, values);
       if (results.size > MAXIMUM_CACHED_RESULTS) results.delete(results.keys().next().value ?? key);

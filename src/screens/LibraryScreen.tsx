@@ -2,7 +2,6 @@
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { findById } from '../core/arrays';
-import { formatCount } from '../core/text';
 import { ActionFooter, type ActionFooterProps } from '../features/controls/ActionFooter';
 import { EmptyState } from '../features/controls/EmptyState';
 import { Screen } from '../features/controls/Screen';
@@ -19,6 +18,7 @@ import { SampleActions } from '../features/library/SampleActions';
 import { SampleList } from '../features/library/SampleList';
 import { useImportFooter } from '../features/library/useImportFooter';
 import { useFilteredSamples, useLibrary } from '../features/library/useLibrary';
+import { useLibraryStatus } from '../features/library/useLibraryStatus';
 import { addFolder } from '../library/edits';
 import type { StackScreenProps } from '../navigation/routes';
 import type { Sample } from '../project/schema';
@@ -40,6 +40,7 @@ export function LibraryScreen({ navigation }: StackScreenProps<'Library'>): Reac
   const runtime = useRuntime();
   const { margin } = useLayout();
   const library = useLibrary();
+  const status = useLibraryStatus();
   const hasProject = useSession(({ project }) => project !== undefined);
   const [section, setSection] = useState<Section>('Folders');
   /** Undefined while the search field is closed. */
@@ -102,9 +103,7 @@ export function LibraryScreen({ navigation }: StackScreenProps<'Library'>): Reac
       <ScreenHeader
         overline="Samples"
         title="Library"
-        status={
-          library.samples.length === 0 ? 'No samples yet' : formatCount(library.samples.length, 'sample')
-        }
+        status={status}
         onBack={navigation.goBack}
         actions={[
           typedQuery === undefined

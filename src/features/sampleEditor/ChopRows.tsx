@@ -16,10 +16,11 @@ const MODE_CHOICES = [
 const SENSITIVITY = definePercent('sensitivity', 'Sensitivity', DEFAULT_SENSITIVITY);
 const SLICE_COUNT = defineInteger('sliceCount', 'Slices', 'none', [1, PAD_COUNT], 8);
 
-type ChopRowsProps = Readonly<{ slices: Slices; onChopIntoNewKit?: () => void }>;
+type ChopRowsProps = Readonly<{ slices: Slices; isBusy: boolean; onChopIntoNewKit?: () => void }>;
 
 export function ChopRows({
   slices: { settings, changeSettings },
+  isBusy,
   onChopIntoNewKit,
 }: ChopRowsProps): ReactElement {
   return (
@@ -51,7 +52,7 @@ export function ChopRows({
       )}
       {onChopIntoNewKit && (
         <PropertyRow>
-          <TextButton icon="add" label="Chop into a new kit" onPress={onChopIntoNewKit} />
+          <TextButton icon="add" label="Chop into a new kit" isDisabled={isBusy} onPress={onChopIntoNewKit} />
         </PropertyRow>
       )}
     </>

@@ -45,6 +45,7 @@ export function SampleEditorView({
   const isBusy = runningEdit !== undefined;
   const [view, setView] = useView(sample.frameCount);
   const slices = useSlices(sample, range);
+  const isChopBusy = isBusy || (slices.settings.mode === 'transient' && !slices.onsets);
   const chop = useChop(sound, slices.edges);
   const preview = useAudioPreview();
   const padPreview = usePadPreview(editor.target.id, sound);
@@ -130,14 +131,14 @@ export function SampleEditorView({
         {!isCompactHeight && rangeControls}
         <PropertyList>
           {isCompactHeight && rangeControls}
-          <ChopRows slices={slices} onChopIntoNewKit={chop.chopIntoNewKit} />
+          <ChopRows slices={slices} isBusy={isChopBusy} onChopIntoNewKit={chop.chopIntoNewKit} />
           <PropertyBreak />
           <PitchRow editor={editor} sound={sound} isBusy={isBusy} />
           <WarpRows editor={editor} sound={sound} isBusy={isBusy} onsets={slices.onsets} />
         </PropertyList>
         <ActionFooter
           {...chop.footer}
-          isBusy={isBusy || (slices.settings.mode === 'transient' && !slices.onsets)}
+          isBusy={isChopBusy}
           secondary={
             preview.playing || padPreview.isPlaying
               ? {

@@ -47,20 +47,21 @@ function useDetailPeaks({ filePath, frameCount }: Sample, view: FrameRange): Loa
   const { peaks, messages } = useRuntime();
   const [loaded, setLoaded] = useState<LoadedPeaks>();
   useEffect(() => {
-    let isCurrent = true;
+    const controller = new AbortController();
     const span = view.endFrame - view.startFrame;
     const startFrame = Math.max(0, Math.floor(view.startFrame - span));
     const endFrame = Math.min(frameCount, Math.ceil(view.endFrame + span));
     const binCount = Math.ceil((endFrame - startFrame) * Math.min(1, BINS_PER_VIEW / span));
     void messages
       .attempt(
-        peaks.readPeaks({ sample: { filePath, frameCount }, startFrame, endFrame, binCount }),
+        peaks.readPeaks(
+          { sample: { filePath, frameCount }, startFrame, endFrame, binCount },
+          controller.signal,
+        ),
         'The audio could not be read.',
       )
-      .then((values) => isCurrent && setLoaded(values && { startFrame, endFrame, values }));
-    return () => {
-      isCurrent = false;
-    };
+      .then((values) => controller.signal.aborted || setLoaded(values && { startFrame, endFrame, values }));
+    return () => controller.abort();
   }, [peaks, messages, filePath, frameCount, view]);
   return loaded;
 }

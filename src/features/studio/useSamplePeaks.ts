@@ -30,14 +30,14 @@ export function useSamplePeaks(
 
   useEffect(() => {
     if (!request) return;
-    let isCurrent = true;
-    peaks.readPeaks(request).then(
-      (values) => isCurrent && setLoaded({ sample: request.sample, values }),
-      () => isCurrent && setLoaded(undefined),
+    // Each job holds an open file, so the jobs of rows that have scrolled away must not accumulate.
+    const controller = new AbortController();
+    const { signal } = controller;
+    peaks.readPeaks(request, signal).then(
+      (values) => signal.aborted || setLoaded({ sample: request.sample, values }),
+      () => signal.aborted || setLoaded(undefined),
     );
-    return () => {
-      isCurrent = false;
-    };
+    return () => controller.abort();
   }, [peaks, request]);
 
   return (

@@ -113,3 +113,11 @@ test('peaks follow the audio and are then cached', async () => {
   expect([...peaks].map((value) => Math.round(value * 10))).toEqual([-5, 5, -5, 5]);
   expect(runtime.peaks.findCachedPeaks(request)).toBe(peaks);
 });
+
+test('an aborted request for peaks is cancelled', async () => {
+  const runtime = await createTestRuntime();
+  const request = { sample: await importTestFile(runtime), binCount: 2 };
+  await expect(runtime.peaks.readPeaks(request, AbortSignal.abort())).rejects.toMatchObject({
+    code: 'cancelled',
+  });
+});

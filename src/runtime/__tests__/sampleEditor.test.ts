@@ -11,6 +11,7 @@ import {
 } from '../../../test/support/signals';
 import { findById } from '../../core/arrays';
 import { findZeroCrossing } from '../../library/audioEdits';
+import { clearPad } from '../../project/edits/pads';
 import { assignPadSample } from '../../project/edits/samples';
 import { createSampleEditor } from '../library/createSampleEditor';
 
@@ -129,4 +130,13 @@ test('an edge snaps to the nearest zero crossing', async () => {
   const { runtime, sample } = await editPad(createSineWav(480));
   const frame = await findZeroCrossing(runtime.ports.audioEngine, sample, 1010, 40);
   expect(Math.abs(frame - 1000)).toBeLessThanOrEqual(1);
+});
+
+test('an edit that finishes after its pad was cleared leaves the pad empty', async () => {
+  const { runtime, editor, getPads } = await editPad();
+  const editing = editor.editRange('reverse');
+  runtime.session.applyEdit((project) => clearPad(project, getPads()[0]!.id));
+  await editing;
+  expect(getPads()[0]!.sampleId).toBeUndefined();
+  expect(runtime.listMessageTexts()).toEqual([expect.stringContaining('not applied')]);
 });

@@ -11,7 +11,8 @@ import { requireEntity } from '../../project/lookups';
 import { writeDeletedItem } from '../../storage/deletedItems';
 import { DamagedDocumentError } from '../../storage/documentFormat';
 import { createDocumentStore } from '../../storage/documentStore';
-import { LIBRARY_DIRECTORY } from '../../storage/layout';
+import { listFiles, sumFileSizes } from '../../storage/files';
+import { AUDIO_DIRECTORY, LIBRARY_DIRECTORY } from '../../storage/layout';
 import { describeError } from '../errorMessages';
 import type { ServiceContext } from '../ServiceContext';
 import type { EditResult } from '../session/createSession';
@@ -33,6 +34,8 @@ export type LibraryService = Readonly<{
   applyEdit<Value>(recipe: (library: Library) => Value): EditResult<Value>;
   /** Moves an item, with a folder's contents, to Recently deleted and returns its id there. */
   deleteItem(kind: LibraryItemKind, id: string): Promise<string>;
+  /** Returns the size of the samples' files. A file that several samples share counts once. */
+  measureSampleBytes(): Promise<number>;
   /** Call before a sweep: the library's older copies may still name deleted samples. Never rejects. */
   releaseDeletedAudio(): Promise<void>;
 }>;
@@ -103,6 +106,11 @@ export function createLibrary(context: ServiceContext): LibraryService {
     load,
     getLibrary,
     applyEdit,
+    async measureSampleBytes() {
+      const paths = new Set(getLibrary().samples.map((sample) => sample.filePath));
+      const files = await listFiles(context.fileSystem, AUDIO_DIRECTORY);
+      return sumFileSizes(files.filter(({ path }) => paths.has(path)));
+    },
     releaseDeletedAudio: () => documents.renewCopies(LIBRARY_DIRECTORY).catch(() => undefined),
     deleteItem: (kind, id) =>
       sweeper.protectAudio(async () => {

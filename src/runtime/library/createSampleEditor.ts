@@ -56,6 +56,7 @@ export function createSampleEditor(runtime: Runtime, target: EditorTarget): Samp
   const initialSound = findSound(runtime, target);
   if (!initialSound) return undefined;
   const original = initialSound.sample;
+  const projectId = session.store.getState().project?.id;
   const copyId = createId();
   const store = createStore<EditorState>(() => ({
     history: createHistory(initialSound),
@@ -74,9 +75,18 @@ export function createSampleEditor(runtime: Runtime, target: EditorTarget): Samp
     }).isApplied;
   }
 
+  /** An edit or a recording can finish after the user has left the editor, and changed the pad or the project. */
+  function saveToPad(sound: PadSound): boolean {
+    const isSamePad =
+      session.store.getState().project?.id === projectId &&
+      findSound(runtime, target)?.sample.filePath === getSound().sample.filePath;
+    if (isSamePad) return session.applyEdit((project) => setPadSound(project, target.id, sound)).isApplied;
+    messages.showToast('The pad has changed, so the edit was not applied.');
+    return false;
+  }
+
   function saveSound(sound: PadSound): boolean {
-    if (target.kind === 'pad')
-      return session.applyEdit((project) => setPadSound(project, target.id, sound)).isApplied;
+    if (target.kind === 'pad') return saveToPad(sound);
     return sound.sample === getSound().sample || saveToLibrary(sound.sample);
   }
 
