@@ -18,7 +18,7 @@ import { ProjectThumbnail } from '../studio/ProjectThumbnail';
 import { formatDuration, formatModifiedDate } from './projectText';
 
 const ROW_HEIGHT = 102;
-const THUMBNAIL_SIZE = 80;
+const MAXIMUM_THUMBNAIL_SIZE = 80;
 const OUTLINE_HEIGHT = 16;
 const OUTLINE_PITCH = 3;
 const MAXIMUM_OUTLINE_BARS = 48;
@@ -69,7 +69,8 @@ type ProjectRowProps = Readonly<{
 export function ProjectRow({ summary, isBusy, onOpen, onShowActions }: ProjectRowProps): ReactElement {
   const { id, name, tempo, timeSig, updatedAt, thumbnail, activity, durationSeconds, problem } = summary;
   const styles = useStyles();
-  const { margin } = useLayout();
+  const { axis, margin } = useLayout();
+  const thumbnailSize = Math.min(MAXIMUM_THUMBNAIL_SIZE, axis - margin - SPACING.md);
   const isOpen = useProject((project) => project.id === id) ?? false;
   const barRatio = useBarRatio(usePlayhead(isOpen), timeSig);
   const details = `${tempo} BPM · ${formatModifiedDate(updatedAt)}`;
@@ -83,12 +84,12 @@ export function ProjectRow({ summary, isBusy, onOpen, onShowActions }: ProjectRo
         longPress={{ label: 'Show actions', onPress: () => onShowActions(id) }}
       >
         <AxisRow
-          tickTop={THUMBNAIL_SIZE / 2 + SPACING.xs}
+          tickTop={thumbnailSize / 2 + SPACING.xs}
           leading={
             <View style={styles.thumbnail}>
               <ProjectThumbnail
                 voices={thumbnail}
-                size={THUMBNAIL_SIZE}
+                size={thumbnailSize}
                 barRatio={isOpen ? barRatio : undefined}
               />
             </View>
