@@ -21,7 +21,10 @@ export function createEnginePlugin(): Plugin {
       ws.on('connection', () => latestMessage && sendToPage?.(latestMessage));
     },
     buildStart() {
-      engineBuild = buildEngine({ onProgress: ({ label, ratio }) => reportProgress(`Building the audio engine, ${Math.round(ratio * 100)}%: ${label}`) });
+      engineBuild = buildEngine({
+        onProgress: ({ label, ratio }) =>
+          reportProgress(`Building the audio engine, ${Math.round(ratio * 100)}%: ${label}`),
+      });
       engineBuild.catch((error: unknown) => reportProgress(`The engine did not build: ${String(error)}`));
     },
     async resolveId(source) {

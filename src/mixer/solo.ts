@@ -61,7 +61,10 @@ export function resolveSolo(
   const isHeard = (id: string): boolean => forcedIds.has(id) || openIds.has(id) || feedsSoloedStrip(id);
 
   const isReturnSoloed = soloedStrips.some(({ id }) => isReturnStrip(id));
-  const sidechainIds = new Set([...padSidechainIds, ...strips.flatMap((strip) => strip.effects.map((effect) => effect.sidechainStripId))]);
+  const sidechainIds = new Set([
+    ...padSidechainIds,
+    ...strips.flatMap((strip) => strip.effects.map((effect) => effect.sidechainStripId)),
+  ]);
 
   return {
     getAudibility(strip) {

@@ -15,7 +15,7 @@ export type DetectedNote = Readonly<{
 
 /** The network runs on every second frame, since an onset is only defined to some tens of milliseconds. */
 export const ONSET_STRIDE_FRAMES = 2;
-export const ONSET_THRESHOLD = 0.35;
+export const ONSET_THRESHOLD = 0.28;
 const ONSET_SPACING_FRAMES = 6;
 /** A note ends after this long without a pitch. */
 const LONGEST_GAP_FRAMES = 6;

@@ -48,16 +48,25 @@ function listEdits(random: () => number): ((project: Project) => unknown)[] {
   };
   const editTrack = (edit) => (project) => {
     const slot = pickItem(SLOTS);
-    editItem(() => getPattern(project, slot).tracks, (_, id) => edit(project, slot, id))(project);
+    editItem(
+      () => getPattern(project, slot).tracks,
+      (_, id) => edit(project, slot, id),
+    )(project);
   };
   const editPad = (edit) => editItem(listPads, edit);
   const editEffect = (edit) => editItem(listEffects, edit);
-  const editStrip = (edit) => editItem((project) => project.strips.filter(({ type }) => type !== 'master'), edit);
+  const editStrip = (edit) =>
+    editItem((project) => project.strips.filter(({ type }) => type !== 'master'), edit);
   const editInstrument = (edit) => editItem((project) => project.instruments, edit);
   const editClip = (edit) => editItem((project) => project.clips, edit);
   const pickRange = () => ({ startBar: pickInteger(2), endBar: 2 + pickInteger(2) });
   const pickNote = () =>
-    createNote({ startTick: pickInteger(BAR_TICKS), lengthTicks: pickInteger(BAR_TICKS), pitch: pickInteger(128), velocity: 100 });
+    createNote({
+      startTick: pickInteger(BAR_TICKS),
+      lengthTicks: pickInteger(BAR_TICKS),
+      pitch: pickInteger(128),
+      velocity: 100,
+    });
   return [
     editTrack((project, slot, id) => toggleStep(project, slot, id, pickInteger(8))),
     editTrack((project, slot, id) => putNotes(project, slot, id, [pickNote(), pickNote()])),
@@ -70,14 +79,25 @@ function listEdits(random: () => number): ((project: Project) => unknown)[] {
     (project) => instruments.addInstrumentTrack(project, pickItem(SLOTS), pickItem(FACTORY_PRESETS)),
     editInstrument((project, id) => instruments.loadPreset(project, id, pickItem(FACTORY_PRESETS))),
     editInstrument((project, id) =>
-      instruments.updateArpeggiator(project, id, { on: random() < 0.5, latch: random() < 0.5, mode: pickItem(ARP_MODES) }),
+      instruments.updateArpeggiator(project, id, {
+        on: random() < 0.5,
+        latch: random() < 0.5,
+        mode: pickItem(ARP_MODES),
+      }),
     ),
     editInstrument(instruments.removeInstrument),
-    editPad((project, id) => updatePad(project, id, { playMode: pickItem(PLAY_MODES), reversed: random() < 0.5 })),
+    editPad((project, id) =>
+      updatePad(project, id, { playMode: pickItem(PLAY_MODES), reversed: random() < 0.5 }),
+    ),
     editPad((project, id) => copyPad(project, id, pickItem(listPads(project)).id)),
     editPad((project, id) => swapPads(project, id, pickItem(listPads(project)).id)),
     editPad((project, id) => random() < 0.1 && clearPad(project, id)),
-    (project) => effects.addEffect(project, pickItem([...project.strips, ...listPads(project)]).id, pickItem(EFFECT_TYPES)),
+    (project) =>
+      effects.addEffect(
+        project,
+        pickItem([...project.strips, ...listPads(project)]).id,
+        pickItem(EFFECT_TYPES),
+      ),
     editEffect(effects.removeEffect),
     editEffect((project, id) => effects.setEffectBypass(project, id, random() < 0.5)),
     editItem(
@@ -85,19 +105,27 @@ function listEdits(random: () => number): ((project: Project) => unknown)[] {
       (project, id) => effects.setEffectSidechain(project, id, pickItem(project.strips).id),
     ),
     (project) => mixer.addBus(project, mixer.suggestBusName(project)),
-    editItem((project) => project.strips.filter((strip) => mixer.isRemovableBus(project, strip)), mixer.removeBus),
+    editItem(
+      (project) => project.strips.filter((strip) => mixer.isRemovableBus(project, strip)),
+      mixer.removeBus,
+    ),
     editStrip((project, id) => mixer.setStripRoute(project, id, pickItem(project.strips).id)),
     editStrip((project, id) => mixer.setStripFlag(project, id, pickItem(['mute', 'solo']), random() < 0.1)),
     (project) => {
       const change = pickChange(project);
       setParameterValue(project, change, change.value);
     },
-    (project) => addPoint(project, addLane(project, pickChange(project)), pickInteger(4 * BAR_TICKS), random()),
+    (project) =>
+      addPoint(project, addLane(project, pickChange(project)), pickInteger(4 * BAR_TICKS), random()),
     (project) => addQuickControl(project, pickChange(project)),
     (project) => addPatternToSong(project, pickItem(SLOTS), pickInteger(4) * BAR_TICKS),
     editItem(
       (project) => project.samples,
-      (project, id) => reverseClip(project, addSampleToSong(project, findById(project.samples, id)!, pickInteger(BAR_TICKS))),
+      (project, id) =>
+        reverseClip(
+          project,
+          addSampleToSong(project, findById(project.samples, id)!, pickInteger(BAR_TICKS)),
+        ),
     ),
     editClip((project, id) => moveClips(project, [id], random() * 2 - 1, pickInteger(3) - 1)),
     editClip((project, id) => removeClips(project, [id])),
@@ -133,5 +161,6 @@ export function createRandomAction(runtime: TestRuntime, random: () => number) {
     session.undo,
     session.redo,
   ];
-  return () => (random() < 0.6 ? session.applyEdit((project) => void pickItem(edits)(project)) : pickItem(actions)());
+  return () =>
+    random() < 0.6 ? session.applyEdit((project) => void pickItem(edits)(project)) : pickItem(actions)();
 }

@@ -21,7 +21,8 @@ function expectNoStuckNote({ playback, performance, host, ports }: TestRuntime) 
   playback.stop();
   performance.releaseAllNotes();
   const countVoices = () => ports.audioEngine.pollStatus().activeVoiceCount;
-  for (let second = 0; second < LONGEST_RELEASE_SECONDS && (second === 0 || countVoices() > 0); second += 1) host.renderFrames(48000);
+  for (let second = 0; second < LONGEST_RELEASE_SECONDS && (second === 0 || countVoices() > 0); second += 1)
+    host.renderFrames(48000);
   expect(countVoices()).toBe(0);
 }
 

@@ -36,16 +36,16 @@ function isOnLine(point: AutomationPoint, start: AutomationPoint, end: Automatio
 
 /** Drops the points that a straight line between the remaining ones passes through. */
 export function simplifyPoints(points: readonly AutomationPoint[]): AutomationPoint[] {
-  const kept: AutomationPoint[] = [];
+  const keptPoints: AutomationPoint[] = [];
   let skipped: AutomationPoint[] = [];
   points.forEach((point, index) => {
-    const start = kept.at(-1);
+    const start = keptPoints.at(-1);
     const next = points[index + 1];
     skipped.push(point);
     if (start && next && point.shape !== 'stepped' && skipped.every((other) => isOnLine(other, start, next)))
       return;
-    kept.push(point);
+    keptPoints.push(point);
     skipped = [];
   });
-  return kept;
+  return keptPoints;
 }
