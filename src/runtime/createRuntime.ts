@@ -115,7 +115,7 @@ export function createRuntime(ports: Ports): Runtime {
     async start() {
       await Promise.all([settings.load(), discardPath(fileSystem, TEMPORARY_DIRECTORY)]);
       await Promise.all([
-        messages.attempt(projects.load(), 'Your projects could not be read.'),
+        messages.reportRejection(projects.load(), 'Your projects could not be read.'),
         library.load(),
       ]);
       await recording.recorder.recoverRecordings();
@@ -124,7 +124,7 @@ export function createRuntime(ports: Ports): Runtime {
         followAudioDemand(context, { playback, performance, midi, exports: exportService }),
         importIncomingFiles(context, { importer, packages }),
       );
-      void messages.attempt(
+      void messages.reportRejection(
         recentlyDeleted.deleteExpiredItems(),
         'Recently deleted could not be cleaned up.',
       );

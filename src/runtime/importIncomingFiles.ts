@@ -25,7 +25,7 @@ export function importIncomingFiles(
   async function importWaitingFiles(): Promise<void> {
     const audioFiles: PickedFile[] = [];
     for (const file of await incomingFiles.takeFiles()) {
-      if (await isPackage(file)) await messages.attempt(packages.importPickedPackage(file));
+      if (await isPackage(file)) await messages.reportRejection(packages.importPickedPackage(file));
       else audioFiles.push(file);
     }
     const samples = await importer.importAndReport(audioFiles);
@@ -34,7 +34,7 @@ export function importIncomingFiles(
   }
 
   function handleArrival(): void {
-    void messages.attempt(enqueue(importWaitingFiles), 'That file could not be opened.');
+    void messages.reportRejection(enqueue(importWaitingFiles), 'That file could not be opened.');
   }
 
   const unsubscribe = incomingFiles.subscribe(handleArrival);

@@ -24,7 +24,7 @@ export type Messages = Readonly<{
   /** Shows a UserError's message, or fallbackText for any other error. A cancellation shows nothing. */
   reportError(error: unknown, fallbackText?: string): void;
   /** Awaits a service call. When it rejects, reports the error and resolves with undefined. */
-  attempt<Result>(call: Promise<Result>, fallbackText?: string): Promise<Result | undefined>;
+  reportRejection<Result>(call: Promise<Result>, fallbackText?: string): Promise<Result | undefined>;
 }>;
 
 export function createMessages(): Messages {
@@ -60,7 +60,7 @@ export function createMessages(): Messages {
         store.setState({ messages: messages.filter((message) => message.id !== id) });
       }
     },
-    attempt: (call, fallbackText) =>
+    reportRejection: (call, fallbackText) =>
       call.catch((error: unknown) => {
         reportError(error, fallbackText);
         return undefined;

@@ -64,7 +64,7 @@ export function createSettings(keyValueStore: KeyValueStore, messages: Messages)
     update(changes) {
       store.setState(changes);
       const text = JSON.stringify(store.getState());
-      void messages.attempt(
+      void messages.reportRejection(
         enqueue(() => keyValueStore.setItem(SETTINGS_KEY, text)),
         'Your settings could not be saved.',
       );

@@ -42,7 +42,7 @@ export function NewProjectScreen({ navigation }: StackScreenProps<'NewProject'>)
 
   async function createProject(): Promise<void> {
     setIsCreating(true);
-    const projectId = await messages.attempt(
+    const projectId = await messages.reportRejection(
       projects.createProject({ name, tempo, timeSig }),
       'The project could not be created.',
     );

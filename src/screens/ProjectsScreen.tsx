@@ -24,13 +24,13 @@ export function ProjectsScreen(): ReactElement {
 
   async function importPackage(): Promise<void> {
     setIsImporting(true);
-    await messages.attempt(packages.pickAndImportPackage(), 'That project could not be imported.');
+    await messages.reportRejection(packages.pickAndImportPackage(), 'That project could not be imported.');
     setIsImporting(false);
   }
 
   async function openDemoSong(): Promise<void> {
     setIsOpeningDemo(true);
-    const projectId = await messages.attempt(
+    const projectId = await messages.reportRejection(
       projects.openDemoProject(),
       'The demo song could not be opened.',
     );

@@ -42,7 +42,9 @@ export function ClipTempoRows({
 
   function runTask(name: TaskName, task: () => Promise<void>): void {
     setRunningTask(name);
-    void messages.attempt(task(), 'This audio could not be analysed.').then(() => setRunningTask(undefined));
+    void messages
+      .reportRejection(task(), 'This audio could not be analysed.')
+      .then(() => setRunningTask(undefined));
   }
 
   const readOnsets = async (): Promise<Onset[]> =>

@@ -42,7 +42,7 @@ export function PatternClipRows({
 
   async function renderToAudio(): Promise<void> {
     setIsRendering(true);
-    const audioClipId = await messages.attempt(
+    const audioClipId = await messages.reportRejection(
       renderClipToAudio(runtime, clip.id),
       'The clip could not be rendered.',
     );

@@ -18,7 +18,7 @@ export function FactoryKitSheet({ kitId, onClose }: FactoryKitSheetProps): React
 
   async function loadKit(factoryKitId: string): Promise<void> {
     setLoadingKitId(factoryKitId);
-    const template = await messages.attempt(
+    const template = await messages.reportRejection(
       factorySounds.loadKit(factoryKitId),
       'That kit could not be loaded.',
     );

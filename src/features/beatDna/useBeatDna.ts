@@ -84,7 +84,7 @@ export function useBeatDna(): BeatDna {
     async generateVariation() {
       const factoryKit =
         variation?.factoryKit ??
-        (await messages.attempt(factorySounds.loadKit(), 'The factory sounds could not be loaded.'));
+        (await messages.reportRejection(factorySounds.loadKit(), 'The factory sounds could not be loaded.'));
       if (!factoryKit) return;
       const seed = createSeed();
       setVariation({

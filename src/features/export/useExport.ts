@@ -52,7 +52,7 @@ export function useExport(shownJobId: string | undefined): ExportState {
     let isCurrent = true;
     const runCheck = (): void =>
       void messages
-        .attempt(exports.checkExport(options), 'The free space could not be checked.')
+        .reportRejection(exports.checkExport(options), 'The free space could not be checked.')
         .then((result) => isCurrent && setCheck(result));
     runCheck();
     // The user may have left to clear some space.
@@ -79,7 +79,7 @@ export function useExport(shownJobId: string | undefined): ExportState {
       if (changes.sampleRate) settings.update({ exportSampleRate: changes.sampleRate });
     },
     async startExport() {
-      const endedJob = await messages.attempt(exports.startExport(options));
+      const endedJob = await messages.reportRejection(exports.startExport(options));
       if (!endedJob || endedJob.state === 'cancelled') return;
       const text = endedJob.state === 'failed' ? endedJob.message : 'Export finished';
       if (navigation.isFocused()) AccessibilityInfo.announceForAccessibility(text);
@@ -91,7 +91,7 @@ export function useExport(shownJobId: string | undefined): ExportState {
     },
     async sendFiles(destination) {
       setActiveDestination(destination);
-      await messages.attempt(exports.sendFiles(destination), 'The export could not be sent.');
+      await messages.reportRejection(exports.sendFiles(destination), 'The export could not be sent.');
       setActiveDestination(undefined);
     },
   };

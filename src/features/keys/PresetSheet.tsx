@@ -45,7 +45,7 @@ export function PresetSheet({ instrument, onClose }: PresetSheetProps): ReactEle
   }
 
   async function deletePreset({ id, name }: Preset): Promise<void> {
-    const deletedId = await messages.attempt(
+    const deletedId = await messages.reportRejection(
       library.deleteItem('preset', id),
       'The preset could not be deleted.',
     );

@@ -34,11 +34,11 @@ function ItemRows({ item }: Readonly<{ item: LibraryItem }>): ReactElement {
   }
 
   async function deleteItem(): Promise<void> {
-    const itemId = await messages.attempt(library.deleteItem(kind, id), 'That could not be deleted.');
+    const itemId = await messages.reportRejection(library.deleteItem(kind, id), 'That could not be deleted.');
     if (itemId === undefined) return;
     messages.showToast(`“${name}” is in Recently deleted for ${RETENTION_DAYS} days.`, {
       label: 'Restore',
-      run: () => void messages.attempt(recentlyDeleted.restoreItem(itemId)),
+      run: () => void messages.reportRejection(recentlyDeleted.restoreItem(itemId)),
     });
   }
 

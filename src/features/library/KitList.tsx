@@ -37,7 +37,10 @@ export function KitList({ query, onShowOptions }: KitListProps): ReactElement {
 
   async function addFactoryKit(kitId: string): Promise<void> {
     setLoadingKitId(kitId);
-    const template = await messages.attempt(factorySounds.loadKit(kitId), 'That kit could not be loaded.');
+    const template = await messages.reportRejection(
+      factorySounds.loadKit(kitId),
+      'That kit could not be loaded.',
+    );
     setLoadingKitId(undefined);
     if (template) addToProject(template);
   }

@@ -61,7 +61,7 @@ export function ProjectActions({
     }
     messages.showToast('Project deleted', {
       label: 'Undo',
-      run: () => messages.attempt(recentlyDeleted.restoreItem(itemId)),
+      run: () => messages.reportRejection(recentlyDeleted.restoreItem(itemId)),
     });
   }
 

@@ -27,7 +27,7 @@ export function ProjectList(): ReactElement {
 
   async function runTask<Result>(projectId: string, call: Promise<Result>): Promise<Result | undefined> {
     setBusyProjectId(projectId);
-    const result = await messages.attempt(call);
+    const result = await messages.reportRejection(call);
     setBusyProjectId((current) => (current === projectId ? undefined : current));
     return result;
   }

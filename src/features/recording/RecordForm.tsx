@@ -56,7 +56,7 @@ export function RecordForm({ channelId }: Readonly<{ channelId: string | undefin
   async function sendTake(takeId: string): Promise<void> {
     playback.stop();
     setIsSending(true);
-    const destinationText = await messages.attempt(
+    const destinationText = await messages.reportRejection(
       recorder.sendTake(takeId, destination),
       'The take could not be sent.',
     );

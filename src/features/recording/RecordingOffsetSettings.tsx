@@ -21,7 +21,7 @@ export function RecordingOffsetSettings(): ReactElement {
     (values) => values.recordingOffsets[route?.id ?? ''] ?? NO_OFFSET,
   );
   const [isCalibrating, setIsCalibrating] = useState(false);
-  useEffect(() => void messages.attempt(input.refreshDevices()), [input, messages]);
+  useEffect(() => void messages.reportRejection(input.refreshDevices()), [input, messages]);
 
   async function calibrate(): Promise<void> {
     playback.stop();
@@ -29,7 +29,7 @@ export function RecordingOffsetSettings(): ReactElement {
     // Capture of other apps cannot hear the clicks.
     const { source, sources } = input.store.getState();
     if (await input.openInput(source?.kind === 'internal' ? sources[0]?.id : undefined)) {
-      const seconds = await messages.attempt(input.calibrate(), 'The calibration failed.');
+      const seconds = await messages.reportRejection(input.calibrate(), 'The calibration failed.');
       if (seconds !== undefined)
         messages.showToast(`The round trip is ${Math.round(seconds * 1000)} ms. Takes now allow for it.`);
     } else if (input.store.getState().status === 'denied') {

@@ -29,12 +29,12 @@ export function TakeSheet({ take, sample, onClose }: TakeSheetProps): ReactEleme
   const [isRenaming, setIsRenaming] = useState(false);
 
   async function deleteTake(): Promise<void> {
-    const itemId = await messages.attempt(
+    const itemId = await messages.reportRejection(
       recentlyDeleted.deleteTake(take.id),
       'The take could not be deleted.',
     );
     if (itemId === undefined) return;
-    const restore = (): void => void messages.attempt(recentlyDeleted.restoreItem(itemId));
+    const restore = (): void => void messages.reportRejection(recentlyDeleted.restoreItem(itemId));
     messages.showToast(`“${sample.name}” is in Recently deleted for ${RETENTION_DAYS} days.`, {
       label: 'Restore',
       run: restore,

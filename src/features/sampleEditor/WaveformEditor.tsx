@@ -53,7 +53,7 @@ function useDetailPeaks({ filePath, frameCount }: Sample, view: FrameRange): Loa
     const endFrame = Math.min(frameCount, Math.ceil(view.endFrame + span));
     const binCount = Math.ceil((endFrame - startFrame) * Math.min(1, BINS_PER_VIEW / span));
     void messages
-      .attempt(
+      .reportRejection(
         peaks.readPeaks(
           { sample: { filePath, frameCount }, startFrame, endFrame, binCount },
           controller.signal,
@@ -102,7 +102,9 @@ export function WaveformEditor(props: WaveformEditorProps): ReactElement {
     const radius = Math.floor(
       Math.min(SNAP_SECONDS * sampleRate, SNAP_POINTS * getFramesPerPoint(view, width)),
     );
-    const snapped = await messages.attempt(findZeroCrossing(ports.audioEngine, sample, frame, radius));
+    const snapped = await messages.reportRejection(
+      findZeroCrossing(ports.audioEngine, sample, frame, radius),
+    );
     // The drawing returns to the saved edges if the change is refused.
     liveEdges.set(edges);
     props.onEdgesChange(moveEdge(edges, index, snapped ?? frame, frameCount));

@@ -25,7 +25,7 @@ function useOnsets(path: string): readonly Onset[] | undefined {
   useEffect(() => {
     const controller = new AbortController();
     void messages
-      .attempt(
+      .reportRejection(
         detectOnsets(ports.audioEngine, path, { signal: controller.signal }),
         'The audio could not be read.',
       )

@@ -28,7 +28,7 @@ export function useStorageReport(): StorageState {
   useEffect(() => {
     let isCurrent = true;
     void messages
-      .attempt(
+      .reportRejection(
         Promise.all([storageUsage.measureStorage(), recentlyDeleted.listItems()]),
         'Storage could not be measured.',
       )
@@ -49,7 +49,7 @@ export function useStorageReport(): StorageState {
     measureAgain,
     async runTask(taskId, task, failureText) {
       setActiveTaskId(taskId);
-      await messages.attempt(task(), failureText);
+      await messages.reportRejection(task(), failureText);
       setActiveTaskId(undefined);
       measureAgain();
     },

@@ -32,7 +32,7 @@ export type PackageImport = Readonly<{
   repairs: readonly string[];
 }>;
 
-/** The calls reject with a UserError that names the cause; pass them to messages.attempt. */
+/** The calls reject with a UserError that names the cause; pass them to messages.reportRejection. */
 export type Packages = Readonly<{
   /** Both return the package's path. A backup leaves out the projects that cannot be opened, and says so. */
   exportProject(projectId: string): Promise<string>;

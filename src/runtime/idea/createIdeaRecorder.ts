@@ -172,7 +172,7 @@ export function createIdeaRecorder(
     isStopRequested = false;
     playback.stop();
     store.setState({ phase, startedAtMs: Date.now() });
-    const result = await messages.attempt(record(), 'The recording could not be made.');
+    const result = await messages.reportRejection(record(), 'The recording could not be made.');
     store.setState({ phase: previousPhase });
     return result;
   }

@@ -119,7 +119,7 @@ export function createImporter(context: ServiceContext, library: LibraryService)
   ): Promise<readonly Sample[]> {
     if (files.length === 0) return [];
     messages.dismiss(FAILURE_MESSAGE_ID);
-    const result = await messages.attempt(importFiles(files, folderId));
+    const result = await messages.reportRejection(importFiles(files, folderId));
     if (result?.failures.length) messages.showFailure(FAILURE_MESSAGE_ID, summarizeFailures(result.failures));
     return result?.samples ?? [];
   }
@@ -131,7 +131,7 @@ export function createImporter(context: ServiceContext, library: LibraryService)
     cancelImport: () => runningBatch?.abort(),
     async pickAndImportAudio({ allowsMultiple, folderId }) {
       const picking = filePicker.pickFiles({ kind: 'audio', allowsMultiple });
-      const files = (await messages.attempt(picking, 'That file could not be opened.')) ?? [];
+      const files = (await messages.reportRejection(picking, 'That file could not be opened.')) ?? [];
       return importAndReport(files, folderId);
     },
   };

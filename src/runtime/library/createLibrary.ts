@@ -92,7 +92,10 @@ export function createLibrary(context: ServiceContext): LibraryService {
       }
     } catch (error) {
       const problem = describeError(error, 'The library cannot be read.');
-      const action = { label: 'Start a new one', run: () => void messages.attempt(startNewLibrary()) };
+      const action = {
+        label: 'Start a new one',
+        run: () => void messages.reportRejection(startNewLibrary()),
+      };
       store.setState({ problem });
       messages.showFailure(LIBRARY_KEY, problem, error instanceof DamagedDocumentError ? action : undefined);
     }

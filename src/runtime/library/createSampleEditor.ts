@@ -107,7 +107,7 @@ export function createSampleEditor(runtime: Runtime, target: EditorTarget): Samp
     if (store.getState().runningEdit) return;
     store.setState({ runningEdit });
     await sweeper.protectAudio(async () => {
-      const changes = await messages.attempt(writeAudio(), 'The edit could not be saved.');
+      const changes = await messages.reportRejection(writeAudio(), 'The edit could not be saved.');
       store.setState({ runningEdit: undefined });
       if (changes) changeSound(changes);
     });

@@ -42,7 +42,10 @@ export function createBluetoothSearch({ audioInput, messages, midiPort }: Servic
     store,
     stopSearch,
     async startSearch() {
-      const outcome = await messages.attempt(midiPort.startBluetoothSearch(), 'The search could not start.');
+      const outcome = await messages.reportRejection(
+        midiPort.startBluetoothSearch(),
+        'The search could not start.',
+      );
       store.setState({ isSearching: outcome === 'searching' });
       const text = outcome && REFUSAL_TEXTS[outcome];
       const action = { label: 'Settings', run: audioInput.openSystemSettings };
@@ -50,7 +53,7 @@ export function createBluetoothSearch({ audioInput, messages, midiPort }: Servic
     },
     async connectPeripheral({ id, name }) {
       store.setState({ connectingId: id });
-      await messages.attempt(
+      await messages.reportRejection(
         midiPort.connectPeripheral(id).then(stopSearch),
         `${name} could not be connected.`,
       );

@@ -25,7 +25,7 @@ import { createDocumentAutosave } from '../storage/documentAutosave';
 import type { Autosave } from '../storage/autosave';
 import { createProjectIndex, type ProjectListState } from './projectIndex';
 
-/** The calls reject with a UserError where there is something to tell the user; pass them to messages.attempt. */
+/** The calls reject with a UserError where there is something to tell the user; pass them to messages.reportRejection. */
 export type Projects = Readonly<{
   store: StoreApi<ProjectListState>;
   autosave: Autosave<Project>;

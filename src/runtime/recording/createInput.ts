@@ -95,7 +95,7 @@ export function createInput({
   async function openInput(sourceId?: string): Promise<boolean> {
     isOpenRequested = true;
     store.setState({ status: 'opening' });
-    const isOpen = await messages.attempt(
+    const isOpen = await messages.reportRejection(
       enqueue(() => openSource(sourceId)),
       'The input could not be opened.',
     );
@@ -128,7 +128,7 @@ export function createInput({
     appLifecycle.subscribe(followLifecycle),
     audioInput.subscribe((event) => {
       if (event.type === 'inputLost') store.setState({ status: 'closed' });
-      else void messages.attempt(refreshDevices(), 'The audio devices could not be listed.');
+      else void messages.reportRejection(refreshDevices(), 'The audio devices could not be listed.');
     }),
   ];
 

@@ -108,7 +108,7 @@ export function createPadRecorder(
       if (store.getState().kind !== undefined) return undefined;
       isStopRequested = false;
       store.setState({ kind, startedAtMs: Date.now() });
-      const filledPadId = await messages.attempt(
+      const filledPadId = await messages.reportRejection(
         sweeper.protectAudio(() => recordSample(kind, padId)),
         'The recording could not be saved.',
       );

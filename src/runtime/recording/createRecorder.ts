@@ -118,7 +118,7 @@ export function createRecorder(
   }
 
   function runReported(recording: Promise<void>): Promise<void> {
-    return messages.attempt(
+    return messages.reportRejection(
       recording,
       'The take could not be saved yet. Tactus will try again at the next start.',
     );

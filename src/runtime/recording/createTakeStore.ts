@@ -147,7 +147,8 @@ export function createTakeStore(
 
   async function recoverRecordings(): Promise<void> {
     for (const { path } of await listFiles(fileSystem, RECORDINGS_DIRECTORY)) {
-      if (path.endsWith('.json')) await messages.attempt(recoverRecording(path), RECOVERY_FAILURE_TEXT);
+      if (path.endsWith('.json'))
+        await messages.reportRejection(recoverRecording(path), RECOVERY_FAILURE_TEXT);
     }
   }
 
@@ -156,6 +157,6 @@ export function createTakeStore(
     storeEndedTakes: (journal, recordedSeconds) =>
       runProtected(() => storeEndedTakes(journal, recordedSeconds)),
     finishRecording: (journal) => runProtected(() => finishRecording(journal)),
-    recoverRecordings: () => messages.attempt(runProtected(recoverRecordings), RECOVERY_FAILURE_TEXT),
+    recoverRecordings: () => messages.reportRejection(runProtected(recoverRecordings), RECOVERY_FAILURE_TEXT),
   };
 }
