@@ -8,7 +8,7 @@ import { createTestStudio } from './createTestRuntime';
 import { advanceTime, press, renderApp, renderWithRuntime } from './renderApp';
 
 /** Each white key is 50 points wide. */
-const KEYBOARD_LAYOUT = { width: 400, height: 139 };
+export const KEYBOARD_LAYOUT = { width: 400, height: 139 };
 
 export async function renderKeys({ engine = 'va', isInApp = false } = {}) {
   const runtime = await createTestStudio();

@@ -1,5 +1,5 @@
 import { press } from '../../../../test/support/renderApp';
-import { renderKeys } from '../../../../test/support/renderKeys';
+import { KEYBOARD_LAYOUT, renderKeys } from '../../../../test/support/renderKeys';
 
 const C_KEY = { id: 0, x: 10, y: 100 };
 const E_KEY = { id: 0, x: 130, y: 100 };
