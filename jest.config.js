@@ -22,6 +22,6 @@ module.exports = {
   projects: [{ ...logic, testPathIgnorePatterns: ['/node_modules/', '/test/(e2e|extended)/'] }, components],
   // With a cold cache, the first render waits for Babel to transform React Native.
   testTimeout: 120_000,
-  // A worker keeps the heap of each component suite that it has run, so it is replaced before it runs out.
+  // A worker with a larger heap than this is replaced between suites.
   workerIdleMemoryLimit: '1GB',
 };
