@@ -57,8 +57,9 @@ export async function withWorkspace<Result>(
       copyOut: (storagePath, hostPath) =>
         copyFile(join(rootDirectory, storagePath), hostPath, `“${hostPath}” could not be written`),
       async importAudio(hostPath) {
-        const { samples, failures } = await runtime.importer.importFiles([copyIn(hostPath)]);
+        const { samples, failures, warnings } = await runtime.importer.importFiles([copyIn(hostPath)]);
         if (!samples[0]) throw new UserError(failures.join('\n'));
+        warnings.forEach((warning) => console.warn(warning));
         return samples[0];
       },
     });

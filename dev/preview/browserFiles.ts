@@ -46,11 +46,18 @@ export function createBrowserShareSheet(worker: FileWorker): ShareSheet {
   return { shareFiles: downloadFiles, saveFile: (path, mimeType) => downloadFiles([path], mimeType) };
 }
 
+function rejectOnAbort(signal: AbortSignal | undefined): Promise<never> {
+  return new Promise((_, reject) => signal?.addEventListener('abort', () => reject(signal.reason)));
+}
+
+/** A browser reports no progress and cannot stop decoding, so cancelling only stops the wait. */
 export function createBrowserAudioDecoder(worker: FileWorker): AudioDecoder {
   return {
-    async decodeToWav(inputPath, outputPath, maximumSeconds) {
+    async decodeToWav(inputPath, outputPath, maximumSeconds, { signal } = {}) {
       const context = new OfflineAudioContext(1, 1, DECODED_SAMPLE_RATE);
-      const audio = await context.decodeAudioData((await worker.readFile(inputPath)).buffer);
+      const { buffer } = await worker.readFile(inputPath);
+      signal?.throwIfAborted();
+      const audio = await Promise.race([context.decodeAudioData(buffer), rejectOnAbort(signal)]);
       const channels = Array.from({ length: audio.numberOfChannels }, (_, channel) =>
         audio
           .getChannelData(channel)

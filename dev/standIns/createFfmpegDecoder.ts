@@ -1,4 +1,4 @@
-// The AudioDecoder stand-in of the command line. It needs ffmpeg and ffprobe on PATH.
+// The AudioDecoder stand-in of the command line. It needs ffmpeg and ffprobe on PATH, and reports no progress.
 import { execFile } from 'node:child_process';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
@@ -10,9 +10,13 @@ const AAC_PACKET_FRAMES = 1024;
 
 type StreamInfo = Readonly<{ codec_name: string; sample_rate: string; duration?: string }>;
 
-async function runTool(tool: 'ffmpeg' | 'ffprobe', toolArguments: readonly string[]): Promise<string> {
+async function runTool(
+  tool: 'ffmpeg' | 'ffprobe',
+  toolArguments: readonly string[],
+  signal?: AbortSignal,
+): Promise<string> {
   try {
-    return (await promisify(execFile)(tool, [...COMMON_ARGUMENTS, ...toolArguments])).stdout;
+    return (await promisify(execFile)(tool, [...COMMON_ARGUMENTS, ...toolArguments], { signal })).stdout;
   } catch (error) {
     const isMissing = (error as NodeJS.ErrnoException).code === 'ENOENT';
     throw isMissing ? new UserError(`Compressed audio needs ${tool} on PATH.`) : error;
@@ -40,7 +44,7 @@ async function measureTrailingPadding(inputPath: string, outputPath: string): Pr
 /** `rootDirectory` is the storage root on the computer's disk. */
 export function createFfmpegDecoder(rootDirectory: string): AudioDecoder {
   return {
-    async decodeToWav(inputPath, outputPath, maximumSeconds) {
+    async decodeToWav(inputPath, outputPath, maximumSeconds, { signal } = {}) {
       const input = join(rootDirectory, inputPath);
       const output = join(rootDirectory, outputPath);
       const outputOptions = [
@@ -53,7 +57,7 @@ export function createFfmpegDecoder(rootDirectory: string): AudioDecoder {
         '-rf64',
         'auto',
       ];
-      await runTool('ffmpeg', ['-nostdin', '-i', input, ...outputOptions, output]);
+      await runTool('ffmpeg', ['-nostdin', '-i', input, ...outputOptions, output], signal);
       return { leadingPaddingFrames: 0, trailingPaddingFrames: await measureTrailingPadding(input, output) };
     },
   };

@@ -12,9 +12,11 @@ export function createScriptedAudioDecoder(fileStore: FileStore): ScriptedAudioD
     queueResult(wavBytes, padding = { leadingPaddingFrames: 0, trailingPaddingFrames: 0 }) {
       results.push({ wavBytes, padding });
     },
-    async decodeToWav(inputPath, outputPath) {
+    async decodeToWav(inputPath, outputPath, _maximumSeconds, { onProgress, signal } = {}) {
       const result = results.shift();
       if (!result) throw new Error(`No decoder for ${inputPath}`);
+      onProgress?.(0.5);
+      signal?.throwIfAborted();
       writeWholeFile(fileStore, outputPath, result.wavBytes);
       return result.padding;
     },

@@ -7,10 +7,10 @@ import { createAudioLifecycle } from '../audio/lifecycle/createAudioLifecycle';
 import { createMidiPort } from '../midi/createMidiPort';
 import type { AppLifecycle } from '../platform/AppLifecycle';
 import type { AppWindow } from '../platform/AppWindow';
-import type { AudioDecoder } from '../platform/AudioDecoder';
 import type { Haptics } from '../platform/Haptics';
 import type { Ports } from '../platform/Ports';
 import { createEngineBinding } from './createEngineBinding';
+import { phoneAudioDecoder } from './phoneAudioDecoder';
 import { phoneAudioDevice } from './phoneAudioDevice';
 import { phoneFilePicker, phoneIncomingFiles } from './phoneFileInputs';
 import { phoneFileSystem } from './phoneFileSystem';
@@ -19,8 +19,7 @@ import { phoneShareSheet } from './phoneShareSheet';
 import { phoneZipArchive } from './phoneZipArchive';
 import NativeAppWindow from './specs/NativeAppWindow';
 import NativeAudioEngine from './specs/NativeAudioEngine';
-import NativeMediaFiles from './specs/NativeMediaFiles';
-import { createStorageRoot, resolvePath, STORAGE_ROOT } from './storageRoot';
+import { createStorageRoot, STORAGE_ROOT } from './storageRoot';
 
 const HAPTIC_TYPES = {
   tick: 'selection',
@@ -46,11 +45,6 @@ const appWindow: AppWindow = {
   setGestureExclusion: (top, height) => NativeAppWindow.setGestureExclusion(top, height),
 };
 
-const audioDecoder: AudioDecoder = {
-  decodeToWav: (inputPath, outputPath, maximumSeconds) =>
-    NativeMediaFiles.decodeToWav(resolvePath(inputPath), resolvePath(outputPath), maximumSeconds),
-};
-
 export function createPhonePorts(): Ports {
   createStorageRoot().catch(console.warn);
   const audioEngine = createAudioEngine(createEngineBinding(NativeAudioEngine, STORAGE_ROOT));
@@ -58,7 +52,7 @@ export function createPhonePorts(): Ports {
     ...createAudioLifecycle(phoneAudioDevice, { appWindow, audioEngine, haptics }),
     appLifecycle,
     appWindow,
-    audioDecoder,
+    audioDecoder: phoneAudioDecoder,
     filePicker: phoneFilePicker,
     fileSystem: phoneFileSystem,
     incomingFiles: phoneIncomingFiles,

@@ -1,7 +1,7 @@
 // Recognises an audio file by its content, and tells whether a compressed one is cut off.
 import type { FileSystem } from '../platform/FileSystem';
+import { endsInsideMp3Frame, hasMp3Frames, MP3_WINDOW_BYTES } from './mp3Frames';
 
-const HEADER_BYTES = 4096;
 const ID3_HEADER_BYTES = 10;
 const OGG_HEADER_BYTES = 27;
 const MAXIMUM_OGG_PAGE_BYTES = 65307;
@@ -15,6 +15,8 @@ export type AudioProbe = Readonly<{
   format: AudioFormat;
   /** For WAV and AIFF, the engine finds that out. */
   isCutOff: boolean;
+  /** An MP3 file that was cut off ends so, but a recording of a stream does too. */
+  endsInsideFrame: boolean;
   /** A FLAC file is cut off when it decodes to fewer frames. 0 when unknown. */
   declaredFrameCount: number;
 }>;
@@ -91,13 +93,22 @@ export async function probeAudioFile(fileSystem: FileSystem, path: string): Prom
     return Array.from(bytes, (byte) => String.fromCharCode(byte)).join('');
   };
   const audioOffset = await skipId3Tags(readBytes);
-  const header = await readBytes(audioOffset, HEADER_BYTES);
+  const header = await readBytes(audioOffset, MP3_WINDOW_BYTES);
   const format =
-    SIGNATURES.find(([, signature]) => signature.test(header))?.[0] ?? (audioOffset > 0 ? 'MP3' : undefined);
+    SIGNATURES.find(([, signature]) => signature.test(header))?.[0] ??
+    (audioOffset > 0 || hasMp3Frames(header) ? 'MP3' : undefined);
   if (!format) return undefined;
   const isCutOff =
     (format === 'MP3' && (audioOffset >= sizeBytes || isMp3CutOff(header, sizeBytes - audioOffset))) ||
     ((format === 'OGG' || format === 'Opus') && (await isOggCutOff(readBytes, sizeBytes))) ||
     (format === 'M4A' && (await isMp4CutOff(readBytes, sizeBytes)));
-  return { format, isCutOff, declaredFrameCount: format === 'FLAC' ? readFlacFrameCount(header) : 0 };
+  const tailOffset = Math.max(audioOffset, sizeBytes - MP3_WINDOW_BYTES);
+  const endsInsideFrame =
+    format === 'MP3' && endsInsideMp3Frame(await readBytes(tailOffset, MP3_WINDOW_BYTES));
+  return {
+    format,
+    isCutOff,
+    endsInsideFrame,
+    declaredFrameCount: format === 'FLAC' ? readFlacFrameCount(header) : 0,
+  };
 }

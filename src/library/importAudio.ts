@@ -2,6 +2,8 @@
 import { EngineError, type EngineErrorCode } from '../audio/EngineError';
 import type { AudioFileInfo, JobControls } from '../audio/engineJobs';
 import { throwIfCancelled, UserError } from '../core/errors';
+import { getParentPath } from '../core/paths';
+import type { DecodedAudio } from '../platform/AudioDecoder';
 import type { PickedFile } from '../platform/FilePicker';
 import type { Ports } from '../platform/Ports';
 import { sampleSchema, type Sample } from '../project/schema';
@@ -14,6 +16,8 @@ import { createSample } from './sampleRecords';
 const MAXIMUM_AUDIO_MINUTES = 30;
 /** Decoded size over compressed size, for a 128 kbit/s file. */
 const TYPICAL_COMPRESSION_RATIO = 11;
+/** The part of a compressed file's progress that decoding takes. Conversion takes the rest. */
+const DECODING_SHARE = 0.8;
 
 const CAUSES: Readonly<Partial<Record<EngineErrorCode, string>>> = {
   emptyFile: 'has no sound in it',
@@ -25,6 +29,9 @@ const CAUSES: Readonly<Partial<Record<EngineErrorCode, string>>> = {
   readFailed: 'could not be read',
 };
 
+/** `warning` is a sentence that names the file. */
+type ImportedAudio = Readonly<{ sample: Sample; warning: string | undefined }>;
+
 type ImportPorts = Pick<Ports, 'audioDecoder' | 'audioEngine' | 'fileSystem'>;
 type Conversion = Readonly<{
   inputPath: string;
@@ -33,19 +40,42 @@ type Conversion = Readonly<{
   controls: JobControls;
 }>;
 
-async function decodeAndConvert(
-  { audioDecoder, audioEngine, fileSystem }: ImportPorts,
+function scaleProgress(
+  { onProgress, signal }: JobControls,
+  startRatio: number,
+  endRatio: number,
+): JobControls {
+  return { signal, onProgress: (ratio) => onProgress?.(startRatio + ratio * (endRatio - startRatio)) };
+}
+
+async function decodeFile(
+  { audioDecoder, fileSystem }: ImportPorts,
   { inputPath, outputPath, probe, controls }: Conversion,
-): Promise<AudioFileInfo> {
+): Promise<DecodedAudio> {
   await assertFreeSpace(fileSystem, TYPICAL_COMPRESSION_RATIO * (await fileSystem.getFileSize(inputPath)));
-  const decodedPath = `${outputPath}.decoded.wav`;
-  // One second past the limit, so that the engine refuses a longer file.
-  const { leadingPaddingFrames, trailingPaddingFrames } = await audioDecoder
-    .decodeToWav(inputPath, decodedPath, MAXIMUM_AUDIO_MINUTES * 60 + 1)
-    .catch((error: unknown) => {
-      throw error instanceof UserError ? error : new EngineError('unsupportedFormat', String(error));
-    });
-  throwIfCancelled(controls.signal);
+  // iOS chooses its parser by the extension, and a picked copy has none.
+  const sourcePath = `${getParentPath(outputPath)}/source.${probe.format.toLowerCase()}`;
+  await fileSystem.moveFile(inputPath, sourcePath);
+  try {
+    // One second past the limit, so that the engine refuses a longer file.
+    return await audioDecoder.decodeToWav(sourcePath, outputPath, MAXIMUM_AUDIO_MINUTES * 60 + 1, controls);
+  } catch (error) {
+    // A decoder rejects alike when it is cancelled, when the disk is full and when the file is damaged.
+    throwIfCancelled(controls.signal);
+    await assertFreeSpace(fileSystem, 0);
+    throw error instanceof UserError ? error : new EngineError('unsupportedFormat', String(error));
+  }
+}
+
+async function decodeAndConvert(ports: ImportPorts, conversion: Conversion): Promise<AudioFileInfo> {
+  const { audioEngine } = ports;
+  const { inputPath, outputPath, probe, controls } = conversion;
+  const decodedPath = `${getParentPath(outputPath)}/decoded.wav`;
+  const { leadingPaddingFrames, trailingPaddingFrames } = await decodeFile(ports, {
+    ...conversion,
+    outputPath: decodedPath,
+    controls: scaleProgress(controls, 0, DECODING_SHARE),
+  });
   const decoded = await audioEngine.runJob('readAudioInfo', { path: decodedPath });
   const maximumFrameCount = decoded.frameCount - leadingPaddingFrames - trailingPaddingFrames;
   if (maximumFrameCount <= 0) throw new EngineError('emptyFile', `${inputPath} holds only padding`);
@@ -55,7 +85,7 @@ async function decodeAndConvert(
     skipFrameCount: leadingPaddingFrames,
     maximumFrameCount,
   };
-  const info = await audioEngine.runJob('convertAudio', request, controls);
+  const info = await audioEngine.runJob('convertAudio', request, scaleProgress(controls, DECODING_SHARE, 1));
   if (info.frameCount < probe.declaredFrameCount) {
     throw new EngineError(
       'truncatedFile',
@@ -74,12 +104,15 @@ async function convertToWav(ports: ImportPorts, conversion: Conversion): Promise
   return ports.audioEngine.runJob('convertAudio', { inputPath, outputPath }, controls);
 }
 
-/** Call it inside sweeper.protectAudio. Rejects with a UserError that names the file, and then leaves no file. */
+/**
+ * Call it inside sweeper.protectAudio. It may delete `file`.
+ * Rejects with a UserError that names the file, and then leaves no new file.
+ */
 export async function importAudioFile(
   ports: ImportPorts,
   file: PickedFile,
   controls: JobControls = {},
-): Promise<Sample> {
+): Promise<ImportedAudio> {
   const { fileSystem } = ports;
   const createRefusal = (cause: string): UserError => new UserError(`“${file.name}” ${cause}.`);
   if ((await fileSystem.getFileSize(file.path)) === 0) throw createRefusal('is empty');
@@ -102,9 +135,12 @@ export async function importAudioFile(
     // The estimates above may have been too low.
     await assertFreeSpace(fileSystem, 0);
     const { path } = await storeAudioFile(fileSystem, outputPath);
+    const name = file.name.replace(/(.)\.\w{1,5}$/, '$1');
     return {
-      ...createSample(file.name.replace(/(.)\.\w{1,5}$/, '$1'), path, info),
-      sourceFormat: probe.format,
+      sample: { ...createSample(name, path, info), sourceFormat: probe.format },
+      warning: probe.endsInsideFrame
+        ? `“${file.name}” ${CAUSES.truncatedFile}. The part before the cut was imported.`
+        : undefined,
     };
   });
 }

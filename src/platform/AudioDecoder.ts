@@ -7,10 +7,22 @@ export type DecodedAudio = Readonly<{
   trailingPaddingFrames: number;
 }>;
 
+export type DecodingControls = Readonly<{
+  /** `ratio` runs from 0 to 1. Never called when the source's length is unknown. */
+  onProgress?: (ratio: number) => void;
+  signal?: AbortSignal;
+}>;
+
 export type AudioDecoder = Readonly<{
   /**
    * Writes a WAV file at the source's own sample rate and channel count. Stops after maximumSeconds.
-   * Rejects when the source cannot be decoded, and may then leave a partial output.
+   * Rejects when the source cannot be decoded or `signal` is aborted, and may then leave a partial output.
+   * Call it for one file at a time. `inputPath` must end in the extension of its format, which iOS relies on.
    */
-  decodeToWav(inputPath: string, outputPath: string, maximumSeconds: number): Promise<DecodedAudio>;
+  decodeToWav(
+    inputPath: string,
+    outputPath: string,
+    maximumSeconds: number,
+    controls?: DecodingControls,
+  ): Promise<DecodedAudio>;
 }>;

@@ -21,8 +21,10 @@ type Truth = {
 };
 
 const truths: Truth[] = JSON.parse(fs.readFileSync(join(SOURCE_DIRECTORY, 'manifest.json'), 'utf8'));
+const printWarning = jest.spyOn(console, 'warn').mockImplementation();
 const outputDirectory = fs.mkdtempSync(join(tmpdir(), 'tactus-test-'));
 
+beforeEach(() => printWarning.mockClear());
 afterAll(() => fs.rmSync(outputDirectory, { recursive: true }));
 
 function importFile(hostPath: string) {
@@ -43,6 +45,7 @@ function measureRmsDb(channels: Float32Array[]) {
 
 test.each(truths)('$file imports with its rate, length and level', async (truth) => {
   const { sampleRate, frameCount, channels } = await importFile(join(SOURCE_DIRECTORY, truth.file));
+  expect(printWarning).not.toHaveBeenCalled();
   expect([sampleRate, channels.length]).toEqual([truth.sampleRate, Math.min(2, truth.channelCount)]);
   expect(Math.abs(frameCount - truth.frameCount)).toBeLessThanOrEqual(
     PADDED_CODECS.test(truth.codec) ? PADDING_TOLERANCE_FRAMES : 0,
@@ -73,4 +76,12 @@ test.each([
   const path = join(outputDirectory, name);
   fs.writeFileSync(path, bytes.subarray(0, bytes.length >> 1));
   await expect(importFile(path)).rejects.toThrow(`“${name}” is cut off`);
+});
+
+test('a recording of an MP3 stream, cut inside a frame at both ends, imports with a warning', async () => {
+  const bytes = fs.readFileSync(join(SOURCE_DIRECTORY, 'encoded_breakbeat_mono_no_xing.mp3'));
+  const path = join(outputDirectory, 'Radio.mp3');
+  fs.writeFileSync(path, bytes.subarray(1000, -1000));
+  expect((await importFile(path)).frameCount).toBeGreaterThan(0);
+  expect(printWarning).toHaveBeenCalledWith(expect.stringContaining('“Radio.mp3” is cut off'));
 });

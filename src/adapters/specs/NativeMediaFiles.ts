@@ -6,6 +6,10 @@ type NativeIncomingFile = { uri: string; name: string };
 
 export interface Spec extends TurboModule {
   decodeToWav(inputPath: string, outputPath: string, maximumSeconds: number): Promise<NativeDecodedAudio>;
+  /** Makes the running decodeToWav reject. */
+  cancelDecoding(): void;
+  /** From 0 to 1, at most once for each percent. */
+  readonly onDecodingProgress: CodegenTypes.EventEmitter<number>;
   /** Returns each file once, including those that launched the app. */
   takeIncomingFiles(): Promise<NativeIncomingFile[]>;
   readonly onFilesArrived: CodegenTypes.EventEmitter<void>;

@@ -5,6 +5,9 @@ import { createTestRuntime, type TestRuntime } from '../../../test/support/creat
 
 const encodeLatin1 = (text: string) => strToU8(text, true);
 const MP3_BYTES = encodeLatin1('\xff\xfb\x90\x00'.padEnd(400, '\0'));
+/** 128 kbit/s at 44.1 kHz. */
+const MP3_FRAME = '\xff\xfb\x90\x00'.padEnd(417, 'a');
+const MP3_STREAM = MP3_FRAME.repeat(40);
 const createFlacHeader = (frameCount: number) =>
   encodeLatin1('fLaC'.padEnd(25, '\0') + String.fromCharCode(frameCount));
 
@@ -63,6 +66,60 @@ test('the encoder padding that a decoder reports is trimmed', async () => {
     frameCount: 3000,
     sourceFormat: 'MP3',
   });
+});
+
+async function importMp3(content: string) {
+  const runtime = await createTestRuntime();
+  runtime.ports.audioDecoder.queueResult(createSineWav());
+  const samples = await importFiles(runtime, { 'Radio.mp3': encodeLatin1(content) });
+  return { sampleCount: samples.length, messageTexts: runtime.listMessageTexts() };
+}
+
+test('an MP3 file that ends inside a frame imports, and is named as cut off', async () => {
+  expect(await importMp3(MP3_STREAM.slice(0, -100))).toEqual({
+    sampleCount: 1,
+    messageTexts: ['“Radio.mp3” is cut off before its end. The part before the cut was imported.'],
+  });
+});
+
+test.each([
+  ['ends with its last frame', MP3_STREAM],
+  ['ends with an ID3v1 tag', MP3_STREAM + 'TAG'.padEnd(128, '\xff')],
+  ['ends with a long APE tag', MP3_STREAM + 'APETAGEX'.padEnd(20000, 'cover art \xff\xfb\x90')],
+  ['starts inside a frame', MP3_STREAM.slice(100)],
+])('an MP3 file that %s imports without a message', async (_, content) => {
+  expect(await importMp3(content)).toEqual({ sampleCount: 1, messageTexts: [] });
+});
+
+test('the decoder gets a path with the extension of the real format', async () => {
+  const runtime = await createTestRuntime();
+  const decodeToWav = jest.spyOn(runtime.ports.audioDecoder, 'decodeToWav');
+  await importFiles(runtime, { 'Mislabelled.wav': MP3_BYTES });
+  expect(decodeToWav.mock.calls[0]![0]).toMatch(/\.mp3$/);
+});
+
+test('progress advances while a file is decoded', async () => {
+  const runtime = await createTestRuntime();
+  const ratios: (number | undefined)[] = [];
+  runtime.importer.store.subscribe(({ progress }) => ratios.push(progress?.ratio));
+  runtime.ports.audioDecoder.queueResult(createSineWav());
+  await importTestFile(runtime, 'Loop.mp3', MP3_BYTES);
+  expect(ratios.slice(0, 2)).toEqual([0, 0.4]);
+});
+
+test('cancelling while a file is decoded leaves no file and no message', async () => {
+  const runtime = await createTestRuntime();
+  runtime.importer.store.subscribe(({ progress }) => progress?.ratio && runtime.importer.cancelImport());
+  runtime.ports.audioDecoder.queueResult(createSineWav());
+  await importFiles(runtime, { 'Loop.mp3': MP3_BYTES });
+  expect([listFilePaths(runtime.fileStore), runtime.listMessageTexts()]).toEqual([[], []]);
+});
+
+test('a disk that fills while a file is decoded is named as the cause', async () => {
+  const runtime = await createTestRuntime();
+  runtime.importer.store.subscribe(({ progress }) => progress?.ratio && runtime.fileStore.setFreeBytes(0));
+  runtime.ports.audioDecoder.queueResult(createSineWav());
+  await expect(importTestFile(runtime, 'Loop.mp3', MP3_BYTES)).rejects.toThrow('not enough room');
 });
 
 test('a FLAC file that decodes to fewer frames than it declares is cut off', async () => {

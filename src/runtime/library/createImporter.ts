@@ -10,7 +10,7 @@ import { describeError, isCancellation } from '../errorMessages';
 import type { ServiceContext } from '../ServiceContext';
 import type { LibraryService } from './createLibrary';
 
-const MAXIMUM_NAMED_FAILURES = 3;
+const MAXIMUM_NAMED_FILES = 3;
 const FAILURE_MESSAGE_ID = 'import';
 
 /** `fileIndex` counts from 0; `ratio` covers the whole batch. */
@@ -21,11 +21,15 @@ export type ImportProgress = Readonly<{
   ratio: number;
 }>;
 
-/** `failures` has one sentence for each file that was refused. */
-export type ImportResult = Readonly<{ samples: readonly Sample[]; failures: readonly string[] }>;
+/** `failures` has one sentence for each file that was refused, and `warnings` for each that was imported in part. */
+export type ImportResult = Readonly<{
+  samples: readonly Sample[];
+  failures: readonly string[];
+  warnings: readonly string[];
+}>;
 
-/** `progress` is undefined between batches. `failures` are those of the latest batch. */
-export type ImportState = Readonly<{ progress: ImportProgress | undefined; failures: readonly string[] }>;
+/** `progress` is undefined between batches. */
+export type ImportState = Readonly<{ progress: ImportProgress | undefined }>;
 
 export type Importer = Readonly<{
   store: StoreApi<ImportState>;
@@ -41,15 +45,23 @@ export type Importer = Readonly<{
   cancelImport(): void;
 }>;
 
-function summarizeFailures(failures: readonly string[]): string {
-  const otherCount = failures.length - MAXIMUM_NAMED_FAILURES;
-  const named = failures.slice(0, MAXIMUM_NAMED_FAILURES);
-  return (otherCount > 0 ? [...named, `${otherCount} more could not be imported.`] : named).join('\n');
+function abridgeSentences(sentences: readonly string[], remainderText: string): string[] {
+  const otherCount = sentences.length - MAXIMUM_NAMED_FILES;
+  const named = sentences.slice(0, MAXIMUM_NAMED_FILES);
+  return otherCount > 0 ? [...named, `${otherCount} more ${remainderText}.`] : named;
+}
+
+/** Returns an empty string when every file imported whole. */
+function summarizeProblems({ failures, warnings }: ImportResult): string {
+  return [
+    ...abridgeSentences(failures, 'could not be imported'),
+    ...abridgeSentences(warnings, 'imported only in part'),
+  ].join('\n');
 }
 
 export function createImporter(context: ServiceContext, library: LibraryService): Importer {
   const { filePicker, fileSystem, messages, sweeper } = context;
-  const store = createStore<ImportState>(() => ({ progress: undefined, failures: [] }));
+  const store = createStore<ImportState>(() => ({ progress: undefined }));
   let runningBatch: AbortController | undefined;
 
   /** Importing the same file into the same folder again adds no second row. */
@@ -72,6 +84,7 @@ export function createImporter(context: ServiceContext, library: LibraryService)
   ): Promise<ImportResult> {
     const samples: Sample[] = [];
     const failures: string[] = [];
+    const warnings: string[] = [];
     for (const [fileIndex, file] of files.entries()) {
       if (signal.aborted) break;
       const onProgress = (fileRatio: number): void => {
@@ -80,7 +93,9 @@ export function createImporter(context: ServiceContext, library: LibraryService)
       };
       onProgress(0);
       try {
-        samples.push(addToLibrary(await importAudioFile(context, file, { onProgress, signal }), folderId));
+        const { sample, warning } = await importAudioFile(context, file, { onProgress, signal });
+        samples.push(addToLibrary(sample, folderId));
+        if (warning !== undefined) warnings.push(warning);
       } catch (error) {
         const message = describeError(error, 'Try again.');
         const isNamed = message.startsWith(`“${file.name}”`);
@@ -89,8 +104,7 @@ export function createImporter(context: ServiceContext, library: LibraryService)
       }
     }
     await library.autosave.flush();
-    store.setState({ failures });
-    return { samples, failures };
+    return { samples, failures, warnings };
   }
 
   async function runBatch(files: readonly PickedFile[], folderId: string | undefined): Promise<ImportResult> {
@@ -120,7 +134,8 @@ export function createImporter(context: ServiceContext, library: LibraryService)
     if (files.length === 0) return [];
     messages.dismiss(FAILURE_MESSAGE_ID);
     const result = await messages.reportRejection(importFiles(files, folderId));
-    if (result?.failures.length) messages.showFailure(FAILURE_MESSAGE_ID, summarizeFailures(result.failures));
+    const problemText = result && summarizeProblems(result);
+    if (problemText) messages.showFailure(FAILURE_MESSAGE_ID, problemText);
     return result?.samples ?? [];
   }
 
