@@ -20,9 +20,24 @@ export async function openPersistentFileStore(): Promise<PersistentFileStore> {
   const enqueue = createSerialQueue();
   const storedPaths = new Set<string>();
   const writtenPaths = new Set<string>();
-  for (const [path, bytes] of await entries<string, Uint8Array>(database)) {
+  // Version 1.0.0 stored arrays. A Blob is free of Chromium's limit of 127 MiB on a value.
+  for (const [path, content] of await entries<string, Blob | Uint8Array>(database)) {
+    const bytes = content instanceof Blob ? new Uint8Array(await content.arrayBuffer()) : content;
     writeFileWithParents(memory, path, bytes);
     storedPaths.add(path);
+  }
+
+  async function storeFiles(paths: readonly string[]): Promise<void> {
+    try {
+      await setMany(
+        paths.map((path) => [path, new Blob([readWholeFile(memory, path)])]),
+        database,
+      );
+    } catch (error) {
+      paths.forEach((path) => writtenPaths.add(path));
+      throw error;
+    }
+    paths.forEach((path) => storedPaths.add(path));
   }
 
   // New files are stored before old ones are deleted, so a reload in between loses nothing.
@@ -32,14 +47,9 @@ export async function openPersistentFileStore(): Promise<PersistentFileStore> {
       const changedPaths = [...paths].filter((path) => writtenPaths.has(path) || !storedPaths.has(path));
       const removedPaths = [...storedPaths].filter((path) => !paths.has(path));
       writtenPaths.clear();
-      changedPaths.forEach((path) => storedPaths.add(path));
-      removedPaths.forEach((path) => storedPaths.delete(path));
-      if (changedPaths.length > 0)
-        await setMany(
-          changedPaths.map((path) => [path, readWholeFile(memory, path)]),
-          database,
-        );
+      if (changedPaths.length > 0) await storeFiles(changedPaths);
       if (removedPaths.length > 0) await delMany(removedPaths, database);
+      removedPaths.forEach((path) => storedPaths.delete(path));
     });
   setInterval(() => void persistChanges(), PERSIST_INTERVAL_MS);
 
