@@ -20,6 +20,7 @@ import { RecordScreen } from '../screens/RecordScreen';
 import { SampleEditorScreen } from '../screens/SampleEditorScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { useColors } from '../theme/useColors';
+import { PauseOnBlur } from './PauseOnBlur';
 import type { StackRoutes, TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 
@@ -40,11 +41,8 @@ function Tabs(): ReactElement {
           if (!NOTE_RECORDING_TABS.includes(route.name)) performance.stopRecording();
         },
       })}
-      screenOptions={{
-        headerShown: false,
-        freezeOnBlur: true,
-        tabBarPosition: isLandscape ? 'left' : 'bottom',
-      }}
+      screenLayout={({ children }) => <PauseOnBlur>{children}</PauseOnBlur>}
+      screenOptions={{ headerShown: false, tabBarPosition: isLandscape ? 'left' : 'bottom' }}
     >
       <Tab.Screen name="Projects" component={ProjectsScreen} />
       <Tab.Screen name="Beat" component={BeatScreen} />

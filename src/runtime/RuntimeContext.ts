@@ -8,6 +8,11 @@ import type { Selection } from './session/selection';
 
 export const RuntimeContext = createContext<Runtime | undefined>(undefined);
 
+export type SessionSnapshot = Readonly<{ state: SessionState; selection: Selection }>;
+
+/** While it holds a snapshot, the session hooks below it select from that, so an edit re-renders nothing there. */
+export const SessionSnapshotContext = createContext<SessionSnapshot | undefined>(undefined);
+
 export function useRuntime(): Runtime {
   const runtime = useContext(RuntimeContext);
   if (!runtime) throw new Error('useRuntime was called outside a RuntimeContext provider');
@@ -15,7 +20,8 @@ export function useRuntime(): Runtime {
 }
 
 export function useSession<Value>(selector: (state: SessionState) => Value): Value {
-  return useStore(useRuntime().session.store, selector);
+  const snapshot = useContext(SessionSnapshotContext);
+  return useStore(useRuntime().session.store, (state) => selector(snapshot?.state ?? state));
 }
 
 /** Returns undefined while no project is open. */
@@ -24,5 +30,6 @@ export function useProject<Value>(selector: (project: Project) => Value): Value 
 }
 
 export function useSelection<Value>(selector: (selection: Selection) => Value): Value {
-  return useStore(useRuntime().session.selection, selector);
+  const snapshot = useContext(SessionSnapshotContext);
+  return useStore(useRuntime().session.selection, (selection) => selector(snapshot?.selection ?? selection));
 }

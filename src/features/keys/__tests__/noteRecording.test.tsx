@@ -1,7 +1,5 @@
-// Not in `npm test`: on some runs this suite never ends and its worker is killed, for a cause that is not known.
-// Run it with `npx jest --testPathIgnorePatterns /node_modules/ --runTestsByPath test/extended/noteRecording.test.tsx`.
-import { press } from '../support/renderApp';
-import { renderKeys } from '../support/renderKeys';
+import { press } from '../../../../test/support/renderApp';
+import { renderKeys } from '../../../../test/support/renderKeys';
 
 test.each([
   ['Beat', true],
