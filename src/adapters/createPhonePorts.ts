@@ -43,6 +43,7 @@ const appLifecycle: AppLifecycle = {
 const appWindow: AppWindow = {
   setKeepAwake: (isOn) => NativeAppWindow.setKeepAwake(isOn),
   setGestureExclusion: (top, height) => NativeAppWindow.setGestureExclusion(top, height),
+  getGestureInsets: () => NativeAppWindow.getGestureInsets(),
 };
 
 export function createPhonePorts(): Ports {

@@ -26,7 +26,9 @@ async function copyToShareDirectory(paths: readonly string[]): Promise<string[]>
 export const phoneShareSheet: ShareSheet = {
   async shareFiles(paths, mimeType) {
     const urls = (await copyToShareDirectory(paths)).map(encodeFileUri);
-    const { success } = await Share.open({ urls, type: mimeType, failOnCancel: false });
+    // On Android `urls` always sends several files, which fewer apps accept than one.
+    const files = urls.length === 1 ? { url: urls[0] } : { urls };
+    const { success } = await Share.open({ ...files, type: mimeType, failOnCancel: false });
     return success ? 'completed' : 'cancelled';
   },
   async saveFile(path, mimeType) {

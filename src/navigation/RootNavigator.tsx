@@ -26,6 +26,8 @@ import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 const Stack = createNativeStackNavigator<StackRoutes>();
+/** From iOS 26 a swipe anywhere goes back by default, which would take drags from waveforms and curves. */
+const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false } as const;
 const FORM_OPTIONS = { animation: 'slide_from_bottom' } as const;
 /** Only these tabs show note recording, so leaving them ends it. */
 const NOTE_RECORDING_TABS: readonly (keyof TabRoutes)[] = ['Beat', 'Keys'];
@@ -60,7 +62,7 @@ export function RootNavigator(): ReactElement {
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="NewProject" component={NewProjectScreen} options={FORM_OPTIONS} />
         <Stack.Screen name="Library" component={LibraryScreen} />

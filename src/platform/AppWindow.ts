@@ -1,5 +1,7 @@
 // The app's window.
 
+export type HorizontalInsets = Readonly<{ left: number; right: number }>;
+
 export type AppWindow = Readonly<{
   setKeepAwake(isOn: boolean): void;
   /**
@@ -7,4 +9,6 @@ export type AppWindow = Readonly<{
    * it. Android honours the lowest 200 points of the band; iOS defers its edge gestures on the whole screen.
    */
   setGestureExclusion(top: number, height: number): void;
+  /** The widths, in points, of the window's edges in which a swipe belongs to the system. */
+  getGestureInsets(): Promise<HorizontalInsets>;
 }>;

@@ -14,6 +14,8 @@ export type AudioDeviceEvent =
   | 'devicesChanged'
   /** The open streams have stopped for good, as after a change of route or sample rate. */
   | 'streamFailed'
+  /** The system feeds the input zeros, for another app or its privacy switch. The streams must be replaced. */
+  | 'inputSilenced'
   /** The system's audio service restarted. */
   | 'servicesReset'
   /** The user or the system ended the capture of other apps' audio. */

@@ -8,7 +8,7 @@ export type InputSource = Readonly<{ id: string; kind: InputKind; name: string; 
 /** Where the output is heard. `id` stays the same for one device, so that a latency offset can be stored for it. */
 export type AudioRoute = Readonly<{ id: string; kind: 'speaker' | 'wired' | 'bluetooth'; name: string }>;
 
-export type InputLossReason = 'unplugged' | 'outputUnplugged' | 'interrupted' | 'consentRevoked';
+export type InputLossReason = 'unplugged' | 'outputUnplugged' | 'interrupted' | 'silenced' | 'consentRevoked';
 
 export type AudioInputEvent = Readonly<
   /** The input has been closed. */

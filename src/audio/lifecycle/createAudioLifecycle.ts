@@ -140,6 +140,10 @@ export function createAudioLifecycle(
       case 'streamFailed':
         streams.invalidateStreams();
         break;
+      case 'inputSilenced':
+        streams.invalidateStreams();
+        if (state.input?.kind !== 'internal') loseInput('silenced');
+        break;
       case 'servicesReset':
         streams.invalidateStreams();
         pauseAudio();

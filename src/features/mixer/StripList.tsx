@@ -11,7 +11,7 @@ import { createThemedStyles } from '../../theme/useColors';
 import { formatNumber } from '../controls/parameterText';
 import { Text } from '../controls/Text';
 import { useMeasuredSize } from '../controls/useMeasuredSize';
-import { GestureExclusionArea } from '../studio/GestureExclusionArea';
+import { useGestureOverlap } from '../studio/useGestureOverlap';
 import { useDerivedProjectData } from '../studio/useOpenProject';
 import { LevelMeters } from './LevelMeters';
 import {
@@ -33,6 +33,7 @@ const MINIMUM_FADER_HEIGHT = 2 * CAP_HEIGHT;
 const FULL_SCALE_HEIGHT = 180;
 const MEDIUM_SCALE_HEIGHT = 100;
 const LABEL_HEIGHT = 14;
+const RIGHT_PADDING = SPACING.sm;
 
 /** A shorter fader labels fewer levels, so that the labels stay apart. */
 function listLabelledLevels(height: number): readonly number[] {
@@ -68,6 +69,14 @@ export function StripList({
   const selectedIndex = useSelection(({ stripId = '' }) => stripIds.indexOf(stripId));
   const [{ width: listWidth, height }, handleLayout] = useMeasuredSize();
   const faderHeight = Math.max(MINIMUM_FADER_HEIGHT, height - FIXED_STRIP_HEIGHT);
+  const frame = useRef<View>(null);
+  const [{ width: frameWidth }, handleFrameLayout] = useMeasuredSize();
+  const overlap = useGestureOverlap(frame, frameWidth);
+  // The scale takes no touches, so it may lie in the inset.
+  const margins = {
+    marginLeft: Math.max(0, overlap.left - SCALE_WIDTH),
+    marginRight: Math.max(0, overlap.right - RIGHT_PADDING),
+  };
   const list = useRef<FlatList<StripColumn>>(null);
   const scrollX = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollX.set(event.contentOffset.x));
@@ -80,37 +89,44 @@ export function StripList({
   useEffect(() => revealStrip(selectedIndex), [selectedIndex]);
 
   return (
-    <View style={styles.strips}>
-      <GestureExclusionArea />
-      <LevelScale height={faderHeight} />
-      <View testID="strip-list" onLayout={handleLayout} style={styles.list}>
-        <Animated.FlatList
-          ref={list}
-          horizontal
-          data={columns}
-          keyExtractor={(column) => column.stripId}
-          getItemLayout={(_, index) => ({ index, length: STRIP_WIDTH, offset: index * STRIP_WIDTH })}
-          renderItem={({ item }) => (
-            <Strip column={item} faderHeight={faderHeight} onShowRoute={onShowRoute} />
-          )}
-          windowSize={5}
-          onScroll={handleScroll}
-          showsHorizontalScrollIndicator={false}
-          style={styles.scroller}
-        />
+    <View
+      ref={frame}
+      testID="strip-frame"
+      collapsable={false}
+      onLayout={handleFrameLayout}
+      style={styles.fill}
+    >
+      <View testID="strips" style={[styles.strips, margins]}>
+        <LevelScale height={faderHeight} />
+        <View testID="strip-list" onLayout={handleLayout} style={styles.fill}>
+          <Animated.FlatList
+            ref={list}
+            horizontal
+            data={columns}
+            keyExtractor={(column) => column.stripId}
+            getItemLayout={(_, index) => ({ index, length: STRIP_WIDTH, offset: index * STRIP_WIDTH })}
+            renderItem={({ item }) => (
+              <Strip column={item} faderHeight={faderHeight} onShowRoute={onShowRoute} />
+            )}
+            windowSize={5}
+            onScroll={handleScroll}
+            showsHorizontalScrollIndicator={false}
+            style={styles.scroller}
+          />
+        </View>
+        <View style={styles.rule} />
+        <Strip column={MASTER_COLUMN} faderHeight={faderHeight} onShowRoute={onShowRoute} />
+        <LevelMeters stripIds={stripIds} scrollX={scrollX} listWidth={listWidth} height={faderHeight} />
       </View>
-      <View style={styles.rule} />
-      <Strip column={MASTER_COLUMN} faderHeight={faderHeight} onShowRoute={onShowRoute} />
-      <LevelMeters stripIds={stripIds} scrollX={scrollX} listWidth={listWidth} height={faderHeight} />
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  strips: { flex: 1, flexDirection: 'row', paddingRight: SPACING.sm, overflow: 'hidden' },
+  strips: { flex: 1, flexDirection: 'row', paddingRight: RIGHT_PADDING, overflow: 'hidden' },
   scale: { width: SCALE_WIDTH },
   scaleLabel: { position: 'absolute', right: SPACING.xs },
-  list: { flex: 1 },
+  fill: { flex: 1 },
   scroller: { position: 'absolute', inset: 0 },
   rule: {
     width: RULE_WIDTH,

@@ -4,7 +4,7 @@ import type { InputChannels } from '../../audio/AudioEngine';
 import { findById } from '../../core/arrays';
 import { createSerialQueue } from '../../core/serialQueue';
 import type { LifecycleState } from '../../platform/AppLifecycle';
-import type { AudioRoute, InputSource } from '../../platform/AudioInput';
+import type { AudioRoute, InputLossReason, InputSource } from '../../platform/AudioInput';
 import type { ServiceContext } from '../ServiceContext';
 import type { RecordingOffset } from '../settings';
 
@@ -115,6 +115,13 @@ export function createInput({
     }
   }
 
+  /** A recording in progress gives its own message when it ends. */
+  function handleInputLoss(reason: InputLossReason): void {
+    store.setState({ status: 'closed' });
+    if (reason === 'silenced' && !audioEngine.isRecording())
+      messages.showToast('The microphone is in use by another app, or its privacy switch is off.');
+  }
+
   function getOffset(): RecordingOffset {
     return settings.store.getState().recordingOffsets[store.getState().route?.id ?? ''] ?? NO_OFFSET;
   }
@@ -127,7 +134,7 @@ export function createInput({
   const subscriptions = [
     appLifecycle.subscribe(followLifecycle),
     audioInput.subscribe((event) => {
-      if (event.type === 'inputLost') store.setState({ status: 'closed' });
+      if (event.type === 'inputLost') handleInputLoss(event.reason);
       else void messages.reportRejection(refreshDevices(), 'The audio devices could not be listed.');
     }),
   ];

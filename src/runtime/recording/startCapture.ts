@@ -16,6 +16,7 @@ type EndReason = InputLossReason | 'storageFull' | 'writeFailed' | 'deviceChange
 const END_TEXTS: Readonly<Record<EndReason, string>> = {
   unplugged: 'the input was unplugged',
   interrupted: 'a call or another app took the audio',
+  silenced: 'another app or the privacy switch took the microphone',
   outputUnplugged: 'the headphones were unplugged',
   consentRevoked: 'capture was turned off',
   storageFull: 'the phone is out of room',

@@ -318,6 +318,57 @@ describe('input', () => {
   });
 });
 
+describe('a microphone that the system silences', () => {
+  async function silenceTake() {
+    const phone = await createPhone();
+    const { recording } = await phone.startTake();
+    await phone.emitEvents('inputSilenced');
+    await phone.renderSeconds(0.1);
+    await recording;
+    return phone;
+  }
+
+  test('ends the take and keeps it', async () => {
+    const { session, recorder } = await silenceTake();
+    expect([recorder.store.getState().phase, session.getProject().takes.length]).toEqual(['idle', 1]);
+  });
+
+  test('says once why the take ended', async () => {
+    const { listMessageTexts } = await silenceTake();
+    expect(listMessageTexts()).toEqual([expect.stringMatching(/^Recording stopped.*privacy switch/)]);
+  });
+
+  test('can be opened again', async () => {
+    const { state, input } = await silenceTake();
+    await input.openInput('microphone');
+    expect(state.openStreams).toMatchObject([{ inputId: 'microphone' }]);
+  });
+
+  test('closes with a message while it is only armed', async () => {
+    const { input, emitEvents, listMessageTexts } = await createPhone();
+    await input.openInput('microphone');
+    await emitEvents('inputSilenced');
+    expect(input.store.getState().status).toBe('closed');
+    expect(listMessageTexts()).toEqual([expect.stringMatching(/^The microphone is in use/)]);
+  });
+
+  test('leaves playback running', async () => {
+    const { state, input, play, emitEvents, getPhase } = await createPhone();
+    await input.openInput('microphone');
+    await play();
+    await emitEvents('inputSilenced');
+    expect(state.openStreams).toMatchObject([{ inputId: undefined }]);
+    expect(getPhase()).not.toBe('stopped');
+  });
+
+  test('does not end a capture of other apps that replaced it', async () => {
+    const { state, input, emitEvents } = await createPhone();
+    await input.openInput('internal');
+    await emitEvents('inputSilenced');
+    expect(state.isCapturing).toBe(true);
+  });
+});
+
 test('changing the buffer size reopens the stream and keeps the position', async () => {
   const { state, settings, ports, play, runAction, renderSeconds, getPhase } = await createPhone();
   await play();
