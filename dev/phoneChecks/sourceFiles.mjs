@@ -4,6 +4,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 export const KOTLIN_DIRECTORY = 'android/app/src/main/java';
 export const JNI_DIRECTORY = 'android/app/src/main/jni';
 export const IOS_DIRECTORY = 'ios/Native';
+export const IOS_APP_DIRECTORY = 'ios/Tactus';
 
 export function listFiles(directory, pattern) {
   return readdirSync(directory, { recursive: true })

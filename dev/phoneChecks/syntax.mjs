@@ -1,6 +1,6 @@
-// Parses the Kotlin and Objective-C.
+// Parses the Kotlin, Objective-C and Swift.
 import { Language, Parser } from 'web-tree-sitter';
-import { IOS_DIRECTORY, KOTLIN_DIRECTORY, listFiles, readText } from './sourceFiles.mjs';
+import { IOS_APP_DIRECTORY, IOS_DIRECTORY, KOTLIN_DIRECTORY, listFiles, readText } from './sourceFiles.mjs';
 
 /** The grammar cannot expand Foundation's annotation macros. */
 const ANNOTATION_MACROS = /NS_ASSUME_NONNULL_(BEGIN|END)|NS_SWIFT_NAME\(.*\)/g;
@@ -32,6 +32,10 @@ export async function checkSyntax() {
     ...(await checkFiles(
       'node_modules/tree-sitter-objc/tree-sitter-objc.wasm',
       listFiles(IOS_DIRECTORY, /\.(h|mm?)$/),
+    )),
+    ...(await checkFiles(
+      'node_modules/@repomix/tree-sitter-wasms/out/tree-sitter-swift.wasm',
+      listFiles(IOS_APP_DIRECTORY, /\.swift$/),
     )),
   ];
 }

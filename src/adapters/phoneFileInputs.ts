@@ -20,16 +20,18 @@ const PICKER_TYPES =
         package: [types.allFiles],
       };
 
-type ExternalFile = Readonly<{ uri: string; name: string | null }>;
+type ExternalFile = Readonly<{ uri: string; name: string | null; size?: number | null }>;
 
 /** The copy gets a name of our own, so that another app's text never becomes part of a path. */
-async function copyToTemporaryDirectory({ uri, name }: ExternalFile): Promise<PickedFile> {
+async function copyToTemporaryDirectory({ uri, name, size }: ExternalFile): Promise<PickedFile> {
   const fileName = createId();
   const [copy] = await keepLocalCopy({ files: [{ uri, fileName }], destination: 'cachesDirectory' });
-  if (copy.status === 'error') throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
   const path = `${TEMPORARY_DIRECTORY}/${fileName}`;
   await phoneFileSystem.makeDirectory(TEMPORARY_DIRECTORY);
-  await moveFile(decodeFileUri(copy.localUri), resolvePath(path));
+  if (copy.status === 'success') await moveFile(decodeFileUri(copy.localUri), resolvePath(path));
+  // On Android the library refuses an empty file, which must not fail the files picked with it.
+  else if (size === 0) await phoneFileSystem.writeBytes(path, new Uint8Array());
+  else throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
   return { path, name: name ?? 'Untitled' };
 }
 
