@@ -33,6 +33,12 @@ export function renameTake(project: Project, takeId: string, name: string): void
   getTakeSample(project, getTake(project, takeId)).name = parseName(name);
 }
 
+export function setTakeSourceTempo(project: Project, takeId: string, tempoBpm: number | undefined): void {
+  const sample = getTakeSample(project, getTake(project, takeId));
+  if (tempoBpm === undefined) delete sample.sourceTempoBpm;
+  else sample.sourceTempoBpm = tempoBpm;
+}
+
 /** A clip cannot start before its audio does, so it is trimmed by as much as `offsetMs` is below 0. */
 export function setClipOffset(project: Project, clip: Clip, offsetMs: number): void {
   const missingBars =

@@ -4,8 +4,7 @@ import { createFactorySounds, type FactorySounds } from '../library/factorySound
 import { createPeaks, type Peaks } from '../library/peaks';
 import type { Ports } from '../platform/Ports';
 import { createAudioSweeper, type AudioSweeper } from '../storage/audioSweeper';
-import { discardPath } from '../storage/files';
-import { TEMPORARY_DIRECTORY } from '../storage/layout';
+import { discardPath, listTemporaryPaths } from '../storage/files';
 import { followAudioDemand } from './audioLifecycle/followAudioDemand';
 import { createAutomation, type Automation } from './automation/createAutomation';
 import { suggestBufferOnUnderrun } from './bufferSuggestion';
@@ -113,7 +112,7 @@ export function createRuntime(ports: Ports): Runtime {
     recentlyDeleted,
     sweeper,
     async start() {
-      await Promise.all([settings.load(), discardPath(fileSystem, TEMPORARY_DIRECTORY)]);
+      const [stalePaths] = await Promise.all([listTemporaryPaths(fileSystem), settings.load()]);
       await Promise.all([
         messages.reportRejection(projects.load(), 'Your projects could not be read.'),
         library.load(),
@@ -124,6 +123,8 @@ export function createRuntime(ports: Ports): Runtime {
         followAudioDemand(context, { playback, performance, midi, exports: exportService }),
         importIncomingFiles(context, { importer, packages }),
       );
+      // An interrupted export can leave gigabytes, so start-up does not wait for their deletion.
+      stalePaths.forEach((path) => void discardPath(fileSystem, path));
       void messages.reportRejection(
         recentlyDeleted.deleteExpiredItems(),
         'Recently deleted could not be cleaned up.',

@@ -41,6 +41,12 @@ export function sumFileSizes(files: readonly Readonly<{ sizeBytes: number }>[]):
   return sumBy(files, (file) => file.sizeBytes);
 }
 
+/** Returns the entries of the temporary directory, or none when it cannot be read. */
+export async function listTemporaryPaths(fileSystem: FileSystem): Promise<string[]> {
+  const entries = await listIfPresent(fileSystem, TEMPORARY_DIRECTORY).catch(() => []);
+  return entries.map(({ name }) => `${TEMPORARY_DIRECTORY}/${name}`);
+}
+
 /** Runs `operation` with a new empty directory, which is deleted afterwards. */
 export async function withTemporaryDirectory<Result>(
   fileSystem: FileSystem,

@@ -4,6 +4,7 @@ import { useAppNavigation, useShowTab } from '../../navigation/routes';
 import { assignPadSample } from '../../project/edits/samples';
 import { addSampleToSong } from '../../project/edits/songPlacement';
 import type { PadSlot, Sample } from '../../project/schema';
+import { getInsertionTick } from '../../runtime/playback/songPosition';
 import { useRuntime, useSession } from '../../runtime/RuntimeContext';
 import { ToolButton } from '../controls/ToolButton';
 import { PadChooserSheet } from '../pads/PadChooserSheet';
@@ -12,7 +13,7 @@ import { useUndoToast } from '../studio/useUndoToast';
 type SampleActionsProps = Readonly<{ sample: Sample; onShowOptions: () => void }>;
 
 export function SampleActions({ sample, onShowOptions }: SampleActionsProps): ReactElement {
-  const { session, messages } = useRuntime();
+  const { session, messages, playback } = useRuntime();
   const navigation = useAppNavigation();
   const showTab = useShowTab();
   const showUndoToast = useUndoToast();
@@ -26,7 +27,8 @@ export function SampleActions({ sample, onShowOptions }: SampleActionsProps): Re
   }
 
   function sendToSong(): void {
-    if (session.applyEdit((project) => addSampleToSong(project, sample, 0)).isApplied)
+    const startTick = getInsertionTick(playback, session.getProject());
+    if (session.applyEdit((project) => addSampleToSong(project, sample, startTick)).isApplied)
       messages.showToast(`“${sample.name}” is in the song.`, {
         label: 'Show',
         run: () => showTab('Arrange'),

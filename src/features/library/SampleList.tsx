@@ -41,6 +41,7 @@ export function SampleList({
     <View style={styles.list}>
       {samples.length > 0 && <View style={[styles.axis, { left: axis }]} />}
       <FlashList
+        testID="samples"
         data={samples}
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"

@@ -1,6 +1,6 @@
 // The 4 x 4 pads. They take several fingers, sound on touch-down and light up without a React commit.
 import { useIsFocused } from '@react-navigation/native';
-import { memo, useEffect, useMemo, type ReactElement } from 'react';
+import { memo, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture, type GestureTouchEvent } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -12,6 +12,7 @@ import { TIMINGS } from '../../theme/motion';
 import { useMeasuredSize } from '../controls/useMeasuredSize';
 import { GestureExclusionArea } from '../studio/GestureExclusionArea';
 import { useOpenProject } from '../studio/useOpenProject';
+import { OptionsHint } from './OptionsHint';
 import { describePad, PadFace } from './PadFace';
 import { findPadPress, PAD_ROWS } from './padLayout';
 import { createPadTouches, type PadTouches } from './padTouches';
@@ -21,9 +22,14 @@ const ACTIVATION_MS = 300;
 const PAD_ACTIONS = [{ name: 'activate' }, { name: 'longpress', label: 'Pad options' }];
 
 type Touches = GestureTouchEvent['changedTouches'];
-type PadProps = Readonly<{ pad: PadSlot; touches: PadTouches; onShowOptions: (padId: string) => void }>;
+type PadProps = Readonly<{
+  pad: PadSlot;
+  touches: PadTouches;
+  hasSlideHint: boolean;
+  onShowOptions: (padId: string) => void;
+}>;
 
-const Pad = memo(function Pad({ pad, touches, onShowOptions }: PadProps): ReactElement {
+const Pad = memo(function Pad({ pad, touches, hasSlideHint, onShowOptions }: PadProps): ReactElement {
   const { audioEngine } = useRuntime().ports;
   const isFocused = useIsFocused();
   const label = useOpenProject((project) => describePad(project, pad));
@@ -66,6 +72,7 @@ const Pad = memo(function Pad({ pad, touches, onShowOptions }: PadProps): ReactE
           <PadFace pad={pad} tone="sounding" />
         </Animated.View>
       )}
+      {hasSlideHint && <OptionsHint />}
     </View>
   );
 });
@@ -77,7 +84,11 @@ export const PadGrid = memo(function PadGrid({ kit, onShowOptions }: PadGridProp
   const runtime = useRuntime();
   const isFocused = useIsFocused();
   const [{ width, height }, handleLayout] = useMeasuredSize();
-  const touches = useMemo(() => createPadTouches(runtime, onShowOptions), [runtime, onShowOptions]);
+  const [hintedPadId, setHintedPadId] = useState<string>();
+  const touches = useMemo(
+    () => createPadTouches(runtime, onShowOptions, setHintedPadId),
+    [runtime, onShowOptions],
+  );
   const { releaseAllPads } = touches;
   useEffect(() => releaseAllPads, [releaseAllPads, isFocused]);
 
@@ -88,6 +99,8 @@ export const PadGrid = memo(function PadGrid({ kit, onShowOptions }: PadGridProp
       if (pad) touches.pressPad(id, pad, velocity);
     }
   };
+  const moveTouches = (changedTouches: Touches): void =>
+    changedTouches.forEach(({ id, y }) => touches.moveTouch(id, y));
   const releasePads = (changedTouches: Touches, isLifted: boolean): void =>
     changedTouches.forEach(({ id }) => touches.releasePad(id, isLifted));
   // The gesture never activates, since an active one would keep other fingers from the buttons.
@@ -95,6 +108,9 @@ export const PadGrid = memo(function PadGrid({ kit, onShowOptions }: PadGridProp
     testID: 'pads',
     manualActivation: true,
     onTouchesDown: ({ changedTouches }) => scheduleOnRN(pressPads, changedTouches),
+    onTouchesMove: ({ changedTouches }) => {
+      if (hintedPadId !== undefined) scheduleOnRN(moveTouches, changedTouches);
+    },
     onTouchesUp: ({ changedTouches }) => scheduleOnRN(releasePads, changedTouches, true),
     onTouchesCancel: ({ changedTouches }) => scheduleOnRN(releasePads, changedTouches, false),
     onFinalize: () => scheduleOnRN(releaseAllPads),
@@ -108,7 +124,17 @@ export const PadGrid = memo(function PadGrid({ kit, onShowOptions }: PadGridProp
           <View key={indexes[0]} style={styles.row}>
             {indexes.map((index) => {
               const pad = kit.pads[index];
-              return pad && <Pad key={index} pad={pad} touches={touches} onShowOptions={onShowOptions} />;
+              return (
+                pad && (
+                  <Pad
+                    key={index}
+                    pad={pad}
+                    touches={touches}
+                    hasSlideHint={pad.id === hintedPadId}
+                    onShowOptions={onShowOptions}
+                  />
+                )
+              );
             })}
           </View>
         ))}

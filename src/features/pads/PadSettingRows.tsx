@@ -13,6 +13,7 @@ import { Slider } from '../controls/Slider';
 import { RenameSheet } from '../controls/TextEntrySheet';
 import { useParameter } from '../mixer/useParameter';
 import { useOpenProject } from '../studio/useOpenProject';
+import { useDragAudition } from './useDragAudition';
 
 const PLAY_MODE_NAMES = { oneShot: 'One-shot', gate: 'Gate', loop: 'Loop' } as const;
 const ROLE_NAMES: Readonly<Record<PadRole, string>> = {
@@ -35,9 +36,16 @@ const { gainDb, pitch, pan, attackMs, releaseMs } = PAD_PARAMETERS;
 
 function ParameterRow({ padId, param }: Readonly<{ padId: string; param: string }>): ReactElement {
   const control = useParameter({ targetId: padId, param });
+  const auditionPad = useDragAudition(padId);
+
+  function previewValue(value: number): void {
+    control.onPreview?.(value);
+    auditionPad();
+  }
+
   return (
     <PropertyRow label={control.definition.label}>
-      <Slider {...control} />
+      <Slider {...control} onPreview={previewValue} />
     </PropertyRow>
   );
 }

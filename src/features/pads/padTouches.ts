@@ -6,20 +6,33 @@ import { ROOT_PITCH } from '../../sequencer/trackEvents';
 
 /** Longer than other long presses, since a drummer's finger often rests on a pad. */
 const OPTIONS_HOLD_MS = 550;
+/** Points. Further than a finger rolls while it holds a note. */
+const OPTIONS_SLIDE_DISTANCE = 40;
 
 export type PadTouches = Readonly<{
   pressPad(touchId: number, pad: PadSlot, velocity?: number): void;
+  /** `y` is in points, and grows downwards. */
+  moveTouch(touchId: number, y: number): void;
   /** A lifted finger opens an empty pad's options; a cancelled one does not. */
   releasePad(touchId: number, isLifted?: boolean): void;
   releaseAllPads(): void;
 }>;
 
+/** `showSlideHint` names the held pad whose options an upward slide would open, or undefined for none. */
 export function createPadTouches(
   { performance, padRecorder, session, settings, ports }: Runtime,
   showOptions: (padId: string) => void,
+  showSlideHint: (padId: string | undefined) => void,
 ): PadTouches {
   const padsByTouch = new Map<number, PadSlot>();
   let holdTimer: ReturnType<typeof setTimeout> | undefined;
+  let slide: { touchId: number; padId: string; lowestY: number } | undefined;
+
+  function cancelHold(): void {
+    clearTimeout(holdTimer);
+    if (slide) showSlideHint(undefined);
+    slide = undefined;
+  }
 
   function isPerforming(): boolean {
     const { isRecording, isErasing, noteRepeatTicks } = performance.store.getState();
@@ -29,7 +42,7 @@ export function createPadTouches(
   function releasePad(touchId: number, isLifted = false): void {
     const pad = padsByTouch.get(touchId);
     if (!pad) return;
-    clearTimeout(holdTimer);
+    cancelHold();
     padsByTouch.delete(touchId);
     if ([...padsByTouch.values()].some(({ id }) => id === pad.id)) return;
     performance.noteOff(pad.id, ROOT_PITCH);
@@ -41,13 +54,25 @@ export function createPadTouches(
     [...padsByTouch.keys()].forEach((touchId) => releasePad(touchId));
   }
 
-  function finishHold(padId: string): void {
+  function openOptions(padId: string): void {
     releaseAllPads();
     ports.haptics.playHaptic('impact');
     showOptions(padId);
   }
 
+  /** A gate or loop pad is held to play it, so it keeps sounding and waits for a slide. */
+  function finishHold(touchId: number, pad: PadSlot): void {
+    if (pad.playMode === 'oneShot' || pad.sampleId === undefined) return openOptions(pad.id);
+    slide = { touchId, padId: pad.id, lowestY: -Infinity };
+    showSlideHint(pad.id);
+  }
+
   return {
+    moveTouch(touchId, y) {
+      if (slide?.touchId !== touchId) return;
+      slide.lowestY = Math.max(slide.lowestY, y);
+      if (slide.lowestY - y >= OPTIONS_SLIDE_DISTANCE) openOptions(slide.padId);
+    },
     releasePad,
     releaseAllPads,
     pressPad(touchId, pad, velocity = DEFAULT_VELOCITY) {
@@ -55,9 +80,9 @@ export function createPadTouches(
       performance.noteOn(pad.id, ROOT_PITCH, isPadVelocityFixed ? DEFAULT_VELOCITY : velocity);
       padsByTouch.set(touchId, pad);
       session.select({ padId: pad.id });
-      clearTimeout(holdTimer);
-      if (padsByTouch.size === 1 && pad.playMode === 'oneShot' && !isPerforming())
-        holdTimer = setTimeout(() => finishHold(pad.id), OPTIONS_HOLD_MS);
+      cancelHold();
+      if (padsByTouch.size === 1 && !isPerforming())
+        holdTimer = setTimeout(() => finishHold(touchId, pad), OPTIONS_HOLD_MS);
     },
   };
 }

@@ -8,7 +8,7 @@ import { selectOnsets, type Onset } from '../../library/onsets';
 import { estimateTempo } from '../../library/tempoEstimation';
 import { PAD_PARAMETERS } from '../../mixer/parameterTargets';
 import { DEFAULT_TEMPO_BPM } from '../../project/defaults';
-import type { PadSound } from '../../project/edits/pads';
+import { setPadSound, type PadSound } from '../../project/edits/pads';
 import { setTempo } from '../../project/edits/settings';
 import type { Sample } from '../../project/schema';
 import { getFrameRange, type SampleEditor } from '../../runtime/library/createSampleEditor';
@@ -21,6 +21,7 @@ import { Switch } from '../controls/Switch';
 import { TextButton } from '../controls/TextButton';
 import { ToolButton, ToolRow } from '../controls/ToolButton';
 import { ValueField } from '../controls/ValueField';
+import { useDragAudition } from '../pads/useDragAudition';
 import { useUndoToast } from '../studio/useUndoToast';
 
 const PITCH = { ...PAD_PARAMETERS.pitch, step: 1 };
@@ -31,8 +32,15 @@ const LISTED_BAR_COUNTS = [0.5, 1, 2, 3, 4, 6, 8, 12, 16, 32];
 type RowProps = Readonly<{ editor: SampleEditor; sound: PadSound; isBusy: boolean }>;
 
 export function PitchRow({ editor, sound, isBusy }: RowProps): ReactElement {
+  const { session } = useRuntime();
+  const auditionPad = useDragAudition(editor.target.id);
   const [semitones, setSemitones] = useState(0);
   const isPad = editor.target.kind === 'pad';
+
+  function previewPadPitch(pitch: number): void {
+    session.previewEdit((project) => setPadSound(project, editor.target.id, { ...sound, pitch }));
+    auditionPad();
+  }
 
   async function applyPitch(): Promise<void> {
     await editor.stretchAudio({ semitones });
@@ -45,6 +53,7 @@ export function PitchRow({ editor, sound, isBusy }: RowProps): ReactElement {
         definition={PITCH}
         value={isPad ? sound.pitch : semitones}
         isDisabled={isBusy}
+        onPreview={isPad ? previewPadPitch : undefined}
         onCommit={isPad ? (pitch) => editor.changeSound({ pitch }) : setSemitones}
       />
       {semitones !== 0 && (

@@ -1,6 +1,7 @@
 // The geometry of the waveform editor. A view is the range of frames that fills its width.
 import { clampNumber } from '../../core/numbers';
 import type { FrameRange } from '../../library/slicing';
+import { formatDuration } from '../library/sampleText';
 
 export const OVERVIEW_HEIGHT = 30;
 export const FLAG_TOP = OVERVIEW_HEIGHT + 10;
@@ -90,6 +91,11 @@ export function findSliceIndex(edges: readonly number[], frame: number): number 
   return edges.findIndex((edge, index) => frame >= edge && frame < (edges[index + 1] ?? -1));
 }
 
+/** Minutes need the room of the decimals, so they are shown only between whole seconds. */
+function formatRulerTime(seconds: number, stepSeconds: number): string {
+  return seconds >= 60 && stepSeconds >= 1 ? formatDuration(seconds) : `${Number(seconds.toFixed(4))}s`;
+}
+
 export function listRulerMarks(view: FrameRange, sampleRate: number): { frame: number; label: string }[] {
   const spanSeconds = (view.endFrame - view.startFrame) / sampleRate;
   const step =
@@ -97,5 +103,5 @@ export function listRulerMarks(view: FrameRange, sampleRate: number): { frame: n
   const firstIndex = Math.ceil(view.startFrame / sampleRate / step);
   return Array.from({ length: MOST_RULER_LABELS + 1 }, (_, index) => (firstIndex + index) * step)
     .filter((seconds) => seconds * sampleRate <= view.endFrame)
-    .map((seconds) => ({ frame: seconds * sampleRate, label: `${Number(seconds.toFixed(4))}s` }));
+    .map((seconds) => ({ frame: seconds * sampleRate, label: formatRulerTime(seconds, step) }));
 }

@@ -1,5 +1,5 @@
 // One visit to the Sample Editor: its undo history, and the saving of each step.
-// A pad is changed in its project. A Library sample or a take stays as it is, and its edits go to a Library copy.
+// A pad is changed in its project. A Library sample or a take keeps its audio, and edits of that go to a Library copy.
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { findById, removeWhere } from '../../core/arrays';
 import { createId } from '../../core/ids';
@@ -10,6 +10,7 @@ import { createHistory, recordEdit, redoEdit, undoEdit, type History } from '../
 import { findPad } from '../../project/lookups';
 import { fitName } from '../../project/names';
 import type { Sample } from '../../project/schema';
+import { setTakeSourceTempo } from '../../recording/takeEdits';
 import type { Runtime } from '../createRuntime';
 
 /** `id` is that of a pad, a Library sample or a take. */
@@ -85,9 +86,14 @@ export function createSampleEditor(runtime: Runtime, target: EditorTarget): Samp
     return false;
   }
 
+  function saveTakeTempo({ filePath, sourceTempoBpm }: Sample): boolean {
+    if (target.kind !== 'take' || filePath !== original.filePath) return true;
+    return session.applyEdit((project) => setTakeSourceTempo(project, target.id, sourceTempoBpm)).isApplied;
+  }
+
   function saveSound(sound: PadSound): boolean {
     if (target.kind === 'pad') return saveToPad(sound);
-    return sound.sample === getSound().sample || saveToLibrary(sound.sample);
+    return sound.sample === getSound().sample || (saveToLibrary(sound.sample) && saveTakeTempo(sound.sample));
   }
 
   function changeHistory(getNext: (history: History<PadSound>) => History<PadSound>): void {

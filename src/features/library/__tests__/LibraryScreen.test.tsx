@@ -1,7 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createSineWav, importTestFile } from '../../../../test/support/audioFixtures';
 import { createTestStudio } from '../../../../test/support/createTestRuntime';
 import { advanceTime, press, renderApp } from '../../../../test/support/renderApp';
+import { getTicksPerBar } from '../../../core/ticks';
 
 async function openLibrary(runtime) {
   await renderApp(runtime);
@@ -36,4 +37,52 @@ test('Cancel import ends the batch without a message', async () => {
   await advanceTime();
   expect(screen.getByLabelText(/^Import audio/)).toBeTruthy();
   expect([runtime.library.getLibrary().samples, runtime.listMessageTexts()]).toEqual([[], []]);
+});
+
+test('To song places the sample at the playhead', async () => {
+  const runtime = await createTestStudio();
+  await importTestFile(runtime, 'Rain.wav');
+  runtime.playback.seek(8 * getTicksPerBar([4, 4]));
+  await openLibrary(runtime);
+  await press('Rain');
+  await press('To song');
+  expect(runtime.session.getProject().clips).toMatchObject([{ kind: 'audio', startBar: 8 }]);
+});
+
+describe('with 5,000 samples', () => {
+  const listMountedNames = () => screen.getAllByText(/^Hit \d+$/).map(({ props }) => props.children);
+
+  async function openLargeLibrary() {
+    const runtime = await createTestStudio();
+    const sample = await importTestFile(runtime);
+    const samples = Array.from({ length: 5000 }, (_, index) => ({
+      ...sample,
+      id: `id${index}`,
+      name: `Hit ${index}`,
+    }));
+    runtime.library.applyEdit((library) => void Object.assign(library, { samples }));
+    await openLibrary(runtime);
+  }
+
+  test('scrolling far down mounts only a window of rows', async () => {
+    await openLargeLibrary();
+    fireEvent.scroll(screen.getByTestId('samples'), {
+      nativeEvent: {
+        contentOffset: { x: 0, y: 2500 * 100 },
+        contentSize: { width: 400, height: 5000 * 100 },
+        layoutMeasurement: { width: 400, height: 900 },
+      },
+    });
+    await advanceTime();
+    expect(listMountedNames()).toContainEqual(expect.stringMatching(/^Hit \d{4}$/));
+    expect(listMountedNames().length).toBeLessThan(40);
+  });
+
+  test('search finds the last one', async () => {
+    await openLargeLibrary();
+    await press('Search');
+    fireEvent.changeText(screen.getByPlaceholderText('Search by name'), '4999');
+    await advanceTime();
+    expect(listMountedNames()).toEqual(['Hit 4999']);
+  });
 });

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createTestStudio } from '../../../../test/support/createTestRuntime';
-import { advanceTime, press, renderApp } from '../../../../test/support/renderApp';
+import { advanceTime, playAudio, press, renderApp } from '../../../../test/support/renderApp';
+import { measurePeak } from '../../../../test/support/signals';
 import { toggleStep } from '../../../project/edits/steps';
 
 const GRID_LAYOUT = { width: 400, height: 400 };
@@ -65,4 +66,37 @@ test('Keys resamples a pad that it plays into an empty pad', async () => {
   await press('Resample');
   await playFor(runtime, 0.3);
   expect(runtime.listMessageTexts()).toEqual([expect.stringContaining('Resampled to pad 1')]);
+});
+
+/** Leaves the finger down. Returns the slider's gesture callbacks. */
+async function startGainDrag(distance) {
+  await press('Options for pad 1');
+  fireEvent(screen.getByLabelText('Gain'), 'layout', { nativeEvent: { layout: GRID_LAYOUT } });
+  const drag = getByGestureTestId('gainDb-drag').config;
+  drag.onActivate();
+  drag.onUpdate({ changeX: distance, numberOfPointers: 1 });
+  await advanceTime(20);
+  return drag;
+}
+
+test('a pad sounds at the dragged gain before the slider is released', async () => {
+  const runtime = await renderPads();
+  const drag = await startGainDrag(-1);
+  const loudPeak = measurePeak(await playAudio(runtime, 0.7));
+  drag.onUpdate({ changeX: -150, numberOfPointers: 1 });
+  await playAudio(runtime, 0.03);
+  const softPeak = measurePeak(await playAudio(runtime, 0.2));
+  expect(softPeak).toBeGreaterThan(0);
+  expect(softPeak).toBeLessThan(loudPeak / 2);
+});
+
+test('a dragged gain is stored only on release', async () => {
+  const runtime = await renderPads();
+  const getGainDb = () => runtime.session.getProject().kits[0].pads[0].gainDb;
+  const initialGainDb = getGainDb();
+  const drag = await startGainDrag(-100);
+  expect(getGainDb()).toBe(initialGainDb);
+  drag.onDeactivate();
+  await advanceTime();
+  expect(getGainDb()).toBeLessThan(initialGainDb);
 });

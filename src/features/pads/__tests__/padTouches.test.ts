@@ -9,6 +9,7 @@ afterEach(() => jest.useRealTimers());
 async function setUpPads() {
   const runtime = await createTestStudio({ engine: 'silent' });
   const showOptions = jest.fn();
+  const showSlideHint = jest.fn();
   const noteOn = jest.spyOn(runtime.ports.audioEngine, 'noteOn');
   const noteOff = jest.spyOn(runtime.ports.audioEngine, 'noteOff');
   const [kick, snare] = runtime.session.getProject().kits[0]!.pads;
@@ -16,11 +17,12 @@ async function setUpPads() {
   return {
     runtime,
     showOptions,
+    showSlideHint,
     noteOn,
     noteOff,
     kick: kick!,
     snare: snare!,
-    touches: createPadTouches(runtime, showOptions),
+    touches: createPadTouches(runtime, showOptions, showSlideHint),
   };
 }
 
@@ -58,6 +60,33 @@ test('holding a gate pad opens nothing', async () => {
   touches.pressPad(0, { ...kick, playMode: 'gate' });
   jest.advanceTimersByTime(LONG_HOLD_MS);
   expect(showOptions).not.toHaveBeenCalled();
+});
+
+test('a held gate pad keeps sounding, and shows how to reach its options', async () => {
+  const { touches, kick, showSlideHint, noteOff } = await setUpPads();
+  touches.pressPad(0, { ...kick, playMode: 'gate' });
+  jest.advanceTimersByTime(LONG_HOLD_MS);
+  expect([showSlideHint.mock.calls, noteOff.mock.calls]).toEqual([[[kick.id]], []]);
+});
+
+test.each([
+  ['a long slide up opens', [300, 250], 1],
+  ['a short roll of the finger does not open', [300, 280], 0],
+  ['a slide down does not open', [300, 350], 0],
+])('on a held loop pad, %s its options', async (_, positions, expectedCount) => {
+  const { touches, kick, showOptions } = await setUpPads();
+  touches.pressPad(0, { ...kick, playMode: 'loop' });
+  jest.advanceTimersByTime(LONG_HOLD_MS);
+  positions.forEach((y) => touches.moveTouch(0, y));
+  expect(showOptions).toHaveBeenCalledTimes(expectedCount);
+});
+
+test('a second finger removes the slide hint', async () => {
+  const { touches, kick, snare, showSlideHint } = await setUpPads();
+  touches.pressPad(0, { ...kick, playMode: 'gate' });
+  jest.advanceTimersByTime(LONG_HOLD_MS);
+  touches.pressPad(1, snare);
+  expect(showSlideHint).toHaveBeenLastCalledWith(undefined);
 });
 
 test('holding a pad with note repeat on opens nothing', async () => {

@@ -1,8 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { encodeWav } from '../../../../dev/storage/wavBytes';
+import { importTestFile } from '../../../../test/support/audioFixtures';
 import { createTestStudio } from '../../../../test/support/createTestRuntime';
 import { advanceTime, press, renderApp } from '../../../../test/support/renderApp';
 import { createSine } from '../../../../test/support/signals';
 import { connectInput, runAudio } from '../../../../test/support/simulatedInput';
+import { sumBy } from '../../../core/arrays';
+import { getTakeSample } from '../../../recording/takeEdits';
 
 async function openTakeInEditor() {
   const runtime = await createTestStudio();
@@ -38,3 +42,42 @@ test('chopping into a new kit waits for a running edit', async () => {
   await advanceTime();
   expect(screen.getByLabelText('Chop into a new kit')).toBeEnabled();
 });
+
+test('the source tempo of a take is stored with it', async () => {
+  const runtime = await openTakeInEditor();
+  await press('Half');
+  const project = runtime.session.getProject();
+  expect(getTakeSample(project, project.takes[0]).sourceTempoBpm).toBe(60);
+});
+
+test('undo removes the source tempo of a take again', async () => {
+  const runtime = await openTakeInEditor();
+  const { samples } = runtime.session.getProject();
+  await press('Half');
+  await press('Undo');
+  expect(runtime.session.getProject().samples).toStrictEqual(samples);
+});
+
+test('a 30-minute file opens without its samples reaching JavaScript', async () => {
+  const runtime = await createTestStudio();
+  const samples = new Float32Array(30 * 60 * 8000);
+  for (let frame = 0; frame < samples.length; frame += 80000) samples.fill(0.5, frame, frame + 800);
+  await importTestFile(runtime, 'Long.wav', encodeWav([samples], 8000));
+  await renderApp(runtime);
+  for (const label of ['Beat', 'Pads', 'Library', 'Long']) await press(label);
+  const readBytes = jest.spyOn(runtime.ports.fileSystem, 'readBytes');
+  const runJob = jest.spyOn(runtime.ports.audioEngine, 'runJob');
+
+  await press('Edit sample');
+  fireEvent(screen.getByLabelText(/^Waveform/), 'layout', {
+    nativeEvent: { layout: { width: 390, height: 270 } },
+  });
+  await advanceTime();
+
+  const results = await Promise.all(runJob.mock.results.map(({ value }) => value));
+  expect(runJob.mock.calls.map(([type]) => type)).toEqual(
+    expect.arrayContaining(['readPeaks', 'detectOnsets']),
+  );
+  expect(sumBy(results, ({ values }) => values.byteLength)).toBeLessThan(100_000);
+  expect(readBytes).not.toHaveBeenCalled();
+}, 60_000);

@@ -1,5 +1,5 @@
 import { listTransientEdges } from '../../../library/slicing';
-import { FEWEST_VISIBLE_FRAMES, moveEdge, placeView } from '../waveformView';
+import { FEWEST_VISIBLE_FRAMES, listRulerMarks, moveEdge, placeView } from '../waveformView';
 
 test('the start cannot pass the end', () => {
   expect(moveEdge([100, 200, 300], 0, 900, 1000)).toEqual([299, 300]);
@@ -12,6 +12,11 @@ test('a marker stops at its neighbour', () => {
 test('the deepest zoom of a 30-minute file shows single frames', () => {
   const { startFrame, endFrame } = placeView(30 * 60 * 48000, 1, 5e7);
   expect(endFrame - startFrame).toBe(FEWEST_VISIBLE_FRAMES);
+});
+
+test('the ruler of a long file counts minutes', () => {
+  const marks = listRulerMarks({ startFrame: 0, endFrame: 150 * 48000 }, 48000);
+  expect(marks.map(({ label }) => label)).toEqual(['0s', '30s', '1:00', '1:30', '2:00', '2:30']);
 });
 
 test('of more attacks than pads, the strongest are kept in time order', () => {
