@@ -11,6 +11,7 @@ import { TextButton } from '../controls/TextButton';
 import { ToolButton } from '../controls/ToolButton';
 import { useLayout } from '../controls/useLayout';
 import { useParameter } from '../mixer/useParameter';
+import { GestureExclusionArea } from '../studio/GestureExclusionArea';
 import { useOpenProject } from '../studio/useOpenProject';
 import { QuickControlEditor } from './QuickControlEditor';
 
@@ -51,6 +52,7 @@ export function QuickControlBar(): ReactElement {
       ) : (
         <>
           <View style={styles.slots}>
+            <GestureExclusionArea />
             {slots.slice(pageIndex * SLOTS_PER_PAGE, (pageIndex + 1) * SLOTS_PER_PAGE).map((slot) => (
               <QuickSlider key={`${slot.targetId} ${slot.param}`} {...slot} />
             ))}

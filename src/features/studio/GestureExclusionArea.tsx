@@ -1,4 +1,4 @@
-// Keeps the system's edge gestures away from the keys, pads or faders that it is laid over.
+// Keeps the system's edge gestures away from the keys, pads or sliders that it is laid over.
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
