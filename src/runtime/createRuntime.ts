@@ -72,6 +72,12 @@ export function createRuntime(ports: Ports): Runtime {
   const recentlyDeleted = createRecentlyDeleted(context, { session, projects, library });
   const recording = createRecording(context, { session, playback, projects, library });
   const midi = createMidi(context, session, performance);
+  const ideaRecorder = createIdeaRecorder(context, {
+    session,
+    playback,
+    factorySounds,
+    input: recording.input,
+  });
   const importer = createImporter(context, library);
   const exportService = createExports(context, session);
   const packages = createPackages(context, projects, library);
@@ -103,7 +109,7 @@ export function createRuntime(ports: Ports): Runtime {
     factorySounds,
     library,
     midi,
-    ideaRecorder: createIdeaRecorder(context, { session, playback, factorySounds, input: recording.input }),
+    ideaRecorder,
     importer,
     peaks: createPeaks(audioEngine),
     exports: exportService,
@@ -116,6 +122,7 @@ export function createRuntime(ports: Ports): Runtime {
       await Promise.all([
         messages.reportRejection(projects.load(), 'Your projects could not be read.'),
         library.load(),
+        ideaRecorder.loadDraft(),
       ]);
       await recording.recorder.recoverRecordings();
       midi.startListening();

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { PropertyBreak, PropertyList } from '../features/controls/PropertyList';
 import { Screen } from '../features/controls/Screen';
 import { SegmentedControl } from '../features/controls/SegmentedControl';
+import { INSTRUMENT_TEXT_SCALE, TextScaleContext } from '../features/controls/Text';
 import { useLayout } from '../features/controls/useLayout';
 import { EventTools } from '../features/idea/EventTools';
 import { IdeaFooter } from '../features/idea/IdeaFooter';
@@ -37,7 +38,10 @@ function IdeaRecContent({ navigation }: StackScreenProps<'IdeaRec'>): ReactEleme
   const { result } = draft;
   const [selection, setSelection] = useState<Readonly<{ sample?: Sample; eventId?: number }>>({});
   const selectedId = selection.sample === result?.idea.sample ? selection.eventId : undefined;
-  useEffect(() => ideaRecorder.stopRecording, [ideaRecorder]);
+  useEffect(() => {
+    void ideaRecorder.resumeDraft();
+    return ideaRecorder.stopRecording;
+  }, [ideaRecorder]);
   useOpenInput();
 
   const header = <IdeaHeader result={result} onBack={navigation.goBack} />;
@@ -54,33 +58,36 @@ function IdeaRecContent({ navigation }: StackScreenProps<'IdeaRec'>): ReactEleme
     <Screen>
       <View style={[styles.fill, isLandscape && styles.sideBySide]}>
         <View style={isLandscape ? styles.fill : styles.upperPane}>
-          {header}
-          <View style={{ paddingHorizontal: margin }}>
-            <SegmentedControl
-              label="Mode"
-              choices={MODE_CHOICES}
-              value={mode}
-              isDisabled={isRecording}
-              onChange={(nextMode) => {
-                setSelection({});
-                void ideaRecorder.setMode(nextMode);
-              }}
-            />
-          </View>
-          {isRecording ? (
-            <ListeningPanel />
-          ) : (
-            <View style={[styles.panel, { paddingHorizontal: margin }]}>
-              <IdeaPanel
-                result={result}
-                heardSeconds={heardSeconds}
-                selectedId={selectedId}
-                onSelect={(eventId) => setSelection({ sample: result?.idea.sample, eventId })}
-              >
-                <IdeaMessage />
-              </IdeaPanel>
+          <TextScaleContext value={INSTRUMENT_TEXT_SCALE}>
+            {' '}
+            {header}
+            <View style={{ paddingHorizontal: margin }}>
+              <SegmentedControl
+                label="Mode"
+                choices={MODE_CHOICES}
+                value={mode}
+                isDisabled={isRecording}
+                onChange={(nextMode) => {
+                  setSelection({});
+                  void ideaRecorder.setMode(nextMode);
+                }}
+              />
             </View>
-          )}
+            {isRecording ? (
+              <ListeningPanel />
+            ) : (
+              <View style={[styles.panel, { paddingHorizontal: margin }]}>
+                <IdeaPanel
+                  result={result}
+                  heardSeconds={heardSeconds}
+                  selectedId={selectedId}
+                  onSelect={(eventId) => setSelection({ sample: result?.idea.sample, eventId })}
+                >
+                  <IdeaMessage />
+                </IdeaPanel>
+              </View>
+            )}
+          </TextScaleContext>{' '}
         </View>
         <View style={styles.fill}>
           <PropertyList>

@@ -6,6 +6,8 @@ export const LIBRARY_DIRECTORY = 'library';
 export const DELETED_DIRECTORY = 'deleted';
 /** The journals of recordings that are not yet takes. */
 export const RECORDINGS_DIRECTORY = 'recordings';
+/** Idea Rec's recording and draft, until the idea is accepted or replaced. */
+export const IDEA_DIRECTORY = 'idea';
 export const EXPORTS_DIRECTORY = 'exports';
 /** Peaks and stretched audio, which can be computed again. */
 export const CACHE_DIRECTORY = 'cache';

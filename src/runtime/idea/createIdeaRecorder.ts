@@ -1,11 +1,14 @@
 // Idea Rec as a service: records or takes a recording, analyses it, and holds the idea until it is accepted.
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createId } from '../../core/ids';
+import { getParentPath } from '../../core/paths';
+import { createSerialQueue } from '../../core/serialQueue';
 import { convertTicksToSeconds } from '../../core/ticks';
 import {
   createDrumIdea,
   createMelodyIdea,
   type Idea,
+  type IdeaEvent,
   type IdeaMode,
   type IdeaRecording,
   type IdeaTiming,
@@ -24,6 +27,7 @@ import type { Input } from '../recording/createInput';
 import { startCapture, type Capture, type CaptureOptions } from '../recording/startCapture';
 import type { ServiceContext } from '../ServiceContext';
 import type { Session } from '../session/createSession';
+import { createIdeaAudioPath, discardIdeaAudio, readIdeaDraft, writeIdeaDraft } from './ideaDraft';
 
 const MAXIMUM_TEACHING_SECONDS = 8;
 
@@ -40,6 +44,10 @@ export type IdeaRecorderState = Readonly<{
 
 export type IdeaRecorder = Readonly<{
   store: StoreApi<IdeaRecorderState>;
+  /** Loads the recording that the last run left, without analysing it. Never rejects. */
+  loadDraft(): Promise<void>;
+  /** Analyses a recording that `loadDraft` loaded, once. */
+  resumeDraft(): Promise<void>;
   /** Analyses the recording again, if there is one. */
   setMode(mode: IdeaMode): Promise<void>;
   /** Records until stopRecording or MAXIMUM_IDEA_SECONDS, then analyses. Never rejects. */
@@ -77,13 +85,33 @@ export function createIdeaRecorder(
   let capture: Capture | undefined;
   let isStopRequested = false;
   let latestAnalysisId = 0;
+  let editedEvents: readonly IdeaEvent[] | undefined;
+  const enqueueWrite = createSerialQueue();
   sweeper.addRoots(() => [store.getState().recording?.sample.filePath ?? []].flat());
+
+  function saveDraft(): void {
+    const { mode, recording } = store.getState();
+    const draft = { mode, recording, editedEvents };
+    void messages.reportRejection(
+      enqueueWrite(() => writeIdeaDraft(context, draft)),
+      'The idea could not be saved. Accept it before you close the app.',
+    );
+  }
+
+  async function loadDraft(): Promise<void> {
+    const draft = await messages.reportRejection(readIdeaDraft(context), 'Your last idea could not be read.');
+    if (!draft) return;
+    editedEvents = draft.editedEvents;
+    store.setState({ mode: draft.mode, recording: draft.recording });
+  }
 
   function setRecording(recording: IdeaRecording | undefined): void {
     const previousPath = store.getState().recording?.sample.filePath;
-    if (previousPath?.startsWith(TEMPORARY_DIRECTORY)) void discardPath(fileSystem, previousPath);
+    void enqueueWrite(() => discardIdeaAudio(context, previousPath));
     latestAnalysisId += 1;
     store.setState({ phase: 'idle', recording, idea: undefined });
+    editedEvents = undefined;
+    saveDraft();
   }
 
   async function detectIdea(recording: IdeaRecording, mode: IdeaMode): Promise<Partial<IdeaRecorderState>> {
@@ -102,17 +130,19 @@ export function createIdeaRecorder(
     const analysisId = (latestAnalysisId += 1);
     store.setState({ phase: 'analyzing', idea: undefined });
     const result = await detectIdea(recording, mode).catch(() => undefined);
-    if (analysisId === latestAnalysisId) store.setState({ ...result, phase: result ? 'ready' : 'failed' });
+    if (analysisId !== latestAnalysisId) return;
+    const idea = result?.idea && { ...result.idea, events: editedEvents ?? result.idea.events };
+    store.setState({ ...result, idea, phase: result ? 'ready' : 'failed' });
   }
 
   async function captureSample(
-    options: Pick<CaptureOptions, 'maximumSeconds' | 'onEvent'>,
+    options: Pick<CaptureOptions, 'path' | 'maximumSeconds' | 'onEvent'>,
     onStart?: () => void,
   ): Promise<Sample | undefined> {
     if (input.store.getState().status !== 'open' && !(await input.openInput())) return undefined;
-    const path = `${TEMPORARY_DIRECTORY}/idea-${createId()}.wav`;
-    await fileSystem.makeDirectory(TEMPORARY_DIRECTORY);
-    capture = await startCapture(context, { ...options, path, channelCount: 1 });
+    const { path } = options;
+    await fileSystem.makeDirectory(getParentPath(path));
+    capture = await startCapture(context, { ...options, channelCount: 1 });
     if (isStopRequested) capture.stopCapture();
     else onStart?.();
     const audio = await capture.ended;
@@ -145,7 +175,7 @@ export function createIdeaRecorder(
     };
     try {
       const sample = await captureSample(
-        { maximumSeconds: MAXIMUM_IDEA_SECONDS, onEvent },
+        { path: createIdeaAudioPath(), maximumSeconds: MAXIMUM_IDEA_SECONDS, onEvent },
         hasMetronome ? startMetronome : undefined,
       );
       return sample && { sample, metronomeTiming };
@@ -155,7 +185,8 @@ export function createIdeaRecorder(
   }
 
   async function captureDrumSound(): Promise<number[] | undefined> {
-    const sample = await captureSample({ maximumSeconds: MAXIMUM_TEACHING_SECONDS });
+    const path = `${TEMPORARY_DIRECTORY}/idea-${createId()}.wav`;
+    const sample = await captureSample({ path, maximumSeconds: MAXIMUM_TEACHING_SECONDS });
     return (
       sample &&
       learnDrumSound(audioEngine, sample.filePath).finally(() => discardPath(fileSystem, sample.filePath))
@@ -180,9 +211,13 @@ export function createIdeaRecorder(
   return {
     store,
     analyzeRecording,
+    loadDraft,
+    resumeDraft: () => (store.getState().phase === 'idle' ? analyzeRecording() : Promise.resolve()),
     setMode(mode) {
       if (mode === store.getState().mode) return Promise.resolve();
       store.setState({ mode });
+      editedEvents = undefined;
+      saveDraft();
       return analyzeRecording();
     },
     async recordIdea(hasMetronome) {
@@ -202,7 +237,11 @@ export function createIdeaRecorder(
       setRecording({ sample });
       return analyzeRecording();
     },
-    updateIdea: (idea) => store.setState({ idea }),
+    updateIdea(idea) {
+      store.setState({ idea });
+      editedEvents = idea.events;
+      saveDraft();
+    },
     discardIdea: () => setRecording(undefined),
   };
 }

@@ -5,6 +5,7 @@ import { createTestSample } from '../../../../test/support/projectFixtures';
 import { connectInput, connectLoopback, runAudio } from '../../../../test/support/simulatedInput';
 import { createRandomSource } from '../../../core/random';
 import { getFirstPreset } from '../../../instruments/presets/presetCatalog';
+import { removeEvent } from '../../../idea/idea';
 import { getIdeaTiming, quantizeIdea } from '../../../idea/quantizeIdea';
 import { writeAudition } from '../../../idea/writeIdea';
 import { RESERVE_BYTES } from '../../../storage/freeSpace';
@@ -100,4 +101,45 @@ test('a missing file ends in the failed phase', async () => {
   const runtime = await createTestStudio();
   await runtime.ideaRecorder.openSample(createTestSample('Missing'));
   expect(getState(runtime).phase).toBe('failed');
+});
+
+describe('after a restart', () => {
+  async function restartAndResume(runtime: TestRuntime) {
+    await runAudio(runtime, 0.1);
+    const restarted = await runtime.restart();
+    await restarted.ideaRecorder.resumeDraft();
+    return restarted;
+  }
+  const listPitches = (runtime: TestRuntime) => getState(runtime).idea?.events.map((event) => event.row);
+
+  test('an idea that was not accepted is still there', async () => {
+    expect(listPitches(await restartAndResume(await createHummedStudio()))).toEqual(PITCHES);
+  });
+
+  test('the fixes to an idea are still there', async () => {
+    const runtime = await createHummedStudio();
+    runtime.ideaRecorder.updateIdea(removeEvent(getState(runtime).idea!, 0));
+    expect(listPitches(await restartAndResume(runtime))).toEqual(PITCHES.slice(1));
+  });
+
+  test('a recording that was still running is the idea', async () => {
+    const runtime = await createTestStudio();
+    connectInput(runtime, [synthesizeSinging(PITCHES)]);
+    void runtime.ideaRecorder.recordIdea(false);
+    await runAudio(runtime, 3.5);
+    expect(listPitches(await restartAndResume(runtime))?.slice(0, 3)).toEqual(PITCHES.slice(0, 3));
+  });
+
+  test('a discarded idea leaves no recording', async () => {
+    const runtime = await createHummedStudio();
+    runtime.ideaRecorder.discardIdea();
+    const restarted = await restartAndResume(runtime);
+    expect([getState(restarted).recording, listIdeaFiles(restarted)]).toEqual([undefined, []]);
+  });
+
+  test('a damaged draft file loses the fixes and keeps the recording', async () => {
+    const runtime = await createHummedStudio();
+    await runtime.ports.audioEngine.writeTextFileAtomically('idea/draft.json', '{"mode":');
+    expect(listPitches(await restartAndResume(runtime))).toEqual(PITCHES);
+  });
 });
