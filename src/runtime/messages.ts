@@ -1,4 +1,4 @@
-// What the app tells the user: one toast at a time, and failures that stay until they are dismissed.
+// What the app tells the user: one toast at a time, and failures and progress that stay until they are dismissed.
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { UserError } from '../core/errors';
 import { createId } from '../core/ids';
@@ -9,9 +9,11 @@ export type MessageAction = Readonly<{ label: string; run(): void }>;
 /** The interface dismisses a toast after a few seconds. */
 export type Message = Readonly<{
   id: string;
-  kind: 'toast' | 'failure';
+  kind: 'toast' | 'failure' | 'progress';
   text: string;
   action?: MessageAction;
+  /** From 0 to 1, on a progress message. */
+  progress?: number;
 }>;
 
 export type Messages = Readonly<{
@@ -20,6 +22,8 @@ export type Messages = Readonly<{
   showToast(text: string, action?: MessageAction): void;
   /** Replaces the failure with the same id. */
   showFailure(id: string, text: string, action?: MessageAction): void;
+  /** Replaces the progress message with the same id. The caller dismisses it. */
+  showProgress(id: string, text: string, progress: number, action?: MessageAction): void;
   dismiss(id: string): void;
   /** Shows a UserError's message, or fallbackText for any other error. A cancellation shows nothing. */
   reportError(error: unknown, fallbackText?: string): void;
@@ -54,6 +58,8 @@ export function createMessages(): Messages {
     showToast,
     reportError,
     showFailure: (id, text, action) => addMessage({ id, kind: 'failure', text, action }),
+    showProgress: (id, text, progress, action) =>
+      addMessage({ id, kind: 'progress', text, progress, action }),
     dismiss(id) {
       const { messages } = store.getState();
       if (messages.some((message) => message.id === id)) {

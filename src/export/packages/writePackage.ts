@@ -21,7 +21,16 @@ import {
   type Manifest,
 } from './manifest';
 
-export type PackageContext = StorageContext & Readonly<{ zipArchive: ZipArchive }>;
+/** The shares of the progress that writing the documents and staging the audio take. Zipping takes the rest. */
+const DOCUMENTS_SHARE = 0.1;
+const AUDIO_SHARE = 0.6;
+
+export type PackageContext = StorageContext &
+  Readonly<{
+    zipArchive: ZipArchive;
+    /** `progress` is from 0 to 1. Throws a CancelledError once the user has cancelled. */
+    reportProgress(progress: number): void;
+  }>;
 
 type PackageContent = Readonly<{
   fields: Pick<Manifest, 'kind' | 'project' | 'projectPaths'>;
@@ -44,21 +53,25 @@ async function writeJson(
 }
 
 async function stageAudio(
-  { fileSystem }: PackageContext,
+  { fileSystem, reportProgress }: PackageContext,
   directory: string,
   { fields, samples }: PackageContent,
 ): Promise<Pick<Manifest, 'audio' | 'missingAudio'>> {
   const usedPaths = new Set(samples.map((sample) => sample.filePath));
   const files = (await listFiles(fileSystem, AUDIO_DIRECTORY)).filter((file) => usedPaths.has(file.path));
   assertWithinLimits(files, fields.kind === 'backup');
+  const totalBytes = sumFileSizes(files);
   // The staged copies and the archive exist at the same time.
-  await assertFreeSpace(fileSystem, 2 * sumFileSizes(files));
+  await assertFreeSpace(fileSystem, 2 * totalBytes);
   await fileSystem.makeDirectory(`${directory}/${AUDIO_DIRECTORY}`);
   const audio: ListedAudio[] = [];
+  let stagedBytes = 0;
   for (const file of files) {
     await fileSystem.copyFile(file.path, `${directory}/${file.path}`);
     audio.push({ ...file, sha256: await fileSystem.hashFile(`${directory}/${file.path}`) });
     usedPaths.delete(file.path);
+    stagedBytes += file.sizeBytes;
+    reportProgress(DOCUMENTS_SHARE + (AUDIO_SHARE * stagedBytes) / Math.max(1, totalBytes));
   }
   return { audio, missingAudio: [...usedPaths] };
 }
@@ -85,6 +98,7 @@ function writePackage(
     await writeJson(context, `${contentDirectory}/${MANIFEST_PATH}`, manifest);
     assertWithinLimits(await listFiles(fileSystem, contentDirectory), manifest.kind === 'backup');
     await zipArchive.packDirectory(contentDirectory, `${outputDirectory}/${fileName}`);
+    context.reportProgress(1);
     const exportDirectory = `${EXPORTS_DIRECTORY}/${createId()}`;
     await fileSystem.moveFile(outputDirectory, exportDirectory);
     return `${exportDirectory}/${fileName}`;
@@ -112,6 +126,7 @@ export function writeBackupPackage(context: PackageContext, source: BackupSource
       await writeJson(context, `${directory}/${path}`, project);
       projectPaths.push(path);
       samples.push(...project.samples);
+      context.reportProgress((DOCUMENTS_SHARE * projectPaths.length) / source.projectIds.length);
     }
     return { fields: { kind: 'backup', projectPaths }, samples };
   });

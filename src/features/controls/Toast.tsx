@@ -1,4 +1,4 @@
-// Shows the runtime's messages above the bottom bar. A toast leaves by itself; a failure stays until it is dismissed.
+// Shows the runtime's messages above the bottom bar. A toast leaves by itself; a failure or a progress message stays.
 import { useEffect, useId, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create, useStore } from 'zustand';
 import type { Message } from '../../runtime/messages';
 import { useRuntime } from '../../runtime/RuntimeContext';
-import { FORM_ROW_HEIGHT, SPACING } from '../../theme/metrics';
+import { FORM_ROW_HEIGHT, SPACING, UNDERLINE_WIDTH } from '../../theme/metrics';
 import { TIMINGS } from '../../theme/motion';
 import { createThemedStyles } from '../../theme/useColors';
 import { Icon } from './Icon';
@@ -21,8 +21,26 @@ const MAXIMUM_VISIBLE_COUNT = 2;
 /** A modal covers the app's host and brings its own, so only the host that mounted last shows messages. */
 const useHostIds = create<readonly string[]>(() => []);
 
+function ProgressReadout({ label, progress }: Readonly<{ label: string; progress: number }>): ReactElement {
+  const styles = useStyles();
+  const percent = Math.floor(100 * progress);
+  return (
+    <>
+      <View
+        accessible
+        accessibilityRole="progressbar"
+        accessibilityLabel={label}
+        aria-valuetext={`${percent}%`}
+      >
+        <Text variant="value" color="background">{`${percent}%`}</Text>
+      </View>
+      <View style={[styles.progressLine, { width: `${percent}%` }]} />
+    </>
+  );
+}
+
 function Toast({ message }: Readonly<{ message: Message }>): ReactElement {
-  const { id, kind, text, action } = message;
+  const { id, kind, text, action, progress } = message;
   const styles = useStyles();
   const { messages } = useRuntime();
   const opacity = useSharedValue(0);
@@ -31,7 +49,7 @@ function Toast({ message }: Readonly<{ message: Message }>): ReactElement {
   useEffect(() => {
     opacity.set(withTiming(1, TIMINGS.toast));
     AccessibilityInfo.announceForAccessibility(text);
-    if (kind === 'failure') return;
+    if (kind !== 'toast') return;
     const timer = setTimeout(
       () => messages.dismiss(id),
       Math.max(MINIMUM_TOAST_MS, text.length * READING_MS_PER_CHARACTER),
@@ -50,6 +68,7 @@ function Toast({ message }: Readonly<{ message: Message }>): ReactElement {
       <Text color="background" style={styles.text}>
         {text}
       </Text>
+      {progress !== undefined && <ProgressReadout label={text} progress={progress} />}
       <View style={styles.buttons}>
         {action && (
           <Touchable
@@ -63,7 +82,7 @@ function Toast({ message }: Readonly<{ message: Message }>): ReactElement {
             </Text>
           </Touchable>
         )}
-        {(kind === 'failure' || !action) && (
+        {(kind === 'failure' || (kind === 'toast' && !action)) && (
           <Touchable
             accessibilityLabel="Dismiss message"
             pressedColor="textSecondary"
@@ -123,6 +142,13 @@ const useStyles = createThemedStyles((colors) => ({
     outlineColor: colors.background,
   },
   text: { flex: 1, paddingVertical: SPACING.sm },
-  buttons: { flexDirection: 'row' },
+  progressLine: {
+    position: 'absolute',
+    left: 0,
+    bottom: SPACING.xxs,
+    height: UNDERLINE_WIDTH,
+    backgroundColor: colors.background,
+  },
+  buttons: { flexDirection: 'row', minHeight: FORM_ROW_HEIGHT },
   button: { minHeight: FORM_ROW_HEIGHT, paddingHorizontal: SPACING.lg, justifyContent: 'center' },
 }));

@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { listFilePaths, readWholeFile } from '../../../dev/storage/wholeFiles';
-import { createTestRuntime } from '../../../test/support/createTestRuntime';
+import { createTestRuntime, type TestRuntime } from '../../../test/support/createTestRuntime';
 import { exportMix } from '../../../test/support/exportFixtures';
 import {
   changeEntries,
@@ -12,6 +12,7 @@ import {
   exportOpenProject,
   importPackageBytes,
 } from '../../../test/support/packageFixtures';
+import { CancelledError } from '../../core/errors';
 import { updateStep } from '../../project/edits/steps';
 import { PROJECT_FORMAT_VERSION } from '../../project/schema';
 
@@ -191,5 +192,34 @@ describe('a backup', () => {
     const fresh = await createTestRuntime();
     await expect(importPackageBytes(fresh, bytes)).rejects.toThrow('cannot be read');
     expect(listFilePaths(fresh.fileStore)).toEqual([]);
+  });
+});
+
+describe('the progress message', () => {
+  function cancelOnceStarted({ messages }: TestRuntime) {
+    messages.store.subscribe(({ messages: [message] }) => message?.progress && message.action?.run());
+  }
+
+  test('rises to the end of a backup, and then leaves', async () => {
+    const runtime = await createToneStudio();
+    const values: (number | undefined)[] = [];
+    runtime.messages.store.subscribe(({ messages }) => values.push(messages[0]?.progress));
+    await runtime.packages.exportBackup();
+    expect(values).toEqual([0, 0.1, 0.7, 1, undefined]);
+  });
+
+  test('cancels an export, which leaves no file', async () => {
+    const runtime = await createToneStudio();
+    cancelOnceStarted(runtime);
+    await expect(exportOpenProject(runtime)).rejects.toThrow(CancelledError);
+    expect(listFilePaths(runtime.fileStore).filter((path) => /^(exports|temporary)/.test(path))).toEqual([]);
+  });
+
+  test('cancels an import, which adds nothing', async () => {
+    const bytes = await exportOpenProject(await createToneStudio());
+    const fresh = await createTestRuntime();
+    cancelOnceStarted(fresh);
+    await expect(importPackageBytes(fresh, bytes)).rejects.toThrow(CancelledError);
+    expect(listFilePaths(fresh.fileStore).filter((path) => /^(audio|projects)/.test(path))).toEqual([]);
   });
 });

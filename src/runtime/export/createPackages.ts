@@ -1,12 +1,17 @@
 // Project packages and backups: out through the share sheet, in through the picker. An import overwrites nothing.
 import { format } from 'date-fns/format';
 import { findById } from '../../core/arrays';
+import { throwIfCancelled } from '../../core/errors';
 import { getFileName } from '../../core/paths';
 import { createSerialQueue } from '../../core/serialQueue';
 import { formatCount } from '../../core/text';
 import { LIBRARY_PATH } from '../../export/packages/manifest';
 import { withUnpackedPackage, type UnpackedPackage } from '../../export/packages/readPackage';
-import { writeBackupPackage, writeProjectPackage } from '../../export/packages/writePackage';
+import {
+  writeBackupPackage,
+  writeProjectPackage,
+  type PackageContext,
+} from '../../export/packages/writePackage';
 import { mergeItems } from '../../library/edits';
 import { LIBRARY_FORMAT } from '../../library/libraryFormat';
 import { listLibrarySamples } from '../../library/queries';
@@ -24,6 +29,9 @@ import type { Projects } from '../projects/createProjects';
 import type { ServiceContext } from '../ServiceContext';
 
 const PACKAGE_MIME_TYPE = 'application/octet-stream';
+const PROGRESS_MESSAGE_ID = 'package-progress';
+/** Where an import stands once the package is checked. From there it adds documents and cannot be cancelled. */
+const ADDING_PROGRESS = 0.95;
 
 /** `projectIds` are the projects added. `repairs` are sentences for the user. */
 export type PackageImport = Readonly<{
@@ -32,7 +40,10 @@ export type PackageImport = Readonly<{
   repairs: readonly string[];
 }>;
 
-/** The calls reject with a UserError that names the cause; pass them to messages.reportRejection. */
+/**
+ * Each export and import shows a progress message with Cancel. The calls reject with a CancelledError, or with a
+ * UserError that names the cause; pass them to messages.reportRejection.
+ */
 export type Packages = Readonly<{
   /** Both return the package's path. A backup leaves out the projects that cannot be opened, and says so. */
   exportProject(projectId: string): Promise<string>;
@@ -74,8 +85,22 @@ export function createPackages(
   const { filePicker, fileSystem, messages, shareSheet, sweeper, taskRunner } = context;
   const enqueue = createSerialQueue();
 
-  function runProtected<Result>(operation: () => Promise<Result>): Promise<Result> {
-    return sweeper.protectAudio(() => enqueue(operation));
+  function runWithProgress<Result>(
+    text: string,
+    operation: (packageContext: PackageContext) => Promise<Result>,
+  ): Promise<Result> {
+    const controller = new AbortController();
+    const cancel = { label: 'Cancel', run: () => controller.abort() };
+    function reportProgress(progress: number): void {
+      throwIfCancelled(controller.signal);
+      messages.showProgress(PROGRESS_MESSAGE_ID, text, progress, cancel);
+    }
+    return sweeper.protectAudio(() =>
+      enqueue(() => {
+        reportProgress(0);
+        return operation({ ...context, reportProgress }).finally(() => messages.dismiss(PROGRESS_MESSAGE_ID));
+      }),
+    );
   }
 
   async function storePackageAudio(
@@ -155,20 +180,21 @@ export function createPackages(
   }
 
   function importPackage(archivePath: string): Promise<PackageImport> {
-    return runProtected(async () => {
+    return runWithProgress('Checking the package', async (packageContext) => {
       await projects.autosave.flush();
-      return withUnpackedPackage(context, archivePath, (unpacked) =>
-        unpacked.manifest.kind === 'backup' ? restoreBackup(unpacked) : importProject(unpacked),
-      );
+      return withUnpackedPackage(packageContext, archivePath, (unpacked) => {
+        messages.showProgress(PROGRESS_MESSAGE_ID, 'Adding its projects', ADDING_PROGRESS);
+        return unpacked.manifest.kind === 'backup' ? restoreBackup(unpacked) : importProject(unpacked);
+      });
     });
   }
 
-  async function exportBackup(): Promise<string> {
+  async function exportBackup(packageContext: PackageContext): Promise<string> {
     const { summaries } = projects.store.getState();
     const projectIds = summaries.filter((summary) => summary.problem === undefined).map(({ id }) => id);
     const libraryState = library.store.getState();
     const name = `Tactus backup ${format(new Date(), 'yyyy-MM-dd')}`;
-    const path = await writeBackupPackage(context, {
+    const path = await writeBackupPackage(packageContext, {
       name,
       library: libraryState.library,
       projectIds,
@@ -195,9 +221,11 @@ export function createPackages(
   return {
     importPackage,
     importPickedPackage,
-    exportBackup: () => runProtected(exportBackup),
+    exportBackup: () => runWithProgress('Backing up', exportBackup),
     exportProject: (projectId) =>
-      runProtected(async () => writeProjectPackage(context, await projects.readProject(projectId))),
+      runWithProgress('Packing the project', async (packageContext) =>
+        writeProjectPackage(packageContext, await projects.readProject(projectId)),
+      ),
     sendPackage: (path, destination) =>
       destination === 'share'
         ? shareSheet.shareFiles([path], PACKAGE_MIME_TYPE)
