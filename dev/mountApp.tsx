@@ -5,6 +5,7 @@ import type { EdgeInsets } from 'react-native-safe-area-context';
 import { App } from '../App';
 import type { Ports } from '../src/platform/Ports';
 import { createPreviewPorts } from './preview/createPreviewPorts';
+import { followFontSize } from './preview/followFontSize';
 
 const SHORTEST_NOTCHED_PHONE = 740;
 const PORTRAIT_INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
@@ -39,6 +40,7 @@ function suppressStrayClicks(): void {
 export async function mountApp(root: HTMLElement): Promise<void> {
   const ports = await createPreviewPorts();
   suppressStrayClicks();
+  followFontSize();
   AppRegistry.registerComponent('Tactus', () => Preview);
   // react-native-web takes an element where React Native takes a view's number.
   AppRegistry.runApplication('Tactus', { rootTag: root as unknown as RootTag, initialProps: { ports } });

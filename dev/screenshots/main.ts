@@ -1,14 +1,16 @@
-// `npm run -s screenshots -- <outputDirectory> [name filter]`: runs the SCENES of every file in scenes/.
+// `npm run -s screenshots -- <outputDirectory> [name filter] [display...]`: runs the SCENES of every file in scenes/.
 import { mkdirSync, readdirSync } from 'node:fs';
 import path from 'node:path';
+import { GESTURE_HINTS } from '../../src/features/studio/gestureHints';
 import { launchChromium } from '../browser/launchChromium';
-import { openPhone } from '../browser/openPhone';
+import { openPhone, type Phone } from '../browser/openPhone';
 import { servePreview } from '../browser/servePreview';
+import { captureState, DISPLAYS } from './captureState';
 import type { Scene } from './Scene';
 
 const SCENE_DIRECTORY = path.join(__dirname, 'scenes');
-/** Longer than any transition. */
-const SETTLE_MS = 400;
+
+type Options = Readonly<{ outputDirectory: string; displayNames: readonly string[] }>;
 
 async function loadScenes(): Promise<Scene[]> {
   const fileNames = readdirSync(SCENE_DIRECTORY);
@@ -18,32 +20,35 @@ async function loadScenes(): Promise<Scene[]> {
   return modules.flatMap((module) => module.SCENES);
 }
 
-async function runScene(scene: Scene, url: string, outputDirectory: string): Promise<void> {
+async function markHintsSeen(phone: Phone): Promise<void> {
+  const settings = JSON.stringify({ seenHintIds: Object.keys(GESTURE_HINTS) });
+  await phone.page.evaluate((text) => localStorage.setItem('settings', text), settings);
+  await phone.reload();
+}
+
+async function runScene(
+  scene: Scene,
+  url: string,
+  { outputDirectory, displayNames }: Options,
+): Promise<void> {
   const browser = await launchChromium({ microphoneFile: scene.microphoneFile });
   try {
     const phone = await openPhone(browser, url, { deviceScaleFactor: 2, ...scene.options });
-    await scene.run(phone, async (name) => {
-      for (const colorScheme of ['dark', 'light'] as const) {
-        const filePath = path.join(outputDirectory, `${name}-${colorScheme}.png`);
-        await phone.page.emulateMedia({ colorScheme });
-        await phone.page.waitForTimeout(SETTLE_MS);
-        await phone.page.screenshot({ path: filePath });
-        console.info(filePath);
-      }
-    });
+    if (!scene.showsHints) await markHintsSeen(phone);
+    await scene.run(phone, (name) => captureState(phone.page, outputDirectory, name, displayNames));
     await phone.close();
   } finally {
     await browser.close();
   }
 }
 
-async function captureScreenshots(outputDirectory: string, filter: RegExp): Promise<void> {
+async function captureScreenshots(filter: RegExp, options: Options): Promise<void> {
   const scenes = (await loadScenes()).filter((scene) => scene.names.some((name) => filter.test(name)));
   if (scenes.length === 0) throw new Error(`No scene captures a name that matches ${filter}.`);
-  mkdirSync(outputDirectory, { recursive: true });
+  mkdirSync(options.outputDirectory, { recursive: true });
   const server = await servePreview();
   for (const scene of scenes) {
-    await runScene(scene, server.url, outputDirectory).catch((error: unknown) => {
+    await runScene(scene, server.url, options).catch((error: unknown) => {
       console.error(`The scene of ${scene.names.join(', ')} failed:`, error);
       process.exitCode = 1;
     });
@@ -51,9 +56,11 @@ async function captureScreenshots(outputDirectory: string, filter: RegExp): Prom
   await server.close();
 }
 
-const [outputDirectory, filter = ''] = process.argv.slice(2);
-if (outputDirectory) void captureScreenshots(outputDirectory, new RegExp(filter));
+const [outputDirectory, filter = '', ...displayNames] = process.argv.slice(2);
+if (outputDirectory && displayNames.every((name) => name in DISPLAYS))
+  void captureScreenshots(new RegExp(filter), { outputDirectory, displayNames });
 else {
-  console.error('Usage: npm run -s screenshots -- <outputDirectory> [name filter]');
+  console.error('Usage: npm run -s screenshots -- <outputDirectory> [name filter] [display...]');
+  console.error(`Displays: ${Object.keys(DISPLAYS).join(', ')}`);
   process.exitCode = 1;
 }

@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useLayout } from '../features/controls/useLayout';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { ArrangeScreen } from '../screens/ArrangeScreen';
@@ -19,6 +20,7 @@ import { ProjectsScreen } from '../screens/ProjectsScreen';
 import { RecordScreen } from '../screens/RecordScreen';
 import { SampleEditorScreen } from '../screens/SampleEditorScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
+import { TIMINGS } from '../theme/motion';
 import { useColors } from '../theme/useColors';
 import { PauseOnBlur } from './PauseOnBlur';
 import type { StackRoutes, TabRoutes } from './routes';
@@ -29,6 +31,7 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 /** From iOS 26 a swipe anywhere goes back by default, which would take drags from waveforms and curves. */
 const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false } as const;
 const FORM_OPTIONS = { animation: 'slide_from_bottom' } as const;
+const FADE_OPTIONS = { animation: 'fade', animationDuration: TIMINGS.reducedFade.duration } as const;
 /** Only these tabs show note recording, so leaving them ends it. */
 const NOTE_RECORDING_TABS: readonly (keyof TabRoutes)[] = ['Beat', 'Keys'];
 
@@ -37,7 +40,12 @@ function Tabs(): ReactElement {
   const { isLandscape } = useLayout();
   return (
     <Tab.Navigator
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={({ state, navigation }) => (
+        <TabBar
+          selectedIndex={state.index}
+          onSelect={(name) => navigation.navigate(name, undefined, { merge: true })}
+        />
+      )}
       screenListeners={({ route }) => ({
         focus: () => {
           if (!NOTE_RECORDING_TABS.includes(route.name)) performance.stopRecording();
@@ -57,21 +65,23 @@ function Tabs(): ReactElement {
 
 export function RootNavigator(): ReactElement {
   const { background } = useColors();
+  const isMotionReduced = useReducedMotion();
+  const formOptions = isMotionReduced ? FADE_OPTIONS : FORM_OPTIONS;
   return (
     <NavigationContainer
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Navigator screenOptions={{ ...STACK_OPTIONS, ...(isMotionReduced && FADE_OPTIONS) }}>
         <Stack.Screen name="Tabs" component={Tabs} />
-        <Stack.Screen name="NewProject" component={NewProjectScreen} options={FORM_OPTIONS} />
+        <Stack.Screen name="NewProject" component={NewProjectScreen} options={formOptions} />
         <Stack.Screen name="Library" component={LibraryScreen} />
         <Stack.Screen name="SampleEditor" component={SampleEditorScreen} />
         <Stack.Screen name="IdeaRec" component={IdeaRecScreen} />
         <Stack.Screen name="BeatDna" component={BeatDnaScreen} />
         <Stack.Screen name="Effect" component={EffectScreen} />
-        <Stack.Screen name="Export" component={ExportScreen} options={FORM_OPTIONS} />
-        <Stack.Screen name="Settings" component={SettingsScreen} options={FORM_OPTIONS} />
+        <Stack.Screen name="Export" component={ExportScreen} options={formOptions} />
+        <Stack.Screen name="Settings" component={SettingsScreen} options={formOptions} />
         <Stack.Screen name="Record" component={RecordScreen} />
       </Stack.Navigator>
     </NavigationContainer>

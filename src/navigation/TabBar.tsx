@@ -1,10 +1,9 @@
 // The five tabs: a bar at the bottom, or a rail on the left in landscape.
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../features/controls/Icon';
-import { Text } from '../features/controls/Text';
+import { DENSE_TEXT_SCALE, Text } from '../features/controls/Text';
 import { Touchable } from '../features/controls/Touchable';
 import { useLayout } from '../features/controls/useLayout';
 import type { IconName } from '../theme/icons';
@@ -13,6 +12,7 @@ import { createThemedStyles } from '../theme/useColors';
 import type { TabRoutes } from './routes';
 
 const RAIL_WIDTH = 74;
+/** In the order of the navigator's tabs. */
 const TAB_ICONS: Readonly<Record<keyof TabRoutes, IconName>> = {
   Projects: 'projects',
   Beat: 'beat',
@@ -21,7 +21,11 @@ const TAB_ICONS: Readonly<Record<keyof TabRoutes, IconName>> = {
   Mix: 'mix',
 };
 
-export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+const TAB_NAMES = Object.keys(TAB_ICONS) as (keyof TabRoutes)[];
+
+type TabBarProps = Readonly<{ selectedIndex: number; onSelect: (name: keyof TabRoutes) => void }>;
+
+export function TabBar({ selectedIndex, onSelect }: TabBarProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isLandscape } = useLayout();
@@ -33,26 +37,26 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
     : styles.bar;
   return (
     <View accessibilityRole="tablist" style={[placement, { paddingBottom: insets.bottom }]}>
-      {state.routes.map(({ key, name }, index) => {
-        const isSelected = index === state.index;
+      {TAB_NAMES.map((name, index) => {
+        const isSelected = index === selectedIndex;
         const color = isSelected ? 'text' : 'textSecondary';
         return (
           <Touchable
-            key={key}
+            key={name}
             accessibilityRole="tab"
             accessibilityLabel={name}
             aria-selected={isSelected}
             pressedColor="surface"
-            onPress={() => navigation.navigate(name, undefined, { merge: true })}
+            onPress={() => onSelect(name)}
             style={styles.tab}
           >
-            <Icon name={TAB_ICONS[name as keyof TabRoutes]} size={22} color={color} />
+            <Icon name={TAB_ICONS[name]} size={22} color={color} />
             <View style={[styles.label, isSelected && !isLandscape && styles.selectedLabel]}>
               <Text
                 variant="label"
                 weight={isSelected ? 'bold' : undefined}
                 color={color}
-                maxFontSizeMultiplier={1.1}
+                maxFontSizeMultiplier={DENSE_TEXT_SCALE}
                 numberOfLines={1}
               >
                 {name}

@@ -1,5 +1,5 @@
 // The names and parameters of every screen. RootNavigator registers their components.
-import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import { useNavigation, useNavigationState, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ParameterAddress } from '../project/schema';
 import type { EditorTarget } from '../runtime/library/createSampleEditor';
@@ -39,6 +39,11 @@ export function useAppNavigation(): NativeStackNavigationProp<StackRoutes> {
 export function useShowTab(): (name: keyof TabRoutes) => void {
   const navigation = useAppNavigation();
   return (name) => navigation.navigate('Tabs', { screen: name }, { pop: true });
+}
+
+/** For a stacked screen: the index of the tab under it. */
+export function useCoveredTabIndex(): number {
+  return useNavigationState((state) => state.routes[0]?.state?.index ?? 0);
 }
 
 export function useShowPads(): () => void {

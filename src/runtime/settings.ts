@@ -36,6 +36,7 @@ const settingsSchema = z.object({
     .object({ kick: spectrumSchema, snare: spectrumSchema, hihat: spectrumSchema })
     .optional()
     .catch(undefined),
+  seenHintIds: z.array(z.string()).catch([]),
   lastProjectId: z.string().optional().catch(undefined),
 });
 

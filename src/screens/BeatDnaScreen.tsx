@@ -66,6 +66,7 @@ function BeatDnaContent({ navigation }: StackScreenProps<'BeatDna'>): ReactEleme
               {
                 icon: isPlaying ? 'stop' : 'play',
                 label: isPlaying ? 'Stop' : 'Play',
+                isFilled: true,
                 onPress: playback.togglePlayback,
               },
             ]}

@@ -12,7 +12,13 @@ import { ProjectGate } from '../features/studio/ProjectGate';
 import { ProjectSettingsSheet } from '../features/studio/ProjectSettingsSheet';
 import { TransportBar } from '../features/studio/TransportBar';
 import { getEffectName } from '../mixer/parameterGroups';
-import { useAppNavigation, type StackScreenProps } from '../navigation/routes';
+import {
+  useAppNavigation,
+  useCoveredTabIndex,
+  useShowTab,
+  type StackScreenProps,
+} from '../navigation/routes';
+import { TabBar } from '../navigation/TabBar';
 import { setEffectBypass } from '../project/edits/effects';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { SPACING } from '../theme/metrics';
@@ -20,7 +26,11 @@ import { SPACING } from '../theme/metrics';
 function EffectPage({ effectId }: Readonly<{ effectId: string }>): ReactElement | null {
   const { session } = useRuntime();
   const navigation = useAppNavigation();
-  const { isLandscape } = useLayout();
+  const showTab = useShowTab();
+  const tabIndex = useCoveredTabIndex();
+  const { isLandscape, isCompactHeight } = useLayout();
+  // On a low screen the graph needs the tab bar's room.
+  const hasTabBar = !isCompactHeight && !isLandscape;
   const position = useEffectPosition(effectId);
   const [openSheet, setOpenSheet] = useState<'actions' | 'settings'>();
   const closeSheet = (): void => setOpenSheet(undefined);
@@ -34,7 +44,7 @@ function EffectPage({ effectId }: Readonly<{ effectId: string }>): ReactElement 
   const { effect, ownerId, overline } = position;
   const transportBar = <TransportBar onTempoPress={() => setOpenSheet('settings')} />;
   return (
-    <Screen>
+    <Screen isTab={hasTabBar}>
       <TextScaleContext value={INSTRUMENT_TEXT_SCALE}>
         <View style={styles.header}>
           <View style={styles.heading}>
@@ -59,6 +69,7 @@ function EffectPage({ effectId }: Readonly<{ effectId: string }>): ReactElement 
         <EffectEditor effect={effect} ownerId={ownerId} />
         {!isLandscape && transportBar}
       </TextScaleContext>
+      {hasTabBar && <TabBar selectedIndex={tabIndex} onSelect={showTab} />}
       {openSheet === 'actions' && <EffectActionsSheet effectId={effectId} onClose={closeSheet} />}
       {openSheet === 'settings' && <ProjectSettingsSheet onClose={closeSheet} />}
     </Screen>

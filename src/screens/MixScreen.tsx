@@ -55,6 +55,7 @@ function Mixer(): ReactElement {
       title="Mix"
       status={status}
       record={record}
+      hintId="mixer"
       selector={
         isLandscape && (
           <SegmentedControl

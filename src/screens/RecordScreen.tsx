@@ -40,7 +40,7 @@ function RecordContent({ navigation, route }: StackScreenProps<'Record'>): React
       <View style={[styles.fill, isLandscape && styles.sideBySide]}>
         <View style={isLandscape && styles.fill}>
           {header}
-          <InputPanel isRecording={isRecording} />
+          <InputPanel isRecording={isRecording} isFilling={isLandscape} />
         </View>
         <View style={styles.fill}>
           <RecordForm channelId={route.params?.channelId} />

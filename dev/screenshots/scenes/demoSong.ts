@@ -55,6 +55,14 @@ export const SCENES: Scene[] = [
     },
   },
   {
+    names: listNames('hint'),
+    showsHints: true,
+    async run(phone, capture) {
+      await openDemoSong(phone);
+      await captureTabs(phone, capture, 'hint');
+    },
+  },
+  {
     names: ['export-rendering', 'export-failed'],
     async run(phone, capture) {
       await openDemoSong(phone);

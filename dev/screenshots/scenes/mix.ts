@@ -43,17 +43,17 @@ async function addQuickControls(phone: Phone): Promise<void> {
 
 export const SCENES: Scene[] = [
   {
-    names: ['eq', 'effect-picker', 'quick-control-editor', 'mix', 'mix-routing'],
+    names: ['eq', 'quick-control-editor', 'mix', 'mix-routing'],
     async run(phone, capture) {
       await createProject(phone, 'Night Ferry', 92);
       await programBeat(phone);
+      await toggleSteps(phone, 0, []);
       await openMix(phone);
       await addPreset(phone, 'Equalizer', 'Vocal presence');
       await phone.tap('Band 4', 'radio');
       await capture('eq');
       await phone.tap('Back');
       await phone.tap('Add effect');
-      await capture('effect-picker');
       await phone.tap('Compressor');
       await phone.tap('Back');
       await addQuickControls(phone);
@@ -73,6 +73,19 @@ export const SCENES: Scene[] = [
       await phone.tap('Glue strip');
       await phone.tap(/^Glue goes to/);
       await capture('mix-routing');
+    },
+  },
+  {
+    names: ['mix-pattern-channel', 'effect-picker'],
+    async run(phone, capture) {
+      await phone.tap('Open the demo song');
+      await phone.tap('Drums channel');
+      await phone.tap('Level and effects');
+      await phone.waitForText(/^Patterns use their own/);
+      await capture('mix-pattern-channel');
+      await phone.tap('Master strip');
+      await phone.tap('Add effect');
+      await capture('effect-picker');
     },
   },
   {

@@ -2,7 +2,46 @@
 import { createProject, programBeat, toggleSteps } from '../../browser/flows';
 import type { Scene } from '../Scene';
 
+const SCRIPT_NAMES = [
+  '夜のフェリー',
+  'عبّارة الليل',
+  'रात की नौका',
+  'Νυχτερινό πλοίο',
+  '밤의 페리 🌙',
+  'מעבורת לילה',
+  'Ночной паром',
+];
+
 export const SCENES: Scene[] = [
+  {
+    names: ['projects-full', 'new-project-error', 'import-failed'],
+    async run(phone, capture) {
+      for (const name of SCRIPT_NAMES) await createProject(phone, name);
+      await phone.tap('Projects', 'tab');
+      await capture('projects-full');
+      await phone.tap('New project');
+      await phone.tap('Clear name');
+      await capture('new-project-error');
+      await phone.tap('Close');
+      await phone.pickFiles([__filename], () => phone.tap('Import'));
+      await phone.waitForText(/not a Tactus package/);
+      await capture('import-failed');
+    },
+  },
+  {
+    names: ['package-progress'],
+    async run(phone, capture) {
+      await createProject(phone, 'Marigold');
+      await phone.tap('Projects', 'tab');
+      await phone.tap('Actions for Marigold');
+      await phone.find('button', 'Export package').waitFor();
+      // The file worker then hears no request, so the export stays busy.
+      await phone.page.evaluate('Worker.prototype.postMessage = () => undefined');
+      await phone.tap('Export package');
+      await phone.waitForText('Packing the project');
+      await capture('package-progress');
+    },
+  },
   {
     names: ['projects-empty', 'no-project', 'new-project'],
     async run(phone, capture) {

@@ -93,6 +93,7 @@ export function ArrangeView({ automated, onAutomatedShown }: ArrangeViewProps): 
         { icon: 'export', label: 'Export', onPress: () => navigation.navigate('Export') },
       ]}
       menuItems={menuItems}
+      hintId={hasClips ? 'timeline' : undefined}
       record={{ label: 'Record at the playhead', isArmed: false, onPress: openRecord }}
     >
       {isEmpty ? (

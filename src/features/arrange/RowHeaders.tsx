@@ -8,7 +8,7 @@ import { SPACING } from '../../theme/metrics';
 import { LaneHeader } from '../automation/LaneHeader';
 import { Icon } from '../controls/Icon';
 import type { ReadableValue } from '../controls/ReadableValue';
-import { Text } from '../controls/Text';
+import { DENSE_TEXT_SCALE, Text, TextScaleContext } from '../controls/Text';
 import { Touchable } from '../controls/Touchable';
 import { getLanesAction } from './lanesAction';
 import { HEADER_WIDTH, type TimelineFrame } from './timelineGeometry';
@@ -92,17 +92,20 @@ export function RowHeaders({ editor, frame, control, shownTick }: RowHeadersProp
   return (
     <GestureDetector gesture={scroll}>
       <View collapsable={false} style={[styles.column, { top: frame.rowsTop }]}>
-        <Animated.View style={scrollStyle}>
-          {editor.rows.map((row) => (
-            <View key={row.id} style={{ height: row.height }}>
-              {row.kind === 'channel' && <ChannelHeader row={row} editor={editor} margin={frame.margin} />}
-              {row.kind === 'strip' && <StripHeader row={row} editor={editor} margin={frame.margin} />}
-              {row.kind === 'lane' && (
-                <LaneHeader row={row} editor={editor} frame={frame} shownTick={shownTick} />
-              )}
-            </View>
-          ))}
-        </Animated.View>
+        <TextScaleContext value={DENSE_TEXT_SCALE}>
+          {' '}
+          <Animated.View style={scrollStyle}>
+            {editor.rows.map((row) => (
+              <View key={row.id} style={{ height: row.height }}>
+                {row.kind === 'channel' && <ChannelHeader row={row} editor={editor} margin={frame.margin} />}
+                {row.kind === 'strip' && <StripHeader row={row} editor={editor} margin={frame.margin} />}
+                {row.kind === 'lane' && (
+                  <LaneHeader row={row} editor={editor} frame={frame} shownTick={shownTick} />
+                )}
+              </View>
+            ))}
+          </Animated.View>
+        </TextScaleContext>
       </View>
     </GestureDetector>
   );

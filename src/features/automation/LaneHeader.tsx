@@ -50,7 +50,7 @@ export function LaneHeader({ row, editor, frame, shownTick }: LaneHeaderProps): 
         <Text variant="button" weight="medium" numberOfLines={2}>
           {isOfTrack ? `${getOwnerName(project, lane.targetId)} ${name}` : name}
         </Text>
-        <SharedText text={valueText} variant="smallValue" color="textSecondary" />
+        <SharedText text={valueText} variant="scale" color="textSecondary" />
       </Touchable>
       <IconButton
         icon="add"

@@ -7,6 +7,7 @@ import { createThemedStyles } from '../../theme/useColors';
 import type { MenuAction } from '../controls/ActionList';
 import { IconButton } from '../controls/IconButton';
 import { SegmentedControl, type Choice } from '../controls/SegmentedControl';
+import { useTextScale } from '../controls/Text';
 import { TextButton } from '../controls/TextButton';
 import { useLayout } from '../controls/useLayout';
 
@@ -29,7 +30,8 @@ export function BeatSelector<Name extends string>({
 }: BeatSelectorProps<Name>): ReactElement {
   const styles = useStyles();
   const { isLandscape, isCompactWidth } = useLayout();
-  const ShortcutButton = isCompactWidth ? IconButton : TextButton;
+  const textScale = useTextScale();
+  const ShortcutButton = isCompactWidth || textScale > 1 ? IconButton : TextButton;
   return (
     <View style={styles.row}>
       <SegmentedControl label="View" {...views} style={styles.views} />

@@ -3,7 +3,7 @@ import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getStepsPerBar } from '../../core/ticks';
 import { useAppNavigation } from '../../navigation/routes';
-import { findKitOfPad } from '../../project/lookups';
+import { findKitOfPad, isPatternEmpty } from '../../project/lookups';
 import { useSelection } from '../../runtime/RuntimeContext';
 import { SPACING } from '../../theme/metrics';
 import type { MenuAction } from '../controls/ActionList';
@@ -14,6 +14,7 @@ import { AddInstrumentSheet } from '../keys/AddInstrumentSheet';
 import { StudioScreen } from '../studio/StudioScreen';
 import { useNoteRecording } from '../studio/useNoteRecording';
 import { useOpenProject } from '../studio/useOpenProject';
+import { useSelectStripOnFocus } from '../studio/useSelectStripOnFocus';
 import { AddTrackSheet } from './AddTrackSheet';
 import { getBar } from './barLayout';
 import type { BeatViewProps } from './BeatSelector';
@@ -47,6 +48,8 @@ export function StepsView({ selector, menuItems }: BeatViewProps): ReactElement 
   const record = useNoteRecording(
     useTrack(trackId ?? '', (track) => (track.kind === 'instrument' ? track.sourceId : undefined)),
   );
+  useSelectStripOnFocus(useTrack(trackId ?? '', (track) => track.sourceId));
+  const isEmpty = useSelectedPattern(isPatternEmpty);
   const timeSig = useOpenProject((project) => project.timeSig);
   const lengthSteps = useSelectedPattern((pattern) => pattern.lengthSteps);
   const [barIndex, setBarIndex] = useState(0);
@@ -125,6 +128,7 @@ export function StepsView({ selector, menuItems }: BeatViewProps): ReactElement 
       ]}
       selector={selector}
       record={record}
+      hintId={isEmpty ? undefined : 'steps'}
       menuItems={[...menuItems, ...ownMenuItems]}
     >
       {!isLandscape && <View style={styles.patternRow}>{patternSelector}</View>}
@@ -165,6 +169,6 @@ const styles = StyleSheet.create({
   panels: { flex: 1, gap: SPACING.xs, paddingTop: SPACING.xs, paddingBottom: SPACING.xxs },
   landscapePanels: { paddingTop: 0, paddingRight: SPACING.xs },
   columns: { flexDirection: 'row', gap: SPACING.xl },
-  patternColumn: { width: PATTERN_GRID_WIDTH, paddingTop: SPACING.xl, gap: SPACING.xs },
+  patternColumn: { width: PATTERN_GRID_WIDTH, paddingTop: SPACING.xxs, gap: SPACING.xs },
   landscapeFields: { flex: 1.3 },
 });

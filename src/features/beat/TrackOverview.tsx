@@ -14,7 +14,7 @@ import { useRuntime, useSelection } from '../../runtime/RuntimeContext';
 import { CELL_GAP, SPACING } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/useColors';
 import type { ReadableValue } from '../controls/ReadableValue';
-import { Text } from '../controls/Text';
+import { DENSE_TEXT_SCALE, Text } from '../controls/Text';
 import { Touchable } from '../controls/Touchable';
 import { useMeasuredSize } from '../controls/useMeasuredSize';
 import { useOpenProject } from '../studio/useOpenProject';
@@ -84,6 +84,7 @@ const OverviewRow = memo(function OverviewRow({
           weight={isSelected ? 'bold' : 'medium'}
           color={isSelected ? 'background' : 'textSecondary'}
           numberOfLines={1}
+          maxFontSizeMultiplier={DENSE_TEXT_SCALE}
           style={track.muted && styles.mutedName}
         >
           {shortName}

@@ -48,6 +48,7 @@ export function BeatFigure({ project, pattern, size }: BeatFigureProps): ReactEl
             key={index}
             variant="label"
             color="textSecondary"
+            allowFontScaling={false}
             style={[styles.number, { transform: [{ translateX: x }, { translateY: y }] }]}
           >
             {index + 1}

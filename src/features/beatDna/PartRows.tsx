@@ -1,4 +1,4 @@
-// The parts of the previewed beat, one bar at a time. Tapping a row locks it.
+// The parts of the previewed beat, one bar at a time. Each has a lock button, and a tap on its row does the same.
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
@@ -12,14 +12,14 @@ import { CELL_GAP, SPACING } from '../../theme/metrics';
 import { getBar, layOutColumns } from '../beat/barLayout';
 import { TrackStrip } from '../beat/TrackStrip';
 import { usePlayingStep } from '../beat/useBeatData';
-import { Icon } from '../controls/Icon';
 import { AxisRow } from '../controls/PropertyList';
-import { Text } from '../controls/Text';
-import { Touchable } from '../controls/Touchable';
+import { INSTRUMENT_TEXT_SCALE, Text } from '../controls/Text';
+import { ToolButton, ToolRow } from '../controls/ToolButton';
+import { useLayout } from '../controls/useLayout';
 import { useMeasuredSize } from '../controls/useMeasuredSize';
 import type { BeatDna } from './useBeatDna';
 
-const ROW_HEIGHT = 26;
+const ROW_HEIGHT = 18;
 const GROUP_GAP = 4;
 const PART_LABELS: Readonly<Record<PartName, string>> = {
   kick: 'Kick',
@@ -44,6 +44,7 @@ type PartRowsProps = Readonly<{ project: Project; pattern: Pattern; dna: BeatDna
 
 export function PartRows({ project, pattern, dna }: PartRowsProps): ReactElement {
   const [{ width }, handleLayout] = useMeasuredSize();
+  const { margin } = useLayout();
   const [barIndex, setBarIndex] = useState(0);
   const playingStep = usePlayingStep();
   const stepsPerBar = getStepsPerBar(project.timeSig);
@@ -56,59 +57,64 @@ export function PartRows({ project, pattern, dna }: PartRowsProps): ReactElement
   const bar = getBar(project.timeSig, pattern.lengthSteps, barIndex);
   const columns = layOutColumns(width, stepsPerBar, bar.groupSize, GROUP_GAP);
 
+  const parts = PART_NAMES.map((name) => ({
+    name,
+    track: findPartTrack(project, pattern.slot, name) ?? EMPTY_TRACK,
+    isLocked: dna.lockedNames.includes(name),
+  })).filter(
+    ({ name, track, isLocked }) =>
+      name === 'bass' || name in dna.style.drums || isLocked || hasTrackEvents(pattern, track),
+  );
+
   return (
     <>
-      {PART_NAMES.map((name) => {
-        const track = findPartTrack(project, pattern.slot, name) ?? EMPTY_TRACK;
-        const isLocked = dna.lockedNames.includes(name);
-        const isInStyle = name === 'bass' || name in dna.style.drums;
-        if (!isInStyle && !isLocked && !hasTrackEvents(pattern, track)) return null;
-        const label = (
-          <View style={styles.label}>
-            <Text
-              variant="label"
-              weight={isLocked ? 'bold' : undefined}
-              color={isLocked ? 'text' : 'textSecondary'}
-            >
-              {PART_LABELS[name]}
-            </Text>
-            <Icon
-              name={isLocked ? 'locked' : 'unlocked'}
-              size={14}
-              color={isLocked ? 'text' : 'textDisabled'}
+      {parts.map(({ name, track, isLocked }) => (
+        <AxisRow
+          key={name}
+          leading={
+            <View aria-hidden style={styles.label}>
+              <Text
+                variant="label"
+                weight={isLocked ? 'bold' : undefined}
+                color={isLocked ? 'text' : 'textSecondary'}
+                maxFontSizeMultiplier={INSTRUMENT_TEXT_SCALE}
+              >
+                {PART_LABELS[name]}
+              </Text>
+            </View>
+          }
+        >
+          <View onLayout={handleLayout}>
+            <TrackStrip
+              track={track}
+              bar={bar}
+              columns={columns}
+              height={ROW_HEIGHT - CELL_GAP}
+              cellColor={isLocked ? 'surfaceActive' : 'surface'}
+              fillColor="text"
+              playingStep={playingStep}
+              onStepPress={() => dna.toggleLock(name)}
             />
           </View>
-        );
-        return (
-          <Touchable
+        </AxisRow>
+      ))}
+      <ToolRow style={[styles.locks, { marginHorizontal: margin }]}>
+        {parts.map(({ name, isLocked }) => (
+          <ToolButton
             key={name}
-            accessibilityRole="switch"
-            accessibilityLabel={`Lock ${PART_LABELS[name]}`}
-            aria-checked={isLocked}
+            label={`Lock ${PART_LABELS[name]}`}
+            caption={PART_LABELS[name]}
+            icon={isLocked ? 'locked' : 'unlocked'}
+            isLatched={isLocked}
             onPress={() => dna.toggleLock(name)}
-          >
-            <AxisRow leading={label}>
-              <View onLayout={handleLayout} style={styles.strip}>
-                <TrackStrip
-                  track={track}
-                  bar={bar}
-                  columns={columns}
-                  height={ROW_HEIGHT - CELL_GAP}
-                  cellColor={isLocked ? 'surfaceActive' : 'surface'}
-                  fillColor="text"
-                  playingStep={playingStep}
-                  onStepPress={() => dna.toggleLock(name)}
-                />
-              </View>
-            </AxisRow>
-          </Touchable>
-        );
-      })}
+          />
+        ))}
+      </ToolRow>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  label: { height: ROW_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  strip: { pointerEvents: 'none' },
+  label: { height: ROW_HEIGHT, justifyContent: 'center' },
+  locks: { marginTop: SPACING.sm },
 });

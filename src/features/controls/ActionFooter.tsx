@@ -8,7 +8,7 @@ import { BusyBars } from './BusyBars';
 import { Icon } from './Icon';
 import { INSTRUMENT_TEXT_SCALE, Text, TextScaleContext } from './Text';
 import { Touchable } from './Touchable';
-import { useLayout } from './useLayout';
+import { COMPACT_AXIS, useLayout } from './useLayout';
 
 const THICK_RULE_WIDTH = 2.5;
 const RULES_HEIGHT = RULE_WIDTH + SPACING.xxs + THICK_RULE_WIDTH;
@@ -69,7 +69,8 @@ export function ActionFooter({
   secondary,
 }: ActionFooterProps): ReactElement {
   const styles = useStyles();
-  const { axis, margin } = useLayout();
+  const { axis: listAxis, margin } = useLayout();
+  const axis = secondary ? Math.max(listAxis, COMPACT_AXIS) : listAxis;
   const enabledIconColor = isOutlined ? 'text' : 'background';
   const iconColor = isDisabled ? 'textDisabled' : enabledIconColor;
   const isLabelAtMargin = isFullWidth && !secondary;

@@ -2,13 +2,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { IconName } from '../../theme/icons';
 import { RULE_WIDTH, SPACING } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/useColors';
 import { ActionFooter } from './ActionFooter';
 import { Overlay, useOverlay } from './Overlay';
-import { AxisRow } from './PropertyList';
-import { Text } from './Text';
+import { AxisGraphic, AxisRow } from './PropertyList';
+import { HEADING_TEXT_SCALE, Text } from './Text';
 
 const DIALOG_WIDTH = 358;
 
@@ -34,13 +35,19 @@ function Dialog({
 }: DialogProps): ReactElement {
   const styles = useStyles();
   const { progress, dismiss } = useOverlay();
+  const { top, bottom } = useSafeAreaInsets();
   const fade = useAnimatedStyle(() => ({ opacity: progress.get() }));
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, { marginTop: top, marginBottom: bottom }]}>
       <Animated.View role="alertdialog" onAccessibilityEscape={() => dismiss()} style={[styles.dialog, fade]}>
         <ScrollView>
-          <AxisRow leading={graphic}>
-            <Text accessibilityRole="header" variant="action" numberOfLines={3}>
+          <AxisRow leading={<AxisGraphic>{graphic}</AxisGraphic>}>
+            <Text
+              accessibilityRole="header"
+              variant="action"
+              numberOfLines={3}
+              maxFontSizeMultiplier={HEADING_TEXT_SCALE}
+            >
               {title}
             </Text>
             <Text color="textSecondary" style={styles.message}>

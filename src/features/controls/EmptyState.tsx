@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/metrics';
 import { ActionFooter, type ActionFooterProps } from './ActionFooter';
-import { Text } from './Text';
+import { HEADING_TEXT_SCALE, Text, useTextScale } from './Text';
 import { useLayout } from './useLayout';
 
 const MAXIMUM_TEXT_WIDTH = 330;
@@ -19,12 +19,18 @@ type EmptyStateProps = Readonly<{
 
 export function EmptyState({ figure, title, message, action, children }: EmptyStateProps): ReactElement {
   const { isLandscape } = useLayout();
+  const textScale = useTextScale();
   return (
     <>
       <ScrollView contentContainerStyle={[styles.content, isLandscape && styles.sideBySide]}>
         {figure}
         <View style={styles.words}>
-          <Text accessibilityRole="header" variant="title" style={styles.centered}>
+          <Text
+            accessibilityRole="header"
+            variant="title"
+            maxFontSizeMultiplier={Math.min(textScale, HEADING_TEXT_SCALE)}
+            style={styles.centered}
+          >
             {title}
           </Text>
           <Text color="textSecondary" style={styles.centered}>

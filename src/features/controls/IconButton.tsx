@@ -1,9 +1,10 @@
 // A 44-point button that shows only an icon.
 import type { ReactElement } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { type StyleProp, type ViewStyle } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import type { IconName } from '../../theme/icons';
 import { TOUCH_TARGET } from '../../theme/metrics';
+import { createThemedStyles } from '../../theme/useColors';
 import { Icon } from './Icon';
 import { Touchable, type LongPressAction } from './Touchable';
 
@@ -12,6 +13,8 @@ export type IconAction = Readonly<{
   label: string;
   onPress: () => void;
   isDisabled?: boolean;
+  /** Draws a square behind the icon, as for Play on a screen without the TransportBar. */
+  isFilled?: boolean;
 }>;
 
 type IconButtonProps = IconAction &
@@ -22,16 +25,24 @@ export function IconButton({
   label,
   color = 'text',
   size,
+  isFilled,
   style,
   ...props
 }: IconButtonProps): ReactElement {
+  const styles = useStyles();
   return (
-    <Touchable accessibilityLabel={label} style={[styles.button, style]} {...props}>
+    <Touchable
+      accessibilityLabel={label}
+      pressedColor={isFilled ? 'surfaceActive' : undefined}
+      style={[styles.button, isFilled && styles.filled, style]}
+      {...props}
+    >
       <Icon name={icon} size={size} color={props.isDisabled ? 'textDisabled' : color} />
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   button: { width: TOUCH_TARGET, height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
-});
+  filled: { backgroundColor: colors.surfaceRaised },
+}));

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { FORM_ROW_HEIGHT, RULE_WIDTH, SPACING } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/useColors';
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { Text, TextScaleContext } from './Text';
 import { Touchable } from './Touchable';
 import { useLayout } from './useLayout';
 
@@ -29,6 +29,16 @@ export function AxisRow({ leading, tickTop, children }: AxisRowProps): ReactElem
         {tickTop !== undefined && <View style={[styles.tick, { top: tickTop }]} />}
       </View>
       <View style={[styles.content, { paddingRight: margin }]}>{children}</View>
+    </View>
+  );
+}
+
+/** A drawing of at most 76 points left of the axis. It shrinks with the axis, and its text does not scale. */
+export function AxisGraphic({ children }: Readonly<{ children: ReactNode }>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={useLayout().hasLargeText && styles.smallGraphic}>
+      <TextScaleContext value={1}>{children}</TextScaleContext>
     </View>
   );
 }
@@ -83,6 +93,7 @@ type PropertyLinkProps = Readonly<{
 /** A row that shows a value and opens something to change it. */
 export function PropertyLink({ label, value, hint, onPress, isDisabled }: PropertyLinkProps): ReactElement {
   const styles = useStyles();
+  const { hasLargeText } = useLayout();
   return (
     <PropertyRow label={label}>
       <Touchable
@@ -91,19 +102,22 @@ export function PropertyLink({ label, value, hint, onPress, isDisabled }: Proper
         isDisabled={isDisabled}
         style={styles.link}
       >
-        <Text
-          variant="item"
-          color={isDisabled ? 'textDisabled' : 'text'}
-          numberOfLines={2}
-          style={styles.linkValue}
-        >
-          {value}
-        </Text>
-        {hint !== undefined && (
-          <Text variant="label" color="textSecondary">
-            {hint}
+        <View style={[styles.linkWords, !hasLargeText && styles.inlineWords]}>
+          {' '}
+          <Text
+            variant="item"
+            color={isDisabled ? 'textDisabled' : 'text'}
+            numberOfLines={hasLargeText ? undefined : 2}
+            style={!hasLargeText && styles.linkValue}
+          >
+            {value}
           </Text>
-        )}
+          {hint !== undefined && (
+            <Text variant="label" color="textSecondary">
+              {hint}
+            </Text>
+          )}
+        </View>{' '}
         <Icon name="next" size={16} color="textSecondary" />
       </Touchable>
     </PropertyRow>
@@ -111,6 +125,7 @@ export function PropertyLink({ label, value, hint, onPress, isDisabled }: Proper
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  smallGraphic: { transform: [{ scale: 0.66 }], transformOrigin: 'right' },
   list: { flexGrow: 1 },
   axisEnd: { flexGrow: 1, minHeight: SPACING.md, width: RULE_WIDTH, backgroundColor: colors.border },
   row: { flexDirection: 'row' },
@@ -133,5 +148,7 @@ const useStyles = createThemedStyles((colors) => ({
   stackedLabel: { marginTop: SPACING.md },
   value: { minHeight: FORM_ROW_HEIGHT, justifyContent: 'center' },
   link: { minHeight: FORM_ROW_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  linkValue: { flex: 1, paddingVertical: SPACING.sm },
+  linkWords: { flex: 1, paddingVertical: SPACING.sm },
+  inlineWords: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  linkValue: { flex: 1 },
 }));

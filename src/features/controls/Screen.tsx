@@ -2,6 +2,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACING } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/useColors';
 import { useLayout } from './useLayout';
 
@@ -16,7 +17,7 @@ export function Screen({ isTab = false, children }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { isLandscape } = useLayout();
   const padding = {
-    paddingTop: insets.top,
+    paddingTop: isTab ? insets.top : Math.max(insets.top, SPACING.sm),
     paddingRight: insets.right,
     paddingBottom: isTab && !isLandscape ? 0 : insets.bottom,
     paddingLeft: isTab && isLandscape ? 0 : insets.left,

@@ -5,7 +5,7 @@ import { SPACING, TOUCH_TARGET } from '../../theme/metrics';
 import type { TextVariant } from '../../theme/typography';
 import { Icon } from './Icon';
 import { IconButton, type IconAction } from './IconButton';
-import { AxisRow } from './PropertyList';
+import { AxisGraphic, AxisRow } from './PropertyList';
 import { INSTRUMENT_TEXT_SCALE, Text, TextScaleContext } from './Text';
 import { Touchable } from './Touchable';
 import { useLayout } from './useLayout';
@@ -14,6 +14,8 @@ const HEADER_HEIGHT = 73;
 const COMPACT_HEADER_HEIGHT = 56;
 /** The gap between an icon and its button's edge, by which the button overhangs the margin. */
 const ICON_INSET = 10;
+/** Half of what a title's line lacks to be a touch target. */
+const TITLE_OVERLAP = 5;
 
 export type HeadingProps = Readonly<{
   overline?: string;
@@ -38,8 +40,15 @@ function Heading({
   lineCount = 1,
 }: TitleProps): ReactElement {
   const { margin } = useLayout();
+  // A title on one line is large already, and would lose its end if it grew.
   const titleText = (
-    <Text accessibilityRole="header" variant={variant} numberOfLines={lineCount} style={styles.title}>
+    <Text
+      accessibilityRole="header"
+      variant={variant}
+      numberOfLines={lineCount}
+      maxFontSizeMultiplier={lineCount === 1 ? 1 : INSTRUMENT_TEXT_SCALE}
+      style={styles.title}
+    >
       {title}
     </Text>
   );
@@ -48,17 +57,12 @@ function Heading({
       <View style={styles.heading}>
         <View style={styles.lines}>
           {overline !== undefined && (
-            <Text variant="overline" color="textSecondary" numberOfLines={1}>
+            <Text variant="overline" color="textSecondary" numberOfLines={lineCount}>
               {overline}
             </Text>
           )}
           {onTitlePress ? (
-            <Touchable
-              accessibilityLabel={title}
-              onPress={onTitlePress}
-              hitSlop={SPACING.sm}
-              style={styles.titleButton}
-            >
+            <Touchable accessibilityLabel={title} onPress={onTitlePress} style={styles.titleButton}>
               {titleText}
               <Icon name="down" color="textSecondary" />
             </Touchable>
@@ -73,7 +77,12 @@ function Heading({
             status
           )}
         </View>
-        <View style={[styles.actions, { marginRight: -Math.min(margin, ICON_INSET) }]}>
+        <View
+          style={[
+            styles.actions,
+            !actions.at(-1)?.isFilled && { marginRight: -Math.min(margin, ICON_INSET) },
+          ]}
+        >
           {actions.map((action) => (
             <IconButton key={action.label} {...action} />
           ))}
@@ -104,7 +113,11 @@ export function ScreenHeader({
   const minHeight = isCompactHeight ? COMPACT_HEADER_HEIGHT : HEADER_HEIGHT;
   return (
     <View
-      style={[styles.header, { minHeight, paddingHorizontal: margin }, hasPageTitle && styles.largeHeader]}
+      style={[
+        styles.header,
+        { minHeight, paddingHorizontal: margin },
+        isLarge && (hasPageTitle ? styles.largeHeader : styles.listHeader),
+      ]}
     >
       {onBack && (
         <IconButton
@@ -133,8 +146,13 @@ type FormHeaderProps = HeadingProps &
   }>;
 
 export function FormHeader({ graphic, isLarge = false, ...heading }: FormHeaderProps): ReactElement {
+  const leading = (
+    <View style={styles.graphic}>
+      <AxisGraphic>{graphic}</AxisGraphic>
+    </View>
+  );
   return (
-    <AxisRow leading={<View style={styles.graphic}>{graphic}</View>}>
+    <AxisRow leading={leading}>
       <View style={styles.formHeading}>
         <Heading {...heading} variant={isLarge ? 'formTitle' : 'title'} lineCount={2} />
       </View>
@@ -145,6 +163,7 @@ export function FormHeader({ graphic, isLarge = false, ...heading }: FormHeaderP
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   largeHeader: { paddingTop: SPACING.lg, paddingBottom: SPACING.lg },
+  listHeader: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
   back: { marginRight: -SPACING.sm },
   heading: { flex: 1, flexDirection: 'row', alignItems: 'center', minHeight: TOUCH_TARGET },
   lines: { flex: 1 },
@@ -154,6 +173,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     alignSelf: 'flex-start',
     maxWidth: '100%',
+    // The target overlaps the lines above and below, which take no touch.
+    paddingVertical: TITLE_OVERLAP,
+    marginVertical: -TITLE_OVERLAP,
+    zIndex: 1,
     gap: SPACING.xs,
   },
   actions: { flexDirection: 'row' },

@@ -1,7 +1,7 @@
 // A row of words with an underline that slides to the selected one. A long row scrolls.
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View, type LayoutRectangle, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useReducedMotion, withTiming } from 'react-native-reanimated';
 import { SPACING, TOUCH_TARGET, UNDERLINE_WIDTH } from '../../theme/metrics';
 import { TIMINGS } from '../../theme/motion';
 import { createThemedStyles } from '../../theme/useColors';
@@ -50,6 +50,7 @@ export function SegmentedControl<Value extends string | number>({
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const isMotionReduced = useReducedMotion();
   const scrollView = useRef<ScrollView>(null);
   const [{ width }, handleLayout] = useMeasuredSize();
   const [frames, setFrames] = useState<Readonly<Record<string, LayoutRectangle>>>({});
@@ -61,8 +62,11 @@ export function SegmentedControl<Value extends string | number>({
 
   useEffect(() => {
     if (!isOverflowing || !selectedFrame) return;
-    scrollView.current?.scrollTo({ x: Math.max(0, selectedFrame.x + (selectedFrame.width - width) / 2) });
-  }, [isOverflowing, selectedFrame, width]);
+    scrollView.current?.scrollTo({
+      x: Math.max(0, selectedFrame.x + (selectedFrame.width - width) / 2),
+      animated: !isMotionReduced,
+    });
+  }, [isMotionReduced, isOverflowing, selectedFrame, width]);
 
   return (
     <View

@@ -7,7 +7,7 @@ import Svg, { Path } from 'react-native-svg';
 import { RULE_WIDTH, SPACING, TOUCH_TARGET } from '../../theme/metrics';
 import { createThemedStyles, useColors } from '../../theme/useColors';
 import { SharedText } from './SharedText';
-import { Text } from './Text';
+import { Text, useTextScale } from './Text';
 import { NumberEntrySheet } from './TextEntrySheet';
 import { Touchable } from './Touchable';
 import { useMeasuredSize } from './useMeasuredSize';
@@ -41,6 +41,7 @@ export function Slider({ valuePlacement = 'right', caption, style, ...props }: S
   const { definition, label = definition.label, automatedPosition, isDisabled } = props;
   const styles = useStyles();
   const colors = useColors();
+  const valueWidth = VALUE_WIDTH * useTextScale();
   const [isTyping, setIsTyping] = useState(false);
   const [{ width }, handleLayout] = useMeasuredSize();
   const { gesture, position, text, isHeld, originPosition, viewProps } = useParameterControl(props, {
@@ -98,7 +99,7 @@ export function Slider({ valuePlacement = 'right', caption, style, ...props }: S
           accessibilityLabel={`Type ${label}`}
           isDisabled={isDisabled || definition.choices !== undefined}
           onPress={() => setIsTyping(true)}
-          style={styles.value}
+          style={[styles.value, { width: valueWidth }]}
         >
           <SharedText text={text} color={color} align="right" />
         </Touchable>
@@ -146,5 +147,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: DOT_SIZE / 2,
     backgroundColor: colors.accent,
   },
-  value: { width: VALUE_WIDTH, minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  value: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
 }));

@@ -1,16 +1,31 @@
 // Text in one of the theme's styles.
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  StyleSheet,
+  useWindowDimensions,
+  type TextProps as NativeTextProps,
+} from 'react-native';
+import { clampNumber } from '../../core/numbers';
 import type { ColorName } from '../../theme/colors';
 import { FONTS, TEXT_STYLES, type TextVariant } from '../../theme/typography';
 import { useColors } from '../../theme/useColors';
 
 export const FORM_TEXT_SCALE = 2;
+/** For serif headings and names in forms, which are large already. */
+export const HEADING_TEXT_SCALE = 1.5;
 export const INSTRUMENT_TEXT_SCALE = 1.2;
+/** For a name in a column of fixed width. */
+export const DENSE_TEXT_SCALE = 1.1;
 const UNIT_PATTERN = /(\b(?:dBFS|dB|k?Hz)\b|\d (?:ms|st|s)\b)/;
 
 /** The largest system font scale that text below the provider follows. */
 export const TextScaleContext = createContext(FORM_TEXT_SCALE);
+
+/** The factor by which text below the nearest TextScaleContext is drawn larger, for a box that cannot grow with it. */
+export function useTextScale(): number {
+  return clampNumber(useWindowDimensions().fontScale, 1, useContext(TextScaleContext));
+}
 
 type TextProps = NativeTextProps &
   Readonly<{

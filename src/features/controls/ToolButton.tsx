@@ -7,7 +7,7 @@ import { CELL_GAP, RULE_WIDTH, SPACING, TOUCH_TARGET } from '../../theme/metrics
 import { createThemedStyles } from '../../theme/useColors';
 import { BusyBars } from './BusyBars';
 import { Icon } from './Icon';
-import { INSTRUMENT_TEXT_SCALE, Text } from './Text';
+import { DENSE_TEXT_SCALE, INSTRUMENT_TEXT_SCALE, Text } from './Text';
 import { Touchable, type LongPressAction } from './Touchable';
 
 type ToolButtonProps = Readonly<{
@@ -59,7 +59,7 @@ export function ToolButton({
           weight={icon ? undefined : 'medium'}
           color={color}
           numberOfLines={1}
-          maxFontSizeMultiplier={INSTRUMENT_TEXT_SCALE}
+          maxFontSizeMultiplier={icon ? DENSE_TEXT_SCALE : INSTRUMENT_TEXT_SCALE}
         >
           {caption}
         </Text>

@@ -10,7 +10,7 @@ import { ChoiceSheet } from './ChoiceSheet';
 import { Icon } from './Icon';
 import { formatParameterValue } from './parameterText';
 import { SharedText } from './SharedText';
-import { Text } from './Text';
+import { INSTRUMENT_TEXT_SCALE, Text } from './Text';
 import { NumberEntrySheet } from './TextEntrySheet';
 import { useParameterControl, type ParameterControlProps } from './useParameterControl';
 
@@ -64,7 +64,12 @@ export function ValueField({ listedValues, hasDivider, style, ...props }: ValueF
           <Animated.View style={[styles.pressFill, pressStyle]} />
           {hasDivider && <View style={styles.divider} />}
           <View style={styles.words}>
-            <Text variant="label" color="textSecondary" numberOfLines={1}>
+            <Text
+              variant="label"
+              color="textSecondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={INSTRUMENT_TEXT_SCALE}
+            >
               {label}
             </Text>
             <SharedText

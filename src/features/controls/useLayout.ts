@@ -1,17 +1,22 @@
 // The size classes of the window, and the margins that follow from them.
 import { useWindowDimensions } from 'react-native';
 import { SPACING } from '../../theme/metrics';
+import { useTextScale } from './Text';
 
 const REGULAR_WIDTH = 390;
 const REGULAR_HEIGHT = 740;
 const LARGE_FONT_SCALE = 1.3;
+const REGULAR_AXIS = 108;
+export const COMPACT_AXIS = 92;
+/** With the labels above their values, only icons and thumbnails stand left of the axis. */
+const LARGE_TEXT_AXIS = 68;
 
 export type Layout = Readonly<{
   isLandscape: boolean;
   isCompactWidth: boolean;
   /** Also true in landscape. */
   isCompactHeight: boolean;
-  /** Labels then stand above their values. */
+  /** Labels then stand above their values. Never true on an instrument surface, whose text is capped. */
   hasLargeText: boolean;
   margin: number;
   /** The x of the vertical rule that forms hang on. */
@@ -19,15 +24,16 @@ export type Layout = Readonly<{
 }>;
 
 export function useLayout(): Layout {
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const isCompactWidth = width < REGULAR_WIDTH;
-  const hasLargeText = fontScale >= LARGE_FONT_SCALE;
+  const hasLargeText = useTextScale() >= LARGE_FONT_SCALE;
+  const labelledAxis = isCompactWidth ? COMPACT_AXIS : REGULAR_AXIS;
   return {
     isLandscape: width > height,
     isCompactWidth,
     isCompactHeight: height < REGULAR_HEIGHT,
     hasLargeText,
     margin: isCompactWidth ? SPACING.sm : SPACING.lg,
-    axis: isCompactWidth ? 92 : 108,
+    axis: hasLargeText ? LARGE_TEXT_AXIS : labelledAxis,
   };
 }

@@ -27,10 +27,16 @@ type ExportOptionRowsProps = Readonly<{
 export function ExportOptionRows({ options, onChange, isDisabled }: ExportOptionRowsProps): ReactElement {
   const hasArpeggiator = useOpenProject((project) => project.instruments.some(({ arp }) => arp.on));
   const isAudio = options.format === 'wav';
-  const renderSwitch = (option: SwitchOption, label: string, description: string): ReactElement => (
+  const renderSwitch = (
+    option: SwitchOption,
+    label: string,
+    description: string,
+    note?: string,
+  ): ReactElement => (
     <PropertyRow label={label}>
       <Switch
         label={description}
+        note={note}
         value={options[option]}
         onChange={(isOn) => onChange({ [option]: isOn })}
         isDisabled={isDisabled}
@@ -77,7 +83,8 @@ export function ExportOptionRows({ options, onChange, isDisabled }: ExportOption
           {renderSwitch(
             'stems',
             'Stems',
-            options.stems ? 'Without bus and master effects' : 'One file for each track',
+            'One file for each track',
+            options.stems ? 'Without bus and master effects' : undefined,
           )}
           {options.stems && renderSwitch('includesBuses', 'Buses', 'Buses and returns too')}
         </>

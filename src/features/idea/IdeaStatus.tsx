@@ -40,7 +40,7 @@ const MODE_TEXTS: Readonly<
 function describeStatus({ phase, mode, idea }: IdeaRecorderState): string {
   if (phase === 'ready' && idea) {
     const seconds = getIdeaSeconds(idea.sample.durationMs).toFixed(1);
-    return `${formatCount(idea.events.length, MODE_TEXTS[mode].noun)} found · ${seconds} seconds`;
+    return `${formatCount(idea.events.length, MODE_TEXTS[mode].noun)} found · ${seconds} s`;
   }
   if (phase === 'analyzing') return 'Working it out';
   return phase === 'recording' || phase === 'teaching' ? 'Listening' : 'Voice to pattern';
@@ -66,6 +66,7 @@ export function IdeaHeader({
           {
             icon: isPlaying ? 'stop' : 'play',
             label: isPlaying ? 'Stop' : 'Play',
+            isFilled: true,
             onPress: playback.togglePlayback,
           },
         ]

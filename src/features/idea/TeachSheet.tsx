@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { DRUM_LABELS, type DrumLabel, type TaughtSounds } from '../../transcription/classifyHits';
 import { BottomSheet, type SheetFooter } from '../controls/BottomSheet';
+import { Icon } from '../controls/Icon';
 import { PropertyRow } from '../controls/PropertyList';
 import { Text } from '../controls/Text';
 import { useIdeaRecorder } from './useIdeaDraft';
@@ -67,6 +68,7 @@ export function TeachSheet({ onClose }: Readonly<{ onClose: () => void }>): Reac
       overline="Idea Rec"
       title="Your sounds"
       status={isTaught ? 'Using your sounds' : 'Teach it in three recordings'}
+      graphic={<Icon name="microphone" size={48} />}
       footer={getFooter()}
       onClose={onClose}
     >

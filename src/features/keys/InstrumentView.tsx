@@ -11,6 +11,7 @@ import { SegmentedControl } from '../controls/SegmentedControl';
 import { RenameSheet } from '../controls/TextEntrySheet';
 import { StudioScreen } from '../studio/StudioScreen';
 import { useNoteRecording } from '../studio/useNoteRecording';
+import { useSelectStripOnFocus } from '../studio/useSelectStripOnFocus';
 import { useUndoToast } from '../studio/useUndoToast';
 import { HybridSideSheet } from './HybridSideSheet';
 import { KnobGrid } from './KnobGrid';
@@ -43,6 +44,7 @@ export function InstrumentView({ instrument, selector }: InstrumentViewProps): R
   const { session } = useRuntime();
   const showUndoToast = useUndoToast();
   const record = useNoteRecording(instrument.id);
+  useSelectStripOnFocus(instrument.id);
   const { presets, preset, isEdited, selectPreset, selectAdjacentPreset } = useInstrumentPresets(instrument);
   const [sheet, setSheet] = useState<OpenSheet>();
   const closeSheet = (): void => setSheet(undefined);
@@ -86,6 +88,7 @@ export function InstrumentView({ instrument, selector }: InstrumentViewProps): R
       title={preset?.name ?? instrument.name}
       status={presetStatus ?? 'Not saved as a preset'}
       onTitlePress={() => setSheet({ kind: 'presets' })}
+      hintId="knobs"
       actions={[{ icon: 'next', label: 'Next preset', onPress: () => selectAdjacentPreset(1) }]}
       menuItems={[
         { icon: 'back', label: 'Previous preset', onPress: () => selectAdjacentPreset(-1) },

@@ -10,6 +10,7 @@ import { SourceWaveform } from '../beat/SourceWaveform';
 import { ChoiceSheet } from '../controls/ChoiceSheet';
 import { StudioScreen } from '../studio/StudioScreen';
 import { useNoteRecording } from '../studio/useNoteRecording';
+import { useSelectStripOnFocus } from '../studio/useSelectStripOnFocus';
 import { useDerivedProjectData, useOpenProject } from '../studio/useOpenProject';
 import { KnobGrid } from './KnobGrid';
 import { PlayingSurface } from './PlayingSurface';
@@ -21,6 +22,7 @@ export function PadView({ padId, selector }: Readonly<{ padId: string; selector:
   const styles = useStyles();
   const { session } = useRuntime();
   const record = useNoteRecording(padId);
+  useSelectStripOnFocus(padId);
   const name = useOpenProject((project) => getSourceName(project, padId));
   const choices = useDerivedProjectData((project) =>
     (findKitOfPad(project, padId)?.pads ?? [])

@@ -6,9 +6,10 @@ import { getSynthPart } from '../../instruments/synthParts';
 import { SPACING, TOUCH_TARGET } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/useColors';
 import { IconButton } from '../controls/IconButton';
-import { AxisRow } from '../controls/PropertyList';
+import { AxisGraphic, AxisRow } from '../controls/PropertyList';
 import { Text } from '../controls/Text';
 import { Touchable } from '../controls/Touchable';
+import { useLayout } from '../controls/useLayout';
 import { SoundThumbnail } from './SoundCanvas';
 import { drawEnvelope } from './soundDrawings';
 
@@ -30,17 +31,21 @@ export function PresetRow({
   onShowActions,
 }: PresetRowProps): ReactElement {
   const styles = useStyles();
+  const { hasLargeText } = useLayout();
   const color = isSelected ? 'background' : 'text';
   const tags = isSelected && isEdited ? 'Edited' : preset.tags.join(' · ');
   const { values } = getSynthPart(preset.sound);
   const envelope = (
     <View style={styles.row}>
-      <SoundThumbnail
-        width={76}
-        height={32}
-        draw={(frame) => drawEnvelope(frame, values)}
-        isInverted={isSelected}
-      />
+      <AxisGraphic>
+        {' '}
+        <SoundThumbnail
+          width={76}
+          height={32}
+          draw={(frame) => drawEnvelope(frame, values)}
+          isInverted={isSelected}
+        />
+      </AxisGraphic>
     </View>
   );
   return (
@@ -55,11 +60,15 @@ export function PresetRow({
         style={isSelected && styles.selected}
       >
         <AxisRow leading={envelope}>
-          <View style={[styles.row, onShowActions && styles.rowWithActions]}>
-            <Text variant="item" color={color} style={styles.name}>
+          <View style={[hasLargeText ? styles.stack : styles.row, onShowActions && styles.rowWithActions]}>
+            <Text variant="item" color={color} style={!hasLargeText && styles.name}>
               {preset.name}
             </Text>
-            <Text variant="button" color={isSelected ? color : 'textSecondary'} style={styles.tags}>
+            <Text
+              variant="button"
+              color={isSelected ? color : 'textSecondary'}
+              style={!hasLargeText && styles.tags}
+            >
               {tags}
             </Text>
           </View>
@@ -81,6 +90,7 @@ export function PresetRow({
 const useStyles = createThemedStyles((colors) => ({
   selected: { backgroundColor: colors.text },
   row: { minHeight: ROW_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  stack: { paddingVertical: SPACING.sm },
   rowWithActions: { paddingRight: SPACING.xxl + SPACING.sm },
   name: { flex: 1 },
   tags: { maxWidth: '50%', textAlign: 'right' },

@@ -23,6 +23,7 @@ import { ValueField } from '../controls/ValueField';
 import { AddInstrumentSheet } from '../keys/AddInstrumentSheet';
 import { StudioScreen } from '../studio/StudioScreen';
 import { useNoteRecording } from '../studio/useNoteRecording';
+import { useSelectStripOnFocus } from '../studio/useSelectStripOnFocus';
 import { useOpenProject } from '../studio/useOpenProject';
 import { SNAP_TICKS } from './noteChanges';
 import { NoteEditSheet } from './NoteEditSheet';
@@ -60,6 +61,7 @@ function TrackNotes({
   const { session } = useRuntime();
   const { isLandscape, margin } = useLayout();
   const record = useNoteRecording(track.sourceId);
+  useSelectStripOnFocus(track.sourceId);
   const trackName = useOpenProject((project) => getTrackName(project, track));
   const [tool, setTool] = useState<RollTool>('draw');
   const [isEditing, setIsEditing] = useState(false);
@@ -93,6 +95,7 @@ function TrackNotes({
       selector={selector}
       menuItems={[...menuItems, ...ownMenuItems]}
       record={record}
+      hintId={editor.shownNotes.length > 0 ? 'notes' : undefined}
     >
       <View style={[styles.content, isLandscape && styles.landscapeContent]}>
         <PianoRoll pattern={pattern} track={track} tool={tool} editor={editor} />

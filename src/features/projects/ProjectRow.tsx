@@ -10,7 +10,7 @@ import { BusyBars } from '../controls/BusyBars';
 import { Icon } from '../controls/Icon';
 import { IconButton } from '../controls/IconButton';
 import { AxisRow } from '../controls/PropertyList';
-import { Text } from '../controls/Text';
+import { HEADING_TEXT_SCALE, Text } from '../controls/Text';
 import { Touchable } from '../controls/Touchable';
 import { useLayout } from '../controls/useLayout';
 import { useBarRatio, usePlayback, usePlayhead } from '../studio/Playhead';
@@ -100,6 +100,7 @@ export function ProjectRow({ summary, isBusy, onOpen, onShowActions }: ProjectRo
               variant="name"
               color={problem ? 'textSecondary' : 'text'}
               numberOfLines={2}
+              maxFontSizeMultiplier={HEADING_TEXT_SCALE}
               style={styles.name}
             >
               {name}

@@ -124,7 +124,13 @@ function Meter({ levels: { meter }, x, top, width, colors, font }: MeterProps): 
   );
 }
 
-export function InputPanel({ isRecording }: Readonly<{ isRecording: boolean }>): ReactElement {
+type InputPanelProps = Readonly<{
+  isRecording: boolean;
+  /** The waveform then takes the height that is left. */
+  isFilling?: boolean;
+}>;
+
+export function InputPanel({ isRecording, isFilling }: InputPanelProps): ReactElement {
   const colors = useColors();
   const levels = useInputLevels();
   const font = useSkiaFont('mono', 10);
@@ -135,21 +141,21 @@ export function InputPanel({ isRecording }: Readonly<{ isRecording: boolean }>):
       accessible
       accessibilityRole="image"
       accessibilityLabel="Input level"
-      style={{ height: waveformHeight + METER_AREA_HEIGHT }}
+      style={{ minHeight: waveformHeight + METER_AREA_HEIGHT, flexGrow: isFilling ? 1 : 0 }}
     >
-      {({ width }) => (
+      {({ width, height }) => (
         <>
           <LiveWaveform
             levels={levels}
             width={width}
-            height={waveformHeight}
+            height={height - METER_AREA_HEIGHT}
             colors={colors}
             isRecording={isRecording}
           />
           <Meter
             levels={levels}
             x={margin}
-            top={waveformHeight + METER_GAP}
+            top={height - METER_AREA_HEIGHT + METER_GAP}
             width={width - 2 * margin}
             colors={colors}
             font={font}

@@ -1,6 +1,6 @@
 // What a screen that listens shows while the microphone permission is denied.
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { ICONS } from '../../theme/icons';
@@ -8,7 +8,7 @@ import { FORM_ROW_HEIGHT, SPACING } from '../../theme/metrics';
 import { useColors } from '../../theme/useColors';
 import { ActionFooter } from '../controls/ActionFooter';
 import { PropertyList, PropertyRow } from '../controls/PropertyList';
-import { Text } from '../controls/Text';
+import { HEADING_TEXT_SCALE, Text } from '../controls/Text';
 import { useLayout } from '../controls/useLayout';
 
 const FIGURE_SIZE = 210;
@@ -26,7 +26,8 @@ const TICK_PATH = Array.from({ length: TICK_COUNT }, (_, index) => {
 
 function Figure(): ReactElement {
   const colors = useColors();
-  const size = useLayout().isCompactHeight ? COMPACT_FIGURE_SIZE : FIGURE_SIZE;
+  const { isCompactHeight, hasLargeText } = useLayout();
+  const size = isCompactHeight || hasLargeText ? COMPACT_FIGURE_SIZE : FIGURE_SIZE;
   return (
     <Svg width={size} height={size} viewBox="-105 -105 210 210" aria-hidden>
       <Path d={TICK_PATH} stroke={colors.textDisabled} />
@@ -40,35 +41,49 @@ function Figure(): ReactElement {
 
 export function MicrophoneDenied({ onDismiss }: Readonly<{ onDismiss: () => void }>): ReactElement {
   const { audioInput } = useRuntime().ports;
+  const { isLandscape } = useLayout();
+  const explanation = (
+    <View style={styles.explanation}>
+      <Figure />
+      <Text
+        accessibilityRole="header"
+        variant="title"
+        maxFontSizeMultiplier={HEADING_TEXT_SCALE}
+        style={styles.centered}
+      >
+        The microphone is off
+      </Text>
+      <Text color="textSecondary" style={styles.centered}>
+        Tactus needs it to record takes, pads and ideas. Recordings stay on this phone.
+      </Text>
+    </View>
+  );
   return (
-    <>
-      <PropertyList>
-        <View style={styles.explanation}>
-          <Figure />
-          <Text accessibilityRole="header" variant="title" style={styles.centered}>
-            The microphone is off
-          </Text>
-          <Text color="textSecondary" style={styles.centered}>
-            Tactus needs it to record takes, pads and ideas. Recordings stay on this phone.
-          </Text>
-        </View>
-        {STEPS.map((step, index) => (
-          <PropertyRow key={step} label={String(index + 1)}>
-            <Text variant="item">{step}</Text>
-          </PropertyRow>
-        ))}
-      </PropertyList>
-      <ActionFooter
-        label="Open settings"
-        note="Your project is saved"
-        onPress={audioInput.openSystemSettings}
-        secondary={{ label: 'Not now', icon: 'close', onPress: onDismiss }}
-      />
-    </>
+    <View style={[styles.fill, isLandscape && styles.sideBySide]}>
+      {isLandscape && <ScrollView style={styles.fill}>{explanation}</ScrollView>}
+      <View style={styles.fill}>
+        <PropertyList>
+          {!isLandscape && explanation}
+          {STEPS.map((step, index) => (
+            <PropertyRow key={step} label={String(index + 1)}>
+              <Text variant="item">{step}</Text>
+            </PropertyRow>
+          ))}
+        </PropertyList>
+        <ActionFooter
+          label="Open settings"
+          note="Your project is saved"
+          onPress={audioInput.openSystemSettings}
+          secondary={{ label: 'Not now', icon: 'close', onPress: onDismiss }}
+        />
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  sideBySide: { flexDirection: 'row' },
   explanation: {
     flexGrow: 20,
     alignItems: 'center',

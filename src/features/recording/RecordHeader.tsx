@@ -1,7 +1,7 @@
 // The Record screen's heading, with the state of the input and the time of the take.
 import type { ReactElement } from 'react';
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useDerivedValue, useFrameCallback, useSharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { getTicksPerBar } from '../../core/ticks';
@@ -11,7 +11,7 @@ import { SPACING } from '../../theme/metrics';
 import { Icon } from '../controls/Icon';
 import { ScreenHeader } from '../controls/ScreenHeader';
 import { SharedText } from '../controls/SharedText';
-import { Text } from '../controls/Text';
+import { Text, TextScaleContext } from '../controls/Text';
 import { useLayout } from '../controls/useLayout';
 import { usePlayback, usePlayhead } from '../studio/Playhead';
 import { useOpenProject } from '../studio/useOpenProject';
@@ -70,8 +70,11 @@ export function RecordHeader({ onBack }: Readonly<{ onBack: () => void }>): Reac
   const projectName = useOpenProject((project) => project.name);
   const isDenied = useInput((state) => state.status === 'denied');
   const { text, isLive } = useStatusText();
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(text);
+  }, [text]);
   const status = (
-    <View accessibilityLiveRegion="polite" style={styles.status}>
+    <View style={styles.status}>
       {isLive && <Icon name="record" size={11} color="accent" />}
       <Text variant="label" color={isLive ? 'accent' : 'textSecondary'} numberOfLines={1}>
         {text}
@@ -81,7 +84,7 @@ export function RecordHeader({ onBack }: Readonly<{ onBack: () => void }>): Reac
   return (
     <View>
       <ScreenHeader overline={projectName} title="Record" status={status} onBack={onBack} />
-      {!isDenied && <TakeClock />}
+      <TextScaleContext value={1}>{!isDenied && <TakeClock />}</TextScaleContext>
     </View>
   );
 }

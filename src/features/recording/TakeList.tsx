@@ -36,12 +36,17 @@ function TakeRow({
   ...list
 }: TakeListProps & Readonly<{ take: Take; sample: Sample }>): ReactElement {
   const styles = useStyles();
-  const { axis } = useLayout();
+  const { axis, hasLargeText } = useLayout();
   const [isEditing, setIsEditing] = useState(false);
   const peaks = useSamplePeaks(sample, PEAK_COUNT);
   const isSelected = take.id === list.selectedTakeId;
   const isPlaying = take.id === list.playingTakeId;
   const duration = formatDuration(Math.max(0, sample.durationMs - take.offsetMs) / 1000);
+  const name = (
+    <Text variant="label" color="textSecondary" numberOfLines={2} style={!hasLargeText && styles.name}>
+      {sample.name}
+    </Text>
+  );
   const playButton = (
     <Touchable
       accessibilityLabel={`${isPlaying ? 'Stop' : 'Play'} ${sample.name}`}
@@ -50,13 +55,12 @@ function TakeRow({
       style={[styles.play, { width: axis - SPACING.md }]}
     >
       <Icon name={isPlaying ? 'stop' : 'play'} size={16} color={list.isDisabled ? 'textDisabled' : 'text'} />
-      <Text variant="label" color="textSecondary" numberOfLines={2} style={styles.name}>
-        {sample.name}
-      </Text>
+      {!hasLargeText && name}
     </Touchable>
   );
   return (
     <AxisRow leading={playButton} tickTop={FORM_ROW_HEIGHT / 2}>
+      {hasLargeText && name}
       <View style={styles.row}>
         <Touchable
           accessibilityRole="radio"

@@ -1,5 +1,6 @@
 // One take's name, timing and deletion.
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { defineInteger } from '../../core/parameterBuilders';
 import { useAppNavigation } from '../../navigation/routes';
 import type { Sample, Take } from '../../project/schema';
@@ -12,10 +13,13 @@ import { PropertyBreak, PropertyLink, PropertyRow } from '../controls/PropertyLi
 import { Slider } from '../controls/Slider';
 import { Text } from '../controls/Text';
 import { RenameSheet } from '../controls/TextEntrySheet';
+import { Waveform } from '../controls/Waveform';
 import { useEditHandlers } from '../studio/useEditHandlers';
 import { formatPosition } from '../studio/TransportPosition';
 import { useOpenProject } from '../studio/useOpenProject';
+import { useSamplePeaks } from '../studio/useSamplePeaks';
 
+const PEAK_COUNT = 48;
 const TIMING = defineInteger('timing', 'Timing', 'ms', [-300, 300], 0);
 
 type TakeSheetProps = Readonly<{ take: Take; sample: Sample; onClose: () => void }>;
@@ -25,6 +29,7 @@ export function TakeSheet({ take, sample, onClose }: TakeSheetProps): ReactEleme
   const navigation = useAppNavigation();
   const getEditHandlers = useEditHandlers();
   const timeSig = useOpenProject((project) => project.timeSig);
+  const peaks = useSamplePeaks(sample, PEAK_COUNT);
   const [initialOffsetMs] = useState(take.offsetMs);
   const [isRenaming, setIsRenaming] = useState(false);
 
@@ -46,6 +51,7 @@ export function TakeSheet({ take, sample, onClose }: TakeSheetProps): ReactEleme
       overline="Take"
       title={sample.name}
       status={`Recorded at ${formatPosition(take.startTick, timeSig)}`}
+      graphic={<Waveform peaks={peaks} color="text" style={styles.waveform} />}
       footer={{
         label: 'Done',
         note: 'The recording is untouched',
@@ -89,3 +95,5 @@ export function TakeSheet({ take, sample, onClose }: TakeSheetProps): ReactEleme
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({ waveform: { width: 68, height: 44 } });

@@ -28,7 +28,8 @@ function buildDialPath(center: number, radius: number): string {
 
 export function BarFigure(): ReactElement {
   const colors = useColors();
-  const markSize = useLayout().isCompactHeight ? 140 : 240;
+  const { isCompactHeight, hasLargeText } = useLayout();
+  const markSize = isCompactHeight || hasLargeText ? 140 : 240;
   const size = markSize + 2 * DIAL_MARGIN;
   return (
     <View aria-hidden style={[styles.figure, { width: size, height: size }]}>

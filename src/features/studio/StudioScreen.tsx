@@ -3,7 +3,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../navigation/routes';
 import { useRuntime, useSession } from '../../runtime/RuntimeContext';
-import { SPACING } from '../../theme/metrics';
+import { CELL_GAP, SPACING, TOUCH_TARGET } from '../../theme/metrics';
 import { MenuSheet, type MenuAction } from '../controls/ActionList';
 import { IconButton, type IconAction } from '../controls/IconButton';
 import { Screen } from '../controls/Screen';
@@ -11,6 +11,8 @@ import { ScreenHeader, type HeadingProps } from '../controls/ScreenHeader';
 import { INSTRUMENT_TEXT_SCALE, Text, TextScaleContext } from '../controls/Text';
 import { Touchable } from '../controls/Touchable';
 import { useLayout } from '../controls/useLayout';
+import { GestureHint } from './GestureHint';
+import type { GestureHintId } from './gestureHints';
 import { OpenProjectThumbnail } from './OpenProjectThumbnail';
 import { ProjectSettingsSheet } from './ProjectSettingsSheet';
 import { TransportBar, type RecordAction } from './TransportBar';
@@ -19,6 +21,8 @@ import { useOpenProject } from './useOpenProject';
 const MAXIMUM_HEADER_ACTIONS = 2;
 /** Room for the three Beat views, which a long title must leave. */
 const LANDSCAPE_SELECTOR_WIDTH = 140;
+/** In characters. */
+const LONGEST_LANDSCAPE_TITLE = 9;
 
 export type StudioScreenProps = Omit<HeadingProps, 'overline'> &
   Readonly<{
@@ -28,6 +32,8 @@ export type StudioScreenProps = Omit<HeadingProps, 'overline'> &
     selector?: ReactNode;
     /** Without it the TransportBar has no record button. */
     record?: RecordAction;
+    /** Shown once. Pass it from the moment that there is something to try its gestures on. */
+    hintId?: GestureHintId;
     /** Fills the space above the TransportBar, with no margin. */
     children?: ReactNode;
   }>;
@@ -71,6 +77,30 @@ function StudioMenu({ title, items, onOpenSettings, onClose }: StudioMenuProps):
   );
 }
 
+type LandscapeTitleProps = Readonly<{ overline: string; title: string; onPress: () => void }>;
+
+/** It has about 100 points beside a selector, so a longer title is set smaller, on two lines. */
+function LandscapeTitle({ overline, title, onPress }: LandscapeTitleProps): ReactElement {
+  const isLong = title.length > LONGEST_LANDSCAPE_TITLE;
+  return (
+    <Touchable accessibilityLabel={title} onPress={onPress} style={styles.landscapeTitle}>
+      <TextScaleContext value={1}>
+        <Text variant="button" weight="medium" color="textSecondary" numberOfLines={1}>
+          {overline}
+        </Text>
+        <Text
+          accessibilityRole="header"
+          variant={isLong ? 'smallName' : 'name'}
+          numberOfLines={2}
+          style={isLong && styles.longTitle}
+        >
+          {title}
+        </Text>
+      </TextScaleContext>
+    </Touchable>
+  );
+}
+
 export function StudioScreen({
   title,
   status,
@@ -79,6 +109,7 @@ export function StudioScreen({
   menuItems = [],
   selector,
   record,
+  hintId,
   children,
 }: StudioScreenProps): ReactElement {
   const { isLandscape, isCompactHeight, margin } = useLayout();
@@ -102,19 +133,12 @@ export function StudioScreen({
 
   const landscapeHeader = (
     <View style={[styles.landscapeHeader, { paddingLeft: margin }]}>
-      <Touchable
-        accessibilityLabel={title}
+      <LandscapeTitle
+        overline={armedStatus ?? projectName}
+        title={title}
         onPress={onTitlePress ?? menuAction.onPress}
-        style={styles.landscapeTitle}
-      >
-        <Text variant="overline" color="textSecondary" numberOfLines={1}>
-          {armedStatus ?? projectName}
-        </Text>
-        <Text accessibilityRole="header" variant="name" numberOfLines={1}>
-          {title}
-        </Text>
-      </Touchable>
-      <View style={styles.landscapeSelector}>{selector}</View>
+      />
+      <View style={[styles.fill, !!selector && styles.landscapeSelector]}>{selector}</View>
       <IconButton {...menuAction} />
       {transportBar}
     </View>
@@ -141,8 +165,9 @@ export function StudioScreen({
     <Screen isTab>
       <TextScaleContext value={INSTRUMENT_TEXT_SCALE}>
         {isLandscape ? landscapeHeader : portraitHeader}
-        <View style={styles.content}>{children}</View>
+        <View style={styles.fill}>{children}</View>
         {!isLandscape && transportBar}
+        {hintId && !record?.isArmed && <GestureHint id={hintId} />}
       </TextScaleContext>
       {openSheet === 'menu' && (
         <StudioMenu
@@ -159,8 +184,14 @@ export function StudioScreen({
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1 },
-  landscapeHeader: { flexDirection: 'row', alignItems: 'center' },
-  landscapeTitle: { flexShrink: 1, maxWidth: '20%', marginRight: SPACING.md },
-  landscapeSelector: { flex: 1, minWidth: LANDSCAPE_SELECTOR_WIDTH },
+  fill: { flex: 1 },
+  landscapeHeader: { flexDirection: 'row', alignItems: 'center', marginBottom: CELL_GAP },
+  landscapeTitle: {
+    flexShrink: 1,
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+    marginRight: SPACING.sm,
+  },
+  longTitle: { lineHeight: 19 },
+  landscapeSelector: { minWidth: LANDSCAPE_SELECTOR_WIDTH },
 });

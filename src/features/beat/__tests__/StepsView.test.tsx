@@ -2,6 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import { createTestStudio } from '../../../../test/support/createTestRuntime';
 import { advanceTime, performAction, press, renderApp } from '../../../../test/support/renderApp';
 
+const HINT_AND_AUTOSAVE_MS = 8000;
+
 async function renderBeat(engine = 'silent') {
   const runtime = await createTestStudio({ engine });
   const view = await renderApp(runtime);
@@ -18,7 +20,7 @@ test('playback moves the position and causes no React commit', async () => {
     }
   };
   await performAction(/, step 1, /, 'activate');
-  await advanceTime(5000);
+  await advanceTime(HINT_AND_AUTOSAVE_MS);
   await press('Play');
   await playFor(3);
   const readPosition = () =>
@@ -74,4 +76,24 @@ test('removing every track offers to add one', async () => {
   await press(/^Tracks, /);
   for (let count = getPattern().tracks.length; count > 0; count -= 1) await press('Remove track');
   expect(screen.getByText('No tracks yet')).toBeOnTheScreen();
+});
+
+describe('the hint about gestures', () => {
+  const findHint = () => screen.queryByText(/^Hold a step/, { includeHiddenElements: true });
+
+  test('appears with the first step', async () => {
+    await renderBeat();
+    expect(findHint()).toBeNull();
+    await performAction(/, step 1, /, 'activate');
+    expect(findHint()).not.toBeNull();
+  });
+
+  test('leaves by itself and does not return', async () => {
+    await renderBeat();
+    await performAction(/, step 1, /, 'activate');
+    await advanceTime(HINT_AND_AUTOSAVE_MS);
+    await press('Projects');
+    await press('Beat');
+    expect(findHint()).toBeNull();
+  });
 });

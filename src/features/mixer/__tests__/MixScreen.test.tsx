@@ -125,3 +125,11 @@ test('a Quick Control can be moved down the list', async () => {
   await performAction('Move Master Volume', 'increment');
   expect(getQuickControlSlots(getProject()).map(({ param }) => param)).toEqual(['pan', 'volumeDb']);
 });
+
+test('Mix opens on the strip of the instrument that Keys showed', async () => {
+  const runtime = await createTestStudio({ engine: 'silent' });
+  await renderApp(runtime);
+  for (const label of ['Keys', 'Add instrument', 'Virtual analog', 'Mix']) await press(label);
+  const [instrument] = runtime.session.getProject().instruments;
+  expect(screen.getByLabelText(`${instrument.name} goes to, Master`)).toBeTruthy();
+});
