@@ -43,7 +43,7 @@ async function addQuickControls(phone: Phone): Promise<void> {
 
 export const SCENES: Scene[] = [
   {
-    names: ['eq', 'quick-control-editor', 'mix', 'mix-routing'],
+    names: ['eq', 'mix', 'mix-routing'],
     async run(phone, capture) {
       await createProject(phone, 'Night Ferry', 92);
       await programBeat(phone);
@@ -57,7 +57,6 @@ export const SCENES: Scene[] = [
       await phone.tap('Compressor');
       await phone.tap('Back');
       await addQuickControls(phone);
-      await capture('quick-control-editor');
       await phone.tap('Done');
       await phone.tap('Mute Clap', 'switch');
       await phone.touch.drag(phone.find('slider', 'Snare volume'), { x: 0, y: 60 });
@@ -73,6 +72,15 @@ export const SCENES: Scene[] = [
       await phone.tap('Glue strip');
       await phone.tap(/^Glue goes to/);
       await capture('mix-routing');
+    },
+  },
+  {
+    names: ['quick-control-editor'],
+    async run(phone, capture) {
+      await createProject(phone, 'Night Ferry');
+      await openMix(phone);
+      await addQuickControls(phone);
+      await capture('quick-control-editor');
     },
   },
   {

@@ -35,8 +35,8 @@ export const SCENES: Scene[] = [
       await phone.tap('Projects', 'tab');
       await phone.tap('Actions for Marigold');
       await phone.find('button', 'Export package').waitFor();
-      // The file worker then hears no request, so the export stays busy.
-      await phone.page.evaluate('Worker.prototype.postMessage = () => undefined');
+      // The first checksum then never ends, so the export stays busy.
+      await phone.page.evaluate('crypto.subtle.digest = () => new Promise(() => undefined)');
       await phone.tap('Export package');
       await phone.waitForText('Packing the project');
       await capture('package-progress');

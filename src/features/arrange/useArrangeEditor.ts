@@ -15,6 +15,7 @@ import {
   trimClip,
 } from '../../project/edits/clips';
 import type { ParameterAddress, Project } from '../../project/schema';
+import { getInsertionTick, getSongPlayheadTick } from '../../runtime/playback/songPosition';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import type { EditRecipe } from '../../runtime/session/createSession';
 import { useOpenProject } from '../studio/useOpenProject';
@@ -123,10 +124,7 @@ export function useArrangeEditor(): ArrangeEditor {
   const selectClips = (clipIds: readonly string[]): void => setSelection({ clipIds });
   const selectPoint = (point: PointSelection): void => setSelection({ clipIds: [], point });
 
-  function getPlayheadTick(): number {
-    const { mode, startTick } = playback.store.getState();
-    return mode === 'song' ? Math.max(0, playback.getHeardTick()) : startTick;
-  }
+  const getPlayheadTick = (): number => getSongPlayheadTick(playback);
 
   function revealClip(clipId: string | undefined): void {
     const clip = findById(session.getProject().clips, clipId);
@@ -166,12 +164,7 @@ export function useArrangeEditor(): ArrangeEditor {
     revealClip,
     removeSelection,
     getPlayheadTick,
-    getInsertionTick() {
-      const tick = getPlayheadTick();
-      return playback.store.getState().phase === 'stopped'
-        ? tick
-        : Math.floor(tick / ticksPerBar) * ticksPerBar;
-    },
+    getInsertionTick: () => getInsertionTick(playback, session.getProject()),
     toggleLanes: (rowId) => setExpandedIds(toggleId(expandedIds, rowId)),
     splitSelection: () => createClips((draft) => splitClips(draft, selectedIds, getPlayheadTick())),
     duplicateSelection: () => createClips((draft) => duplicateClips(draft, selectedIds)),

@@ -196,7 +196,7 @@ const useStyles = createThemedStyles((colors) => ({
   name: {
     width: NAME_WIDTH - SPACING.xs,
     marginRight: SPACING.xs,
-    paddingLeft: SPACING.xs + SPACING.xxs,
+    paddingLeft: SPACING.xs,
     justifyContent: 'center',
   },
   selectedName: { backgroundColor: colors.text },

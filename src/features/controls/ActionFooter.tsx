@@ -69,8 +69,9 @@ export function ActionFooter({
   secondary,
 }: ActionFooterProps): ReactElement {
   const styles = useStyles();
-  const { axis: listAxis, margin } = useLayout();
-  const axis = secondary ? Math.max(listAxis, COMPACT_AXIS) : listAxis;
+  const { axis, margin } = useLayout();
+  // With large text the axis leaves too little room for the secondary label.
+  const leadingWidth = secondary ? Math.max(axis, COMPACT_AXIS) : axis;
   const enabledIconColor = isOutlined ? 'text' : 'background';
   const iconColor = isDisabled ? 'textDisabled' : enabledIconColor;
   const isLabelAtMargin = isFullWidth && !secondary;
@@ -81,7 +82,7 @@ export function ActionFooter({
           <View style={styles.thickRule} />
         </View>
         <View style={styles.actions}>
-          <View style={{ width: isLabelAtMargin ? margin : axis }}>
+          <View style={{ width: isLabelAtMargin ? margin : leadingWidth }}>
             {secondary && <SecondaryButton {...secondary} />}
           </View>
           <Touchable

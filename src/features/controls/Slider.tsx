@@ -7,7 +7,7 @@ import Svg, { Path } from 'react-native-svg';
 import { RULE_WIDTH, SPACING, TOUCH_TARGET } from '../../theme/metrics';
 import { createThemedStyles, useColors } from '../../theme/useColors';
 import { SharedText } from './SharedText';
-import { Text, useTextScale } from './Text';
+import { HEADING_TEXT_SCALE, Text, TextScaleContext, useTextScale } from './Text';
 import { NumberEntrySheet } from './TextEntrySheet';
 import { Touchable } from './Touchable';
 import { useMeasuredSize } from './useMeasuredSize';
@@ -41,7 +41,8 @@ export function Slider({ valuePlacement = 'right', caption, style, ...props }: S
   const { definition, label = definition.label, automatedPosition, isDisabled } = props;
   const styles = useStyles();
   const colors = useColors();
-  const valueWidth = VALUE_WIDTH * useTextScale();
+  // A larger value would leave no room for the rail.
+  const valueScale = Math.min(useTextScale(), HEADING_TEXT_SCALE);
   const [isTyping, setIsTyping] = useState(false);
   const [{ width }, handleLayout] = useMeasuredSize();
   const { gesture, position, text, isHeld, originPosition, viewProps } = useParameterControl(props, {
@@ -99,9 +100,11 @@ export function Slider({ valuePlacement = 'right', caption, style, ...props }: S
           accessibilityLabel={`Type ${label}`}
           isDisabled={isDisabled || definition.choices !== undefined}
           onPress={() => setIsTyping(true)}
-          style={[styles.value, { width: valueWidth }]}
+          style={[styles.value, { width: VALUE_WIDTH * valueScale }]}
         >
-          <SharedText text={text} color={color} align="right" />
+          <TextScaleContext value={valueScale}>
+            <SharedText text={text} color={color} align="right" />
+          </TextScaleContext>
         </Touchable>
       )}
       {isTyping && (

@@ -12,7 +12,7 @@ import { FONTS, TEXT_STYLES, type TextVariant } from '../../theme/typography';
 import { useColors } from '../../theme/useColors';
 
 export const FORM_TEXT_SCALE = 2;
-/** For serif headings and names in forms, which are large already. */
+/** For text in a form that is large already, or that shares its line with a control. */
 export const HEADING_TEXT_SCALE = 1.5;
 export const INSTRUMENT_TEXT_SCALE = 1.2;
 /** For a name in a column of fixed width. */
@@ -65,7 +65,7 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={maximumScale}
-      style={[variantStyle, weight && styles[weight], { color: colors[color] }, style]}
+      style={[variantStyle, styles.text, weight && styles[weight], { color: colors[color] }, style]}
       {...props}
     >
       {isCapitalized ? preserveUnitCase(children) : children}
@@ -74,6 +74,8 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
+  // A name in a right-to-left script would otherwise leave the axis.
+  text: { textAlign: 'left' },
   medium: { fontFamily: FONTS.monoMedium },
   bold: { fontFamily: FONTS.monoBold },
   unit: { textTransform: 'none' },

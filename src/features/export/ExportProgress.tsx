@@ -24,7 +24,7 @@ function formatSeconds(seconds: number): string {
   return seconds < 90 ? `${Math.max(1, Math.round(seconds))} s` : formatDuration(seconds);
 }
 
-function getProgress(job: ExportJob): number {
+export function getProgress(job: ExportJob): number {
   if (job.state === 'done') return 1;
   return job.state === 'rendering' ? job.progress : 0;
 }

@@ -2,6 +2,7 @@
 import { formatByteCount } from '../../core/byteSizes';
 import { formatCount } from '../../core/text';
 import type { ActionFooterProps } from '../controls/ActionFooter';
+import { getProgress } from './ExportProgress';
 import type { ExportState } from './useExport';
 
 function describeStart({ check, options }: ExportState): string {
@@ -13,10 +14,11 @@ function describeStart({ check, options }: ExportState): string {
 
 export function getExportFooter(state: ExportState): ActionFooterProps {
   const { check, job, options, activeDestination } = state;
-  if (state.isRunning) {
+  if (job && state.isRunning) {
     return {
       label: 'Cancel export',
-      note: 'Keep Tactus open',
+      // On a low screen the large readout is scrolled out of view.
+      note: `${Math.floor(100 * getProgress(job))}% · Keep Tactus open`,
       icon: 'close',
       isOutlined: true,
       onPress: state.cancelExport,

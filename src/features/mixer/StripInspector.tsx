@@ -94,7 +94,7 @@ const useStyles = createThemedStyles((colors) => ({
   panKnob: { width: 80 },
   knob: { flex: 1 },
   sendPosition: { width: 88, flexGrow: 0 },
-  note: { flex: 1, textAlign: 'right' },
+  note: { flex: 1, marginLeft: SPACING.md },
   chainRow: { gap: SPACING.md },
   chain: { flex: 1 },
   route: { width: '37%' },

@@ -190,7 +190,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
-    marginRight: SPACING.sm,
+    marginRight: SPACING.md + SPACING.xxs,
   },
   longTitle: { lineHeight: 19 },
   landscapeSelector: { minWidth: LANDSCAPE_SELECTOR_WIDTH },

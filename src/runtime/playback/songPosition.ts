@@ -3,7 +3,7 @@ import { getTicksPerBar } from '../../core/ticks';
 import type { Project } from '../../project/schema';
 import type { Playback } from './createPlayback';
 
-function getSongPlayheadTick(playback: Playback): number {
+export function getSongPlayheadTick(playback: Playback): number {
   const { mode, startTick } = playback.store.getState();
   return mode === 'song' ? Math.max(0, playback.getHeardTick()) : startTick;
 }
