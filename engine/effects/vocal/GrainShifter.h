@@ -18,7 +18,8 @@ class GrainShifter {
     output.channelCount = history.getChannelCount();
     for (int frame = 0; frame < kBlockFrames; ++frame, ++elapsedFrames_) {
       if (elapsedFrames_ >= spacingFrames_) {
-        const float periodFrames = history.getPeriod(frame, next_.delayFrames - widthFrames_ / 2);
+        const float periodFrames =
+            history.getPeriod(frame, next_.delayFrames - kMeasurementPosition * widthFrames_);
         const float semitones = chooseShift(
             periodFrames > 0 ? history.convertPeriodToPitch(periodFrames) : -1.0f, spacingFrames_);
         planGrain(history, frame, periodFrames, semitones, formantRatio);
@@ -28,6 +29,9 @@ class GrainShifter {
   }
 
  private:
+  // Where the period is measured: 0 at the centre of the grain that has just played, 1 at the next one's.
+  static constexpr float kMeasurementPosition = 0.7f;
+
   struct Grain {
     float delayFrames = 0;
     // Input frames for each output frame, around the grain's centre.

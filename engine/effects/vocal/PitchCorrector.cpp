@@ -7,6 +7,11 @@
 namespace tactus {
 namespace {
 
+// An instant step between notes breaks the waveform's periodicity, so a whole tone takes 12 ms.
+constexpr float kGlideSemitonesPerMs = 0.17f;
+// A wider interval is a leap in the singing itself, and is followed at once.
+constexpr float kWidestGlideSemitones = 4;
+
 class PitchCorrector final : public SmoothedEffect {
  public:
   PitchCorrector() : SmoothedEffect(listParameterNames(kNames)) {
@@ -26,8 +31,12 @@ class PitchCorrector final : public SmoothedEffect {
   void clearState() override {
     history_.resetState();
     shifter_.resetState(history_);
+    forgetPitch();
+  }
+
+  void forgetPitch() {
     snapper_.forgetNote();
-    semitones_ = 0;
+    targetPitch_ = semitones_ = 0;
   }
 
   void updateCoefficients() override { snapper_.updateScale(parameters_, kFirstScaleParameter); }
@@ -39,13 +48,22 @@ class PitchCorrector final : public SmoothedEffect {
     });
   }
 
+  void glideToNote(int note, float elapsedFrames) {
+    const float interval = static_cast<float>(note) - targetPitch_;
+    const float largestStep = kGlideSemitonesPerMs * elapsedFrames / convertMsToFrames(1);
+    targetPitch_ += std::fabs(interval) > kWidestGlideSemitones
+                        ? interval
+                        : clampFloat(interval, -largestStep, largestStep);
+  }
+
   // A slow retune lets vibrato and slides through and corrects only the centre of a note.
   float followPitch(float pitch, float elapsedFrames) {
     if (pitch < 0) {
-      snapper_.forgetNote();
-      return semitones_ = 0;
+      forgetPitch();
+      return 0;
     }
-    const float target = (static_cast<float>(snapper_.snapPitch(pitch)) - pitch) * parameters_[kStrength];
+    glideToNote(snapper_.snapPitch(pitch), elapsedFrames);
+    const float target = (targetPitch_ - pitch) * parameters_[kStrength];
     const float retuneFrames = convertMsToFrames(parameters_[kRetune]);
     return semitones_ = flushToZero(
                mixLinear(target, semitones_, retuneFrames < 1 ? 0 : std::exp(-elapsedFrames / retuneFrames)));
@@ -54,6 +72,8 @@ class PitchCorrector final : public SmoothedEffect {
   VoiceHistory history_;
   GrainShifter shifter_;
   ScaleSnapper snapper_;
+  // A MIDI note number; 0 while there is no pitch.
+  float targetPitch_ = 0;
   float semitones_ = 0;
 };
 

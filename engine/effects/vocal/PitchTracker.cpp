@@ -16,7 +16,7 @@ constexpr int kTrackerDelayFrames = 3;
 constexpr int kShortestTrackerWindow = 96;
 // Starting a pitch takes a clearer period than continuing one.
 constexpr float kVoicingSimilarity = 0.75f;
-constexpr float kContinuingSimilarity = 0.5f;
+constexpr float kContinuingSimilarity = 0.4f;
 // The shortest period this near the best one wins, which keeps the estimate from dropping an octave.
 constexpr float kPeakSimilarityShare = 0.9f;
 constexpr float kContinuityBonus = 0.08f;
@@ -58,7 +58,7 @@ void PitchTracker::addBlock(const AudioBlock& block) {
 
 // 1 for a signal that repeats exactly after `lag`.
 float PitchTracker::measureSimilarity(int lag, int centreIndex) const {
-  const int length = std::max(kShortestTrackerWindow, lag + lag / 2) / kLaneCount * kLaneCount;
+  const int length = std::max(kShortestTrackerWindow, lag + lag / 4) / kLaneCount * kLaneCount;
   const float* earlier =
       history_ + std::clamp(centreIndex - (length + lag) / 2, 0, kHistoryLength - length - lag);
   Float4 products = {};

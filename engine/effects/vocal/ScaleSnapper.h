@@ -1,6 +1,7 @@
 // Follows a sung pitch with the nearest note of a key.
 #pragma once
 
+#include <algorithm>
 #include <cmath>
 
 #include "dsp/SmoothedParameters.h"
@@ -23,14 +24,17 @@ class ScaleSnapper {
 
   void forgetNote() { note_ = -1; }
 
-  // The previous note holds a little past the halfway point, so that a pitch between two notes does not
-  // flutter.
+  // The previous note holds until the pitch is 70% of the way across a semitone or a tone, so that vibrato
+  // between two notes does not alternate between them.
   int snapPitch(float pitch) {
-    constexpr float kHysteresisSemitones = 0.4f;
+    constexpr float kHysteresisPerSemitone = 0.4f;
+    constexpr int kWidestHysteresisInterval = 2;
     const int lower = moveByDegrees(static_cast<int>(std::floor(pitch)) + 1, -1);
     const int upper = moveByDegrees(lower, 1);
+    const float hysteresis =
+        kHysteresisPerSemitone * static_cast<float>(std::min(upper - lower, kWidestHysteresisInterval));
     const auto getDistance = [&](int note) {
-      return std::abs(pitch - static_cast<float>(note)) - (note == note_ ? kHysteresisSemitones : 0);
+      return std::abs(pitch - static_cast<float>(note)) - (note == note_ ? hysteresis : 0);
     };
     return note_ = getDistance(lower) <= getDistance(upper) ? lower : upper;
   }
