@@ -93,7 +93,7 @@ class SampleDelayLine {
 
   void allocateFrames(int maximumDelayFrames) {
     uint32_t length = 1;
-    while (length < static_cast<uint32_t>(maximumDelayFrames + kLaneCount)) length *= 2;
+    while (length < static_cast<uint32_t>(maximumDelayFrames + 2 * kLaneCount)) length *= 2;
     samples_.assign(length + kLaneCount, 0);
     mask_ = length - 1;
   }
@@ -107,6 +107,27 @@ class SampleDelayLine {
     const uint32_t index = writeIndex_++ & mask_;
     samples_[index] = sample;
     if (index < kLaneCount) samples_[index + mask_ + 1] = sample;
+  }
+
+  // Four samples at once. The count written so far must be a multiple of four.
+  void writeSamples(Float4 samples) {
+    const uint32_t index = writeIndex_ & mask_;
+    writeIndex_ += kLaneCount;
+    store4(&samples_[index], samples);
+    if (index == 0) store4(&samples_[mask_ + 1], samples);
+  }
+
+  // Lane n has the delay `delayFrames` - n.
+  Float4 readSamples(uint32_t delayFrames) const {
+    return load4(&samples_[(writeIndex_ - delayFrames) & mask_]);
+  }
+
+  // What readTap gives before each of the next four writes. The tap must not reach those samples.
+  Float4 readTaps(const Tap& tap) const {
+    return (readSamples(tap.oldestDelay) * tap.weights[0] +
+            readSamples(tap.oldestDelay - 1) * tap.weights[1]) +
+           (readSamples(tap.oldestDelay - 2) * tap.weights[2] +
+            readSamples(tap.oldestDelay - 3) * tap.weights[3]);
   }
 
   float readSample(uint32_t delayFrames) const { return samples_[(writeIndex_ - delayFrames) & mask_]; }

@@ -27,6 +27,7 @@ class OnePoleFilter {
   void setCutoff(float cutoff) { setPole(std::exp(-kTurnRadians * cutoff)); }
 
   void clearState() { outputs_ = Float4{}; }
+  void setLastOutput(float output) { outputs_ = broadcast4(output); }
   void flushState() { outputs_ = flushToZero4(outputs_); }
 
   // The recursion is unrolled into a prefix sum, so only the last step waits for the previous call.

@@ -27,6 +27,23 @@ double getStepSlope(double time, double reach) {
          getStepBessel(kStepKaiserBeta * std::sqrt(1 - time * time / (reach * reach)));
 }
 
+// From 1 down to -1 over a cycle. A signed 32-bit counter wraps at the saw's edge by itself.
+void addFallingRamp(uint32_t phase, uint32_t increment, float startGain, float endGain, float* output) {
+  constexpr float kCounterScale = 0x1p-31f;
+  Unsigned4 counters = 0x7fffffffu - phase - increment * Unsigned4{0, 1, 2, 3};
+  const auto addFrames = [&](int frame, Float4 gains) {
+    store4(output + frame, load4(output + frame) + convertToFloat4((Int4)counters) * gains);
+    counters -= increment * kLaneCount;
+  };
+  if (startGain == endGain) {
+    for (int frame = 0; frame < kBlockFrames; frame += kLaneCount)
+      addFrames(frame, broadcast4(endGain * kCounterScale));
+    return;
+  }
+  Ramp4 gains(startGain * kCounterScale, endGain * kCounterScale, kBlockFrames);
+  for (int frame = 0; frame < kBlockFrames; frame += kLaneCount) addFrames(frame, gains.getNextValues());
+}
+
 }  // namespace
 
 const SawOscillator& SawOscillator::getInstance() {
@@ -68,11 +85,7 @@ void SawOscillator::addCorrection(int edgeFrame, float fraction, float gain, flo
 void SawOscillator::addBlock(PhaseCursor cursor, float startGain, float endGain, float* output) const {
   const uint32_t phase = cursor.getPhase();
   const uint32_t increment = cursor.getIncrement();
-  Ramp4 gains(startGain, endGain, kBlockFrames);
-  for (int frame = 0; frame < kBlockFrames; frame += kLaneCount) {
-    store4(output + frame, load4(output + frame) + cursor.getFallingRamp() * gains.getNextValues());
-    cursor.advanceFrames();
-  }
+  addFallingRamp(phase, increment, startGain, endGain, output);
   if (static_cast<int32_t>(increment) < static_cast<int32_t>(kSmallestSawIncrement)) return;
 
   // Edges just outside the block reach into it. The phase tells where they are, so no state is needed.

@@ -17,6 +17,11 @@ inline float convertLevelToGain(float levelDb) {
 
 // destination = source * gain, with the gain moving linearly across the block. The two may be the same.
 inline void scaleSamples(const float* source, float startGain, float endGain, float* destination) {
+  if (startGain == endGain) {
+    for (int frame = 0; frame < kBlockFrames; frame += kLaneCount)
+      store4(destination + frame, load4(source + frame) * endGain);
+    return;
+  }
   Ramp4 gains(startGain, endGain, kBlockFrames);
   for (int frame = 0; frame < kBlockFrames; frame += kLaneCount)
     store4(destination + frame, load4(source + frame) * gains.getNextValues());

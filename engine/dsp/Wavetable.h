@@ -68,11 +68,6 @@ class PhaseCursor {
   uint32_t getPhase() const { return phase_; }
   uint32_t getIncrement() const { return increment_; }
 
-  // From 1 down to -1 over a cycle.
-  Float4 getFallingRamp() const {
-    return convertToFloat4((Int4)(phases_ ^ 0x7fffffffu)) * (1.0f / 2147483648.0f);
-  }
-
   // From -0.5 to 0.5.
   Float4 getTurns() const { return convertToFloat4((Int4)phases_) * (1.0f / 4294967296.0f); }
 

@@ -1,4 +1,4 @@
-// What the effects share: smoothed parameters and output without subnormals.
+// What the effects share: smoothed parameters and the dry and wet mix.
 #pragma once
 
 #include "dsp/FastMath.h"
@@ -27,11 +27,6 @@ class SmoothedEffect : public Effect {
     isChanging_ = parameters_.advanceBlock();
     if (isChanging_) updateCoefficients();
     renderBlock(block, context);
-    for (int channel = 0; channel < block.channelCount; ++channel) {
-      float* samples = block.channels[channel];
-      for (int frame = 0; frame < kBlockFrames; frame += kLaneCount)
-        store4(samples + frame, flushToZero4(load4(samples + frame)));
-    }
   }
 
  protected:

@@ -2,6 +2,9 @@
 
 #include <algorithm>
 #include <cmath>
+#include <cstring>
+
+#include "dsp/Simd.h"
 
 namespace tactus {
 namespace {
@@ -24,6 +27,22 @@ void decodeIntegers(const uint8_t* bytes, int stride, bool isBigEndian, size_t s
   } else {
     decodeAll(bytes + stride - SignificantBytes, false);
   }
+}
+
+// Packed little-endian samples of up to four bytes, which nearly every WAV file holds. Each is loaded as four
+// bytes, so the last samples are left to decodeIntegers. Returns the count decoded.
+size_t decodePackedIntegers(const uint8_t* bytes, int byteCount, size_t sampleCount, float* samples) {
+  const auto loadWord = [&](size_t index) {
+    uint32_t word = 0;
+    std::memcpy(&word, bytes + index * byteCount, sizeof word);
+    return word;
+  };
+  size_t index = 0;
+  for (; index + 2 * kLaneCount <= sampleCount; index += kLaneCount) {
+    const Unsigned4 words = {loadWord(index), loadWord(index + 1), loadWord(index + 2), loadWord(index + 3)};
+    store4(samples + index, convertToFloat4((Int4)(words << (32 - 8 * byteCount))) * 0x1p-31f);
+  }
+  return index;
 }
 
 template <typename Real, typename Bits>
@@ -63,7 +82,11 @@ void decodePcmSamples(const AudioFormat& format, const uint8_t* bytes, size_t sa
   if (format.encoding == SampleEncoding::signedInteger) {
     constexpr decltype(&decodeIntegers<1>) kDecoders[] = {decodeIntegers<1>, decodeIntegers<2>,
                                                           decodeIntegers<3>, decodeIntegers<4>};
-    kDecoders[std::min(byteCount, 4) - 1](bytes, byteCount, format.isBigEndian, sampleCount, samples);
+    const size_t decodedCount = !format.isBigEndian && byteCount <= 4
+                                    ? decodePackedIntegers(bytes, byteCount, sampleCount, samples)
+                                    : 0;
+    kDecoders[std::min(byteCount, 4) - 1](bytes + decodedCount * byteCount, byteCount, format.isBigEndian,
+                                          sampleCount - decodedCount, samples + decodedCount);
   } else if (format.encoding == SampleEncoding::floatingPoint) {
     const auto decode = byteCount == 4 ? decodeFloats<float, uint32_t> : decodeFloats<double, uint64_t>;
     decode(bytes, format.isBigEndian, sampleCount, samples);

@@ -4,12 +4,29 @@
 #include <cmath>
 #include <cstring>
 
+#include "dsp/Simd.h"
+
 namespace tactus {
 namespace {
 
 constexpr int kWavHeaderBytes = 44;
 constexpr size_t kWriteBufferBytes = 96 * 1024;
 constexpr int64_t kMaximumWavDataBytes = 0xffffffffLL - kWavHeaderBytes;
+
+// Rounds to the nearest step, halves upward, within the range of a signed integer.
+Int4 quantizeSamples(Float4 steps, float fullScale) {
+  const Float4 shifted = max4(min4(steps, broadcast4(fullScale - 1)), broadcast4(-fullScale)) + 0.5f;
+  const Int4 truncated = convertToInt4(shifted);
+  // A true comparison is -1, which turns truncation of a negative value into floor.
+  return truncated + (convertToFloat4(truncated) > shifted);
+}
+
+// Every supported processor is little-endian, as WAV is.
+void storeSample(int32_t value, int bitDepth, uint8_t* bytes) {
+  if (bitDepth == 16) std::memcpy(bytes, &value, 2);
+  if (bitDepth == 24) std::memcpy(bytes, &value, 3);
+  if (bitDepth == 32) std::memcpy(bytes, &value, 4);
+}
 
 }  // namespace
 
@@ -34,31 +51,26 @@ float WavWriter::getNextDither() {
   return (static_cast<float>(bits >> 16) - static_cast<float>((bits ^ bits >> 22) & 0xffff)) / 65536;
 }
 
-// Every supported processor is little-endian, as WAV is.
 void WavWriter::encodeChannel(const float* samples, int frameCount, uint8_t* bytes) {
   const int stride = settings_.bitDepth / 8 * settings_.channelCount;
   const int bitDepth = settings_.bitDepth;
-  const bool addsDither = settings_.addsDither;
-  const double fullScale = bitDepth == 16 ? 0x1p15 : 0x1p23;
-  float peak = peak_;
-  int clippedCount = 0;
-  for (int frame = 0; frame < frameCount; ++frame, bytes += stride) {
-    const float sample = samples[frame];
-    peak = std::max(peak, std::abs(sample));
-    clippedCount += std::abs(sample) > 1 ? 1 : 0;
-    if (bitDepth == 32) {
-      std::memcpy(bytes, &sample, 4);
-      continue;
-    }
-    const double scaled = sample * fullScale + (addsDither ? getNextDither() : 0);
-    // Shifted to be positive, truncation rounds to the nearest step.
-    const double shifted = std::max(0.0, std::min(scaled + fullScale + 0.5, 2 * fullScale - 1));
-    const int32_t value = static_cast<int32_t>(shifted) - static_cast<int32_t>(fullScale);
-    std::memcpy(bytes, &value, 2);
-    if (bitDepth == 24) bytes[2] = static_cast<uint8_t>(value >> 16);
-  }
-  peak_ = peak;
-  clippedSampleCount_ += clippedCount;
+  const float fullScale = bitDepth == 16 ? 0x1p15f : 0x1p23f;
+  Float4 peaks = broadcast4(peak_);
+  Int4 clippedCounts = {};
+  const auto encodeLanes = [&](Float4 lanes, int laneCount) {
+    peaks = max4(abs4(lanes), peaks);
+    clippedCounts -= abs4(lanes) > 1;
+    Float4 steps = lanes * fullScale;
+    for (int lane = 0; lane < laneCount && settings_.addsDither; ++lane) steps[lane] += getNextDither();
+    const Int4 values = bitDepth == 32 ? (Int4)lanes : quantizeSamples(steps, fullScale);
+    for (int lane = 0; lane < laneCount; ++lane, bytes += stride) storeSample(values[lane], bitDepth, bytes);
+  };
+  int frame = 0;
+  for (; frame + kLaneCount <= frameCount; frame += kLaneCount)
+    encodeLanes(load4(samples + frame), kLaneCount);
+  for (; frame < frameCount; ++frame) encodeLanes(Float4{samples[frame]}, 1);
+  peak_ = getMaximumLane(peaks);
+  clippedSampleCount_ += clippedCounts[0] + clippedCounts[1] + clippedCounts[2] + clippedCounts[3];
 }
 
 ErrorCode WavWriter::writeBufferedBytes() {

@@ -4,6 +4,7 @@
 
 #include "dsp/FastMath.h"
 #include "dsp/SmoothedParameters.h"
+#include "dsp/StereoGain.h"
 #include "instruments/Instrument.h"
 
 namespace tactus {
@@ -73,15 +74,7 @@ class HybridSynth final : public Instrument {
       if (sides_[side]->getActiveVoiceCount() == 0) continue;
       AudioBlock block;
       sides_[side]->renderBlock(block, context);
-      block.convertToStereo();
-      for (int channel = 0; channel < 2; ++channel) {
-        Ramp4 gains(getSideGain(side, morph_.getPrevious(0)), getSideGain(side, morph_[0]), kBlockFrames);
-        float* samples = output.channels[channel];
-        for (int frame = 0; frame < kBlockFrames; frame += kLaneCount) {
-          store4(samples + frame,
-                 load4(samples + frame) + load4(block.channels[channel] + frame) * gains.getNextValues());
-        }
-      }
+      addScaledBlock(block, getSideGain(side, morph_.getPrevious(0)), getSideGain(side, morph_[0]), output);
     }
     if (getActiveVoiceCount() == 0) morph_.skipSmoothing();
   }

@@ -30,17 +30,18 @@ class PadSynth final : public SubtractiveSynth {
   static constexpr float kFlutterHz = 5.3f;
   static constexpr float kAirGain = 0.25f;
 
-  struct Placement {
-    float detune;
-    float pan;
-    float rateRatio;
-    bool isShimmer;
+  // The players' controls are computed four at a time, one player in each lane.
+  struct Placements {
+    Float4 detunes;
+    Float4 pans;
+    Float4 rateRatios;
+    // 1 for a shimmer player, 0 for the others.
+    Float4 octaves;
   };
-  static constexpr int kPlayerCount = 8;
-  static constexpr Placement kPlacements[kPlayerCount] = {
-      {-1, -0.6f, 0.83f, false},   {-0.55f, 1, 1.19f, false}, {-0.17f, -0.25f, 0.61f, false},
-      {0.19f, 0.25f, 1, false},    {0.58f, -1, 1.37f, false}, {0.95f, 0.6f, 0.73f, false},
-      {-0.4f, -0.8f, 1.61f, true}, {0.4f, 0.8f, 1.09f, true}};
+  static constexpr int kGroupCount = 2;
+  static constexpr Placements kPlacements[kGroupCount] = {
+      {{-1, -0.55f, -0.17f, 0.19f}, {-0.6f, 1, -0.25f, 0.25f}, {0.83f, 1.19f, 0.61f, 1}, {0, 0, 0, 0}},
+      {{0.58f, 0.95f, -0.4f, 0.4f}, {-1, 0.6f, -0.8f, 0.8f}, {1.37f, 0.73f, 1.61f, 1.09f}, {0, 0, 1, 1}}};
 
   // Even players take the first frame of the family, odd players the second.
   struct Timbre {
@@ -53,53 +54,61 @@ class PadSynth final : public SubtractiveSynth {
       {WavetableFamily::glass, {2, 3}},   {WavetableFamily::reed, {0, 1}},
       {WavetableFamily::organ, {3, 4}},   {WavetableFamily::classic, {1, 2}}};
 
-  struct Player {
-    const Wavetable* table = nullptr;
-    uint32_t phase = 0;
-    float driftPhase = 0;
-    float flutterPhase = 0;
-    float gain = 0;
+  struct PlayerGroup {
+    const Wavetable* tables[kLaneCount] = {};
+    uint32_t phases[kLaneCount] = {};
+    Float4 driftPhases = {};
+    Float4 flutterPhases = {};
+    Float4 gains = {};
   };
 
   void startOscillators(SynthVoice& voice) override {
     const Timbre& timbre = kTimbres[parameters_.getChoice(kTimbre)];
-    for (int index = 0; index < kPlayerCount; ++index) {
-      const Wavetable& table = bank_.getFrame(timbre.family, timbre.frameIndices[index % 2]);
-      players_[voice.index][index] = {&table, convertToPhase(0.35f * noise_.getNextSample()),
-                                      noise_.getNextFraction(), noise_.getNextFraction()};
+    for (PlayerGroup& group : groups_[voice.index]) {
+      group.gains = Float4{};
+      for (int lane = 0; lane < kLaneCount; ++lane) {
+        group.tables[lane] = &bank_.getFrame(timbre.family, timbre.frameIndices[lane % 2]);
+        group.phases[lane] = convertToPhase(0.35f * noise_.getNextSample());
+        group.driftPhases[lane] = noise_.getNextFraction();
+        group.flutterPhases[lane] = noise_.getNextFraction();
+      }
     }
   }
 
-  void renderPlayer(SynthVoice& voice, const Placement& placement, Player& player) const {
-    player.driftPhase =
-        getFraction(player.driftPhase + placement.rateRatio * parameters_[kMovementRate] * getBlockSeconds());
-    player.flutterPhase =
-        getFraction(player.flutterPhase + (kFlutterHz + placement.rateRatio) * getBlockSeconds());
-    const Float4 waves =
-        getSine4(Float4{player.driftPhase, player.driftPhase + 0.25f, player.flutterPhase, 0});
-    const float movement = parameters_[kMovement];
-    const float startGain = player.gain;
-    player.gain = kPlayerGain * (1 + 0.7f * movement * waves[1]) *
-                  (placement.isShimmer ? 1.5f * parameters_[kShimmer] : 1);
-    if (startGain == 0 && player.gain == 0) return;
+  // In turns, from -0.5 to 0.5.
+  Float4 advancePhases(Float4 phases, Float4 ratesHz) const {
+    const Float4 advanced = phases + ratesHz * getBlockSeconds();
+    return advanced - round4(advanced);
+  }
 
-    const float cents = parameters_[kEnsemble] * (placement.detune + kFlutterRatio * waves[2]) +
-                        kDriftCents * movement * waves[0];
-    const float increment =
-        voice.increment * convertSemitonesToRatio(0.01f * cents + (placement.isShimmer ? 12.0f : 0.0f));
-    addPannedOscillator(*player.table, player.phase, increment, {startGain, player.gain, kBlockFrames},
-                        placement.pan * parameters_[kWidth], voice);
+  void renderGroup(SynthVoice& voice, const Placements& placements, PlayerGroup& group) const {
+    group.driftPhases = advancePhases(group.driftPhases, placements.rateRatios * parameters_[kMovementRate]);
+    group.flutterPhases = advancePhases(group.flutterPhases, placements.rateRatios + kFlutterHz);
+    const float movement = parameters_[kMovement];
+    const Float4 startGains = group.gains;
+    group.gains = kPlayerGain * (1 + 0.7f * movement * getSine4(group.driftPhases + 0.25f)) *
+                  (1 - placements.octaves + 1.5f * parameters_[kShimmer] * placements.octaves);
+    const Float4 cents =
+        parameters_[kEnsemble] * (placements.detunes + kFlutterRatio * getSine4(group.flutterPhases)) +
+        kDriftCents * movement * getSine4(group.driftPhases);
+    const Float4 increments = voice.increment * exponentiate4(cents * (1.0f / 1200) + placements.octaves);
+    for (int lane = 0; lane < kLaneCount; ++lane) {
+      if (startGains[lane] == 0 && group.gains[lane] == 0) continue;
+      addPannedOscillator(*group.tables[lane], group.phases[lane], increments[lane],
+                          {startGains[lane], group.gains[lane], kBlockFrames},
+                          placements.pans[lane] * parameters_[kWidth], voice);
+    }
   }
 
   void renderOscillators(SynthVoice& voice) override {
-    for (int index = 0; index < kPlayerCount; ++index)
-      renderPlayer(voice, kPlacements[index], players_[voice.index][index]);
+    for (int index = 0; index < kGroupCount; ++index)
+      renderGroup(voice, kPlacements[index], groups_[voice.index][index]);
     if (!parameters_.isAboveZero(kAir)) return;
     for (float* samples : voice.samples) addNoiseBlock(noise_, parameters_.getRamp(kAir, kAirGain), samples);
   }
 
   const WavetableBank& bank_ = WavetableBank::getInstance();
-  Player players_[VoicePool::kCapacity][kPlayerCount];
+  PlayerGroup groups_[VoicePool::kCapacity][kGroupCount];
 };
 
 }  // namespace

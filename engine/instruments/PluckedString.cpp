@@ -71,6 +71,10 @@ float PluckedString::getExcitation(NoiseSource& noise) {
 void PluckedString::renderBlock(float increment, const StringLoss& loss, float gain, NoiseSource& noise,
                                 float* output) {
   tuneLoop(increment, loss);
+  if (excitationPhase_ >= kExcitationEndPhase && waveguide_.canRingFreely()) {
+    waveguide_.ringFreely(loopGain_, pickupFrames_, gain, output);
+    return;
+  }
   for (int frame = 0; frame < kBlockFrames; ++frame) {
     const float wave = loopGain_ * waveguide_.readDamped() +
                        (excitationPhase_ < kExcitationEndPhase ? getExcitation(noise) : 0);

@@ -1,6 +1,8 @@
 // The part of rendering that all synth engines share.
 #include "instruments/Synth.h"
 
+#include "dsp/StereoGain.h"
+
 namespace tactus {
 namespace {
 
@@ -99,12 +101,7 @@ void Synth::mixVoice(SynthVoice& voice) {
   for (int channel = 0; channel < (layout_ == VoiceLayout::mono ? 1 : 2); ++channel) {
     const float* samples = voice.samples[layout_ == VoiceLayout::stereo ? channel : 0];
     const float panGain = layout_ == VoiceLayout::panned ? getVoicePanGain(voice.pan, channel) : 1;
-    float* destination = mix_[channel] + voice.note.frameOffset;
-    Ramp4 gains(startGain * panGain, gain * panGain, kBlockFrames);
-    for (int frame = 0; frame < kBlockFrames; frame += kLaneCount) {
-      store4(destination + frame,
-             load4(destination + frame) + load4(samples + frame) * gains.getNextValues());
-    }
+    addScaledSamples(samples, startGain * panGain, gain * panGain, mix_[channel] + voice.note.frameOffset);
   }
   voice.gain = gain;
   voice.isFirstBlock = false;

@@ -2,6 +2,7 @@
 #pragma once
 
 #include "dsp/DelayLine.h"
+#include "dsp/OnePoleFilter.h"
 
 namespace tactus {
 
@@ -47,13 +48,35 @@ class Waveguide {
 
   void writeSample(float sample) { line_.writeSample(flushToZero(sample)); }
 
+  // True when no frame of a group of four depends on another through the delay.
+  bool canRingFreely() const { return tap_.oldestDelay >= 2 * kLaneCount; }
+
+  // One block with no input, four frames at a time. Adds `gain` times the difference between the wave and the
+  // wave `pickupFrames` along to `output`.
+  void ringFreely(float loopGain, float pickupFrames, float gain, float* output) {
+    const uint32_t pickupDelay =
+        1 + kLaneCount + static_cast<uint32_t>(minFloat(pickupFrames, longestFrames_));
+    const SampleDelayLine::Tap tap = tap_;
+    OnePoleFilter damping;
+    damping.setPole(pole_);
+    damping.setLastOutput(lowPassed_);
+    Float4 damped = {};
+    for (int frame = 0; frame < kBlockFrames; frame += kLaneCount) {
+      damped = damping.filterLowPass(line_.readTaps(tap));
+      const Float4 waves = flushToZero4(loopGain * damped);
+      line_.writeSamples(waves);
+      store4(output + frame, load4(output + frame) + gain * (waves - line_.readSamples(pickupDelay)));
+    }
+    lowPassed_ = damped[kLaneCount - 1];
+  }
+
  private:
   SampleDelayLine line_;
   SampleDelayLine::Tap tap_;
   float longestFrames_ = 0;
   float frames_ = 0;
   float pole_ = 0;
-  float lowPassed_ = frames_ = 0;
+  float lowPassed_ = 0;
 };
 
 }  // namespace tactus
