@@ -92,3 +92,31 @@ test('two pads played together are resampled into a new pad', async () => {
   await phone.find('button', 'Recordings').waitFor();
   expect(await listPadLabels(phone)).toContain('Pad 1, Resample');
 });
+
+test('sliding on a held loop pad opens its options', async () => {
+  const phone = await startPhone();
+  await createProject(phone, 'Night Ferry');
+  await phone.tap('Pads', 'radio');
+  await phone.tap('Options for pad 1');
+  await phone.tap('Loop', 'radio');
+  await phone.tap('Close');
+  await phone.find('button', 'Clear pad').waitFor({ state: 'detached' });
+  await phone.touch.press(phone.find('button', /^Pad 1,/));
+  await phone.waitForText('Slide for options');
+  await phone.touch.moveBy({ x: 0, y: -70 });
+  await phone.touch.release();
+  await phone.find('button', 'Clear pad').waitFor();
+});
+
+test('an imported sample at the end of a long list is scrolled into view', async () => {
+  const phone = await startPhone();
+  await createProject(phone, 'Night Ferry');
+  await phone.tap('Pads', 'radio');
+  await phone.tap('Library');
+  await importFiles(
+    phone,
+    Array.from({ length: 30 }, (_, index) => writeHitsFile(`Hit ${index}`, [100 + index], 0.05)),
+  );
+  await phone.pickFiles([loopPath], () => phone.tap('Import audio'));
+  await phone.find('button', 'Loop').waitFor();
+});

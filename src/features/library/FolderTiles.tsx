@@ -1,17 +1,22 @@
 // The open folder and its subfolders, as a scrolling row of tiles.
 import { useMemo, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 import { findById } from '../../core/arrays';
 import { formatCount } from '../../core/text';
 import { getFolderContents, listSubfolders } from '../../library/queries';
 import type { Folder } from '../../library/schema';
 import { SPACING } from '../../theme/metrics';
-import { createThemedStyles } from '../../theme/useColors';
+import { createThemedStyles, useColors } from '../../theme/useColors';
 import { Icon } from '../controls/Icon';
 import { INSTRUMENT_TEXT_SCALE, Text, TextScaleContext } from '../controls/Text';
 import { Touchable, type LongPressAction } from '../controls/Touchable';
 import { useLayout } from '../controls/useLayout';
 import { useLibrary } from './useLibrary';
+
+const TAB_WIDTH = 40;
+const TAB_HEIGHT = 6;
+const TAB_PATH = `M0 0H${TAB_WIDTH - TAB_HEIGHT}L${TAB_WIDTH} ${TAB_HEIGHT}H0Z`;
 
 type TileProps = Readonly<{
   folder: Folder;
@@ -22,6 +27,7 @@ type TileProps = Readonly<{
 
 function FolderTile({ folder, isOpen, onPress, longPress }: TileProps): ReactElement {
   const styles = useStyles();
+  const colors = useColors();
   const library = useLibrary();
   const sampleCount = useMemo(
     () => getFolderContents(library, folder.id).samples.length,
@@ -29,7 +35,9 @@ function FolderTile({ folder, isOpen, onPress, longPress }: TileProps): ReactEle
   );
   return (
     <View>
-      <View style={[styles.tab, isOpen && styles.open]} />
+      <Svg width={TAB_WIDTH} height={TAB_HEIGHT} aria-hidden>
+        <Path d={TAB_PATH} fill={isOpen ? colors.text : colors.surface} />
+      </Svg>
       <Touchable
         accessibilityLabel={`${isOpen ? 'Leave' : 'Open'} folder ${folder.name}`}
         accessibilityHint={formatCount(sampleCount, 'sample')}
@@ -93,7 +101,6 @@ export function FolderTiles({ folderId, onOpen, onShowOptions }: FolderTilesProp
 
 const useStyles = createThemedStyles((colors) => ({
   row: { gap: SPACING.xs, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
-  tab: { width: 38, height: 6, backgroundColor: colors.surface },
   tile: {
     minWidth: 96,
     maxWidth: 180,

@@ -9,6 +9,7 @@ import { Text } from '../controls/Text';
 import { useLayout } from '../controls/useLayout';
 import { SampleRow } from './SampleRow';
 import { useAudioPreview } from './useAudioPreview';
+import { useRevealedRow } from './useRevealedRow';
 
 /** FlashList would otherwise keep the first row in view, and hide a new sample above it. */
 const SCROLL_ANCHORING = { disabled: true };
@@ -37,10 +38,12 @@ export function SampleList({
   const styles = useStyles();
   const { axis } = useLayout();
   const preview = useAudioPreview();
+  const listRef = useRevealedRow(samples, selectedId);
   return (
     <View style={styles.list}>
       {samples.length > 0 && <View style={[styles.axis, { left: axis }]} />}
       <FlashList
+        ref={listRef}
         testID="samples"
         data={samples}
         keyExtractor={({ id }) => id}

@@ -3,16 +3,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { SPACING } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/useColors';
-import { Icon } from '../controls/Icon';
 import { Text } from '../controls/Text';
 
 export function OptionsHint(): ReactElement {
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.hint}>
-      <Icon name="up" size={16} color="background" />
-      <Text variant="scale" color="background" maxFontSizeMultiplier={1} style={styles.text}>
-        Slide up for options
+      <Text variant="button" color="background" maxFontSizeMultiplier={1} style={styles.text}>
+        Slide for options
       </Text>
     </View>
   );
@@ -26,7 +24,7 @@ const useStyles = createThemedStyles((colors) => ({
     left: 0,
     right: 0,
     alignItems: 'center',
-    paddingBottom: SPACING.xs,
+    padding: SPACING.xs,
     backgroundColor: colors.text,
   },
   text: { textAlign: 'center' },

@@ -100,7 +100,7 @@ export const PadGrid = memo(function PadGrid({ kit, onShowOptions }: PadGridProp
     }
   };
   const moveTouches = (changedTouches: Touches): void =>
-    changedTouches.forEach(({ id, y }) => touches.moveTouch(id, y));
+    changedTouches.forEach((touch) => touches.moveTouch(touch.id, touch));
   const releasePads = (changedTouches: Touches, isLifted: boolean): void =>
     changedTouches.forEach(({ id }) => touches.releasePad(id, isLifted));
   // The gesture never activates, since an active one would keep other fingers from the buttons.

@@ -19,7 +19,7 @@ import { useLayout } from '../controls/useLayout';
 import { useOpenProject } from '../studio/useOpenProject';
 import { EffectsSheet } from './EffectsSheet';
 import { PadRecordSheet } from './PadRecordSheet';
-import { ResampleButton, useIsResampling } from './ResampleButton';
+import { RESAMPLE_BUTTON_WIDTH, ResampleButton, useIsResampling } from './ResampleButton';
 
 const BAR_HEIGHT = 56;
 const COMPACT_BAR_HEIGHT = 46;
@@ -87,6 +87,7 @@ export function PadTools({ kit, onShowOptions, onShowPlayOptions }: PadToolsProp
         icon="microphone"
         isDisabled={isResampling}
         onPress={() => setOpenSheet(isEmpty ? 'record' : 'recordNew')}
+        style={isLandscape && styles.besideResample}
       />
       <ResampleButton />
     </>
@@ -173,6 +174,7 @@ export function PadTools({ kit, onShowOptions, onShowPlayOptions }: PadToolsProp
 const useStyles = createThemedStyles((colors) => ({
   tools: { gap: CELL_GAP },
   fill: { flex: 1 },
+  besideResample: { flexBasis: RESAMPLE_BUTTON_WIDTH },
   tallRow: { height: 52 },
   bar: {
     flexDirection: 'row',

@@ -6,6 +6,9 @@ import { findKitOfPad, getPad } from '../../project/lookups';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { ToolButton } from '../controls/ToolButton';
 
+/** Wider than other tools, since its caption is the longest of its row. */
+export const RESAMPLE_BUTTON_WIDTH = 54;
+
 export function useIsResampling(): boolean {
   return useStore(useRuntime().padRecorder.store, ({ kind }) => kind === 'resample');
 }
@@ -36,5 +39,4 @@ export function ResampleButton({ namesPad = false }: Readonly<{ namesPad?: boole
   );
 }
 
-// The caption is the longest of its row.
-const styles = StyleSheet.create({ button: { flexBasis: 54 } });
+const styles = StyleSheet.create({ button: { flexBasis: RESAMPLE_BUTTON_WIDTH } });

@@ -7,18 +7,20 @@ import { ROOT_PITCH } from '../../sequencer/trackEvents';
 /** Longer than other long presses, since a drummer's finger often rests on a pad. */
 const OPTIONS_HOLD_MS = 550;
 /** Points. Further than a finger rolls while it holds a note. */
-const OPTIONS_SLIDE_DISTANCE = 40;
+const OPTIONS_SLIDE_DISTANCE = 32;
+
+/** In points. */
+type Position = Readonly<{ x: number; y: number }>;
 
 export type PadTouches = Readonly<{
   pressPad(touchId: number, pad: PadSlot, velocity?: number): void;
-  /** `y` is in points, and grows downwards. */
-  moveTouch(touchId: number, y: number): void;
+  moveTouch(touchId: number, position: Position): void;
   /** A lifted finger opens an empty pad's options; a cancelled one does not. */
   releasePad(touchId: number, isLifted?: boolean): void;
   releaseAllPads(): void;
 }>;
 
-/** `showSlideHint` names the held pad whose options an upward slide would open, or undefined for none. */
+/** `showSlideHint` names the held pad whose options a slide would open, or undefined for none. */
 export function createPadTouches(
   { performance, padRecorder, session, settings, ports }: Runtime,
   showOptions: (padId: string) => void,
@@ -26,7 +28,7 @@ export function createPadTouches(
 ): PadTouches {
   const padsByTouch = new Map<number, PadSlot>();
   let holdTimer: ReturnType<typeof setTimeout> | undefined;
-  let slide: { touchId: number; padId: string; lowestY: number } | undefined;
+  let slide: { touchId: number; padId: string; origin?: Position } | undefined;
 
   function cancelHold(): void {
     clearTimeout(holdTimer);
@@ -63,15 +65,16 @@ export function createPadTouches(
   /** A gate or loop pad is held to play it, so it keeps sounding and waits for a slide. */
   function finishHold(touchId: number, pad: PadSlot): void {
     if (pad.playMode === 'oneShot' || pad.sampleId === undefined) return openOptions(pad.id);
-    slide = { touchId, padId: pad.id, lowestY: -Infinity };
+    slide = { touchId, padId: pad.id };
     showSlideHint(pad.id);
   }
 
   return {
-    moveTouch(touchId, y) {
+    moveTouch(touchId, { x, y }) {
       if (slide?.touchId !== touchId) return;
-      slide.lowestY = Math.max(slide.lowestY, y);
-      if (slide.lowestY - y >= OPTIONS_SLIDE_DISTANCE) openOptions(slide.padId);
+      slide.origin ??= { x, y };
+      if (Math.hypot(x - slide.origin.x, y - slide.origin.y) >= OPTIONS_SLIDE_DISTANCE)
+        openOptions(slide.padId);
     },
     releasePad,
     releaseAllPads,

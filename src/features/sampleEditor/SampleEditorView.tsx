@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { FrameRange } from '../../library/slicing';
 import { getFrameRange, type SampleEditor } from '../../runtime/library/createSampleEditor';
+import { SPACING } from '../../theme/metrics';
 import { ActionFooter } from '../controls/ActionFooter';
 import { formatNumber } from '../controls/parameterText';
 import { PropertyBreak, PropertyList } from '../controls/PropertyList';
@@ -120,11 +121,12 @@ export function SampleEditorView({
           onViewChange={setView}
           onEdgesChange={changeEdges}
           onPlaySlice={(index) => playFrames(slices.edges[index], slices.edges[index + 1])}
-          style={
+          style={[
+            styles.waveform,
             isLandscape
               ? styles.fill
-              : { height: isCompactHeight ? COMPACT_WAVEFORM_HEIGHT : WAVEFORM_HEIGHT }
-          }
+              : { height: isCompactHeight ? COMPACT_WAVEFORM_HEIGHT : WAVEFORM_HEIGHT },
+          ]}
         />
       </View>
       <View style={styles.fill}>
@@ -154,4 +156,8 @@ export function SampleEditorView({
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, sideBySide: { flexDirection: 'row' } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  waveform: { marginTop: SPACING.sm },
+  sideBySide: { flexDirection: 'row' },
+});

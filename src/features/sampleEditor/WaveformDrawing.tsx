@@ -18,10 +18,16 @@ import {
   RULER_HEIGHT,
   SIDE_INSET,
   WAVEFORM_TOP,
+  type RulerMark,
 } from './waveformView';
 
 const FLAG_WIDTH = 20;
 const CHARACTER_WIDTH = 6;
+const TICKS_PER_RULER_MARK = 5;
+/** The guide lines mark half of full scale. */
+const GUIDE_LEVEL = 0.5;
+/** The part of the height that full scale fills. */
+const WAVEFORM_SCALE = 0.94;
 /** Keeps the coordinates of what is off screen small at the deepest zoom. */
 const OFFSCREEN_DISTANCE = 100;
 
@@ -97,7 +103,7 @@ function Detail({ scene, peaks }: Readonly<{ scene: Scene; peaks: LoadedPeaks }>
   const waveformHeight = height - WAVEFORM_TOP - RULER_HEIGHT;
   // One unit of the path's x is one bin.
   const path = useMemo(
-    () => buildWaveformPath(extendToAxis(values), binCount - 1, waveformHeight, 0.94),
+    () => buildWaveformPath(extendToAxis(values), binCount - 1, waveformHeight, WAVEFORM_SCALE),
     [values, binCount, waveformHeight],
   );
   const transform = useDerivedValue(() => {
@@ -121,6 +127,16 @@ function Detail({ scene, peaks }: Readonly<{ scene: Scene; peaks: LoadedPeaks }>
     <>
       {drawWaveform(colors.border)}
       <Rect rect={selectedBox} color={colors.surface} />
+      {[-GUIDE_LEVEL, GUIDE_LEVEL].map((level) => (
+        <Rect
+          key={level}
+          x={0}
+          y={WAVEFORM_TOP + (waveformHeight * (1 + level * WAVEFORM_SCALE)) / 2}
+          width={width}
+          height={1}
+          color={colors.divider}
+        />
+      ))}
       <Group clip={selectedBox}>{drawWaveform(colors.text)}</Group>
       <Group clip={playingBox}>{drawWaveform(colors.accent)}</Group>
     </>
@@ -178,6 +194,11 @@ function Edges({ scene }: Readonly<{ scene: Scene }>): ReactElement {
       .map((x) => `M${x.toFixed(1)} ${bottom}v${-HANDLE_HEIGHT}h${HANDLE_WIDTH}v${HANDLE_HEIGHT}Z`)
       .join(''),
   );
+  const trimLines = useDerivedValue(() =>
+    [edgeXs.get()[0] ?? 0, edgeXs.get()[edgeXs.get().length - 1] ?? 0]
+      .map((x) => `M${x.toFixed(1)} ${FLAG_TOP}V${bottom}`)
+      .join(''),
+  );
   const grips = useDerivedValue(() =>
     handleXs
       .get()
@@ -190,6 +211,7 @@ function Edges({ scene }: Readonly<{ scene: Scene }>): ReactElement {
   return (
     <>
       <Path path={lines} style="stroke" strokeWidth={1} color={colors.textSecondary} />
+      <Path path={trimLines} style="stroke" strokeWidth={2} color={colors.text} />
       <Path path={handles} color={colors.text} />
       <Path path={grips} style="stroke" strokeWidth={1} color={colors.background} />
       <Rect x={playheadX} y={WAVEFORM_TOP} width={1.5} height={bottom - WAVEFORM_TOP} color={colors.accent} />
@@ -197,7 +219,26 @@ function Edges({ scene }: Readonly<{ scene: Scene }>): ReactElement {
   );
 }
 
-function RulerMark({
+function RulerTicks({ scene, marks }: Readonly<{ scene: Scene; marks: readonly RulerMark[] }>): ReactElement {
+  const { width, height, colors, frameCount, view } = scene;
+  const frames = marks
+    .flatMap(({ frame, intervalFrames }) =>
+      Array.from(
+        { length: TICKS_PER_RULER_MARK },
+        (_, index) => frame + (index * intervalFrames) / TICKS_PER_RULER_MARK,
+      ),
+    )
+    .filter((frame) => frame <= frameCount);
+  const ticks = useDerivedValue(
+    () =>
+      frames
+        .map((frame) => `M${getClampedX(view.get(), width, frame).toFixed(1)} ${height - RULER_HEIGHT}v3`)
+        .join('') || 'M0 0',
+  );
+  return <Path path={ticks} style="stroke" strokeWidth={1} color={colors.border} />;
+}
+
+function RulerLabel({
   scene,
   frame,
   label,
@@ -223,7 +264,7 @@ type WaveformDrawingProps = Readonly<{
   overviewPeaks: Peaks | undefined;
   detailPeaks: LoadedPeaks | undefined;
   sliceLabels: readonly string[];
-  rulerMarks: readonly Readonly<{ frame: number; label: string }>[];
+  rulerMarks: readonly RulerMark[];
 }>;
 
 export function WaveformDrawing({
@@ -241,8 +282,9 @@ export function WaveformDrawing({
         <SliceFlag key={index} scene={scene} index={index} label={label} />
       ))}
       <Edges scene={scene} />
+      <RulerTicks scene={scene} marks={rulerMarks} />
       {rulerMarks.map((mark) => (
-        <RulerMark key={mark.label} scene={scene} {...mark} />
+        <RulerLabel key={mark.label} scene={scene} {...mark} />
       ))}
     </>
   );

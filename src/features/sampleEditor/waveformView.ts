@@ -21,6 +21,9 @@ const RULER_STEPS_SECONDS = [
 ];
 const MOST_RULER_LABELS = 6;
 
+/** `intervalFrames` is the distance to the next mark. */
+export type RulerMark = Readonly<{ frame: number; intervalFrames: number; label: string }>;
+
 export function getFramesPerPoint(view: FrameRange, width: number): number {
   'worklet';
   return (view.endFrame - view.startFrame) / (width - 2 * SIDE_INSET);
@@ -96,12 +99,17 @@ function formatRulerTime(seconds: number, stepSeconds: number): string {
   return seconds >= 60 && stepSeconds >= 1 ? formatDuration(seconds) : `${Number(seconds.toFixed(4))}s`;
 }
 
-export function listRulerMarks(view: FrameRange, sampleRate: number): { frame: number; label: string }[] {
+export function listRulerMarks(view: FrameRange, sampleRate: number): RulerMark[] {
   const spanSeconds = (view.endFrame - view.startFrame) / sampleRate;
   const step =
     RULER_STEPS_SECONDS.find((seconds) => spanSeconds / seconds <= MOST_RULER_LABELS) ?? spanSeconds;
-  const firstIndex = Math.ceil(view.startFrame / sampleRate / step);
-  return Array.from({ length: MOST_RULER_LABELS + 1 }, (_, index) => (firstIndex + index) * step)
+  // Starts before the view, so that the ticks between marks reach its left edge.
+  const firstIndex = Math.floor(view.startFrame / sampleRate / step);
+  return Array.from({ length: MOST_RULER_LABELS + 2 }, (_, index) => (firstIndex + index) * step)
     .filter((seconds) => seconds * sampleRate <= view.endFrame)
-    .map((seconds) => ({ frame: seconds * sampleRate, label: formatRulerTime(seconds, step) }));
+    .map((seconds) => ({
+      frame: seconds * sampleRate,
+      intervalFrames: step * sampleRate,
+      label: formatRulerTime(seconds, step),
+    }));
 }
