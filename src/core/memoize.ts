@@ -1,8 +1,10 @@
 // Caches keyed by object identity, which immutable updates keep for every unchanged part.
+import { findChangedRange } from './arrays';
 
 type CacheEntry<Inputs, Result> = Readonly<{ inputs: Inputs; result: Result }>;
 
-function hasSameInputs(first: readonly unknown[], second: readonly unknown[]): boolean {
+/** zustand's `shallow` builds two Maps for each comparison, which costs milliseconds in a large project on Hermes. */
+export function hasSameInputs(first: readonly unknown[], second: readonly unknown[]): boolean {
   for (let index = 0; index < first.length; index += 1) {
     if (first[index] !== second[index]) return false;
   }
@@ -33,5 +35,20 @@ export function memoizeByInputs<Arguments extends unknown[], Result>(
     const inputs = getInputs(...args);
     if (!entry || !hasSameInputs(entry.inputs, inputs)) entry = { inputs, result: compute(...args) };
     return entry.result;
+  };
+}
+
+/** Maps a list, and keeps the results for the items before and after the range that differs from the latest list. */
+export function memoizeByRange<Item, Result>(
+  compute: (item: Item) => Result,
+): (items: readonly Item[]) => readonly Result[] {
+  let latestItems: readonly Item[] = [];
+  let results: readonly Result[] = [];
+  return (items) => {
+    const { start, previousEnd, nextEnd } = findChangedRange(latestItems, items);
+    const changedResults = items.slice(start, nextEnd).map((item) => compute(item));
+    results = results.slice(0, start).concat(changedResults, results.slice(previousEnd));
+    latestItems = items.slice();
+    return results;
   };
 }

@@ -10,11 +10,11 @@ type ValueHolder = Record<string, unknown>;
 
 /** Returns the object that stores the parameter under the key `param`. */
 function findValueHolder(project: Project, { targetId, param }: ParameterAddress): ValueHolder | undefined {
+  const strip = findById(project.strips, targetId);
+  if (strip) return strip;
   const instrument = findById(project.instruments, targetId);
   if (instrument) return param === MORPH_PARAMETER.id ? instrument : instrument.params;
-  return (
-    findById(project.strips, targetId) ?? findPad(project, targetId) ?? findEffect(project, targetId)?.params
-  );
+  return findPad(project, targetId) ?? findEffect(project, targetId)?.params;
 }
 
 /** Returns the value in the parameter's own unit, or undefined when `address` names no parameter. */

@@ -1,5 +1,5 @@
 // What must be sent to turn one render graph into another.
-import { shallow } from 'zustand/vanilla/shallow';
+import { findChangedRange } from '../../core/arrays';
 import type { ParameterValues } from '../../core/parameters';
 import type { GraphEffect, GraphNode, GraphPattern, GraphSource, RenderGraph } from '../RenderGraph';
 import type { HandleTable } from './handleTable';
@@ -32,21 +32,22 @@ export const EMPTY_GRAPH: RenderGraph = {
   derivedAudio: [],
 };
 
+/** For objects of one type. zustand's `shallow` is several times slower on Hermes. */
+function hasSameFields<Item extends object>(first: Item | undefined, second: Item | undefined): boolean {
+  if (first === second) return true;
+  if (!first || !second) return false;
+  for (const field in first) if (first[field] !== second[field]) return false;
+  return Object.keys(first).length === Object.keys(second).length;
+}
+
 /** `isUpToDate` tells whether the engine's copy of an item that changed identity may stay. */
 function diffSection<Item extends GraphObject>(
   previous: readonly Item[],
   next: readonly Item[],
-  isUpToDate: (previousItem: Item, nextItem: Item) => boolean = shallow,
+  isUpToDate: (previousItem: Item, nextItem: Item) => boolean = hasSameFields,
 ): SectionUpdate<Item> | undefined {
   if (previous === next) return undefined;
-  let start = 0;
-  while (start < next.length && previous[start] === next[start]) start += 1;
-  let previousEnd = previous.length;
-  let nextEnd = next.length;
-  while (previousEnd > start && nextEnd > start && previous[previousEnd - 1] === next[nextEnd - 1]) {
-    previousEnd -= 1;
-    nextEnd -= 1;
-  }
+  const { start, previousEnd, nextEnd } = findChangedRange(previous, next);
   const unmatched = new Map(previous.slice(start, previousEnd).map((item) => [item.id, item]));
   const changed = next.slice(start, nextEnd).filter((item) => {
     const previousItem = unmatched.get(item.id);
@@ -64,15 +65,25 @@ function hasSameItems<Item>(
   return first.length === second.length && first.every((item, index) => isSame(item, second[index] as Item));
 }
 
+function hasSameOrder(previous: readonly GraphNode[], next: readonly GraphNode[]): boolean {
+  if (previous === next) return true;
+  const { start, previousEnd, nextEnd } = findChangedRange(previous, next);
+  return hasSameItems(
+    previous.slice(start, previousEnd),
+    next.slice(start, nextEnd),
+    (a, b) => a.id === b.id,
+  );
+}
+
 function isSamePattern(first: GraphPattern, second: GraphPattern): boolean {
-  return first.lengthTicks === second.lengthTicks && hasSameItems(first.tracks, second.tracks, shallow);
+  return first.lengthTicks === second.lengthTicks && hasSameItems(first.tracks, second.tracks, hasSameFields);
 }
 
 function hasSameSource(first: GraphSource | undefined, second: GraphSource | undefined): boolean {
   return (
     first?.chokeGroup === second?.chokeGroup &&
-    shallow(first?.config, second?.config) &&
-    shallow(first?.arpeggiator, second?.arpeggiator)
+    hasSameFields(first?.config, second?.config) &&
+    hasSameFields(first?.arpeggiator, second?.arpeggiator)
   );
 }
 
@@ -111,11 +122,9 @@ function listParameterMoves(previous: GraphNode, next: GraphNode): ParameterMove
 /** Gives every new object a handle in `handles`. */
 export function diffGraphs(previous: RenderGraph, next: RenderGraph, handles: HandleTable): GraphDiff {
   const moves: ParameterMove[] = [];
-  const hasSameOrder =
-    previous.nodes === next.nodes || hasSameItems(previous.nodes, next.nodes, (a, b) => a.id === b.id);
   const update = {
-    timing: shallow(previous.timing, next.timing) ? undefined : next.timing,
-    nodeOrder: hasSameOrder ? undefined : next.nodes.map((node) => node.id),
+    timing: hasSameFields(previous.timing, next.timing) ? undefined : next.timing,
+    nodeOrder: hasSameOrder(previous.nodes, next.nodes) ? undefined : next.nodes.map((node) => node.id),
     nodes: diffSection(previous.nodes, next.nodes, (previousNode, nextNode) => {
       const isSame = hasSameStructure(previousNode, nextNode);
       if (isSame) moves.push(...listParameterMoves(previousNode, nextNode));

@@ -1,22 +1,16 @@
 // Turns a project into the graph that playback, WAV export and MIDI export all use.
 // Each part is cached on what it reads, so an edit rebuilds only what it touched and the rest keeps its identity.
-import { memoizeByInputs, memoizeByKey } from '../../core/memoize';
+import { joinLists } from '../../core/arrays';
+import { memoizeByInputs, memoizeByKey, memoizeByRange } from '../../core/memoize';
 import { getTicksPerBeat } from '../../core/ticks';
-import { getSongTicks } from '../../project/lookups';
 import type { MixerStrip, Project } from '../../project/schema';
-import type { DerivedAudio, GraphPattern, GraphTiming, RenderGraph } from '../RenderGraph';
+import type { DerivedAudio, GraphNode, GraphPattern, GraphTiming, RenderGraph } from '../RenderGraph';
 import { buildChannelParts, type ChannelPart } from './clipGraph';
 import { buildLanes } from './laneGraph';
-import { buildNodes, type SourceUsage } from './nodeGraph';
+import { buildNodes, type Sources, type SourceUsage } from './nodeGraph';
 import { sortNodes } from './nodeOrder';
 import { buildGraphPattern, buildPatternPart, type PatternPart } from './patternGraph';
-import { buildSources, type ProjectSource } from './sourceGraph';
-
-type Sources = ReadonlyMap<string, ProjectSource>;
-
-function joinLists<Item>(lists: readonly (readonly Item[])[]): Item[] {
-  return ([] as Item[]).concat(...lists);
-}
+import { buildSources } from './sourceGraph';
 
 const getSoloKey = memoizeByKey((strips: readonly MixerStrip[]) =>
   strips
@@ -25,15 +19,13 @@ const getSoloKey = memoizeByKey((strips: readonly MixerStrip[]) =>
     .join(' '),
 );
 
-const getSongEndTick = memoizeByInputs((project: Project) => [project.clips, project.timeSig], getSongTicks);
-
-function buildTiming(project: Project): GraphTiming {
+function buildTiming(project: Project, songEndTick: number): GraphTiming {
   return {
     tempoBpm: project.tempo,
     ticksPerBeat: getTicksPerBeat(project.timeSig),
     beatsPerBar: project.timeSig[0],
     seed: project.seed,
-    songEndTick: getSongEndTick(project),
+    songEndTick,
     loopStartTick: project.loopEnabled ? project.loopStartTick : 0,
     loopEndTick: project.loopEnabled ? project.loopEndTick : 0,
   };
@@ -49,6 +41,7 @@ const getClips = memoizeByInputs(
     const channelParts = buildChannelParts(project, listLayoutInputs(project));
     return {
       channelParts,
+      endTick: Math.max(0, ...channelParts.map((part) => part.endTick)),
       usageKey: channelParts
         .map(({ channel, patternIds }) => `${channel.id}:${channel.mixerChannelId}:${patternIds.join()}`)
         .join(' '),
@@ -105,9 +98,17 @@ const getNodes = memoizeByInputs(
   (...inputs) => sortNodes(buildNodes(...inputs)),
 );
 
+const listEffectChains = memoizeByRange((strip: MixerStrip) => strip.effects);
+
+/** A lane's targets depend on which sources, strips and effects exist, and not on a strip's own values. */
 const getLanes = memoizeByInputs(
-  (...[project, nodes]: Parameters<typeof buildLanes>) => [project.automationLanes, nodes],
-  buildLanes,
+  (project: Project, _nodes: readonly GraphNode[], sources: Sources, usage: SourceUsage) => [
+    project.automationLanes,
+    sources,
+    usage,
+    ...listEffectChains(project.strips),
+  ],
+  (project, nodes) => buildLanes(project, nodes),
 );
 
 const getDerivedAudio = memoizeByInputs(
@@ -126,13 +127,13 @@ export function buildRenderGraph(project: Project): RenderGraph {
   const sources = getSources(project);
   const nodes = getNodes(project.strips, sources, usage);
   return {
-    timing: buildTiming(project),
+    timing: buildTiming(project, clips.endTick),
     nodes,
     sequences: getSequences(patternParts),
     patterns,
     patternClips: clips.patternClips,
     audioClips: clips.audioClips,
-    lanes: getLanes(project, nodes),
+    lanes: getLanes(project, nodes, sources, usage),
     derivedAudio: getDerivedAudio(sources, clips.derivedAudio),
   };
 }

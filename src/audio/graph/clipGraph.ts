@@ -1,9 +1,8 @@
 // The clips of a render graph.
-import { shallow } from 'zustand/vanilla/shallow';
-import { findById } from '../../core/arrays';
+import { findById, findChangedRange } from '../../core/arrays';
 import { convertDbToGain } from '../../core/decibels';
-import { memoizeByKey } from '../../core/memoize';
-import { getPatternTicks } from '../../project/lookups';
+import { hasSameInputs, memoizeByKey } from '../../core/memoize';
+import { getPatternTicks, getSongTicks } from '../../project/lookups';
 import type { Channel, Clip, Project, Sample } from '../../project/schema';
 import { layOutAudioClips, layOutPatternClips, type AudioSpan } from '../../sequencer/clipLayout';
 import type { DerivedAudio, GraphAudioClip, GraphPatternClip } from '../RenderGraph';
@@ -14,6 +13,7 @@ export type ChannelPart = Readonly<{
   channel: Channel;
   /** The patterns that the channel plays, in slot order. */
   patternIds: readonly string[];
+  endTick: number;
   patternClips: readonly GraphPatternClip[];
   audioClips: readonly GraphAudioClip[];
   derivedAudio: readonly DerivedAudio[];
@@ -55,7 +55,7 @@ function buildAudioClip(span: AudioSpan, channel: Channel): GraphAudioClip {
   };
 }
 
-function buildChannelPart(project: Project, channel: Channel, clips: readonly Clip[]): ChannelPart {
+function buildChannelPart(project: Project, channel: Channel, clips: Clip[]): ChannelPart {
   const playedPatterns = project.patterns.filter(({ id }) => clips.some((clip) => clip.refId === id));
   const patternSpans = layOutPatternClips(
     clips.filter((clip) => clip.kind === 'pattern'),
@@ -73,6 +73,7 @@ function buildChannelPart(project: Project, channel: Channel, clips: readonly Cl
   return {
     channel,
     patternIds: playedPatterns.map(({ id }) => id),
+    endTick: getSongTicks({ ...project, clips }),
     patternClips: patternSpans.map(({ clip, startTick, endTick }, order) => ({
       id: clip.id,
       patternId: getCopyId(clip.refId, channel.id),
@@ -86,18 +87,35 @@ function buildChannelPart(project: Project, channel: Channel, clips: readonly Cl
   };
 }
 
+let latestClips: readonly Clip[] = [];
+const clipsByChannel = new Map<string, Clip[]>();
+
+/** Regroups only the channels that have a clip in the range that differs from the latest call's. */
+function groupClips(clips: readonly Clip[]): ReadonlyMap<string, Clip[]> {
+  const { start, previousEnd, nextEnd } = findChangedRange(latestClips, clips);
+  const changedClips = latestClips.slice(start, previousEnd).concat(clips.slice(start, nextEnd));
+  latestClips = clips.slice();
+  const regrouped = new Map(changedClips.map((clip) => [clip.channelId, [] as Clip[]]));
+  clips.forEach((clip) => regrouped.get(clip.channelId)?.push(clip));
+  regrouped.forEach((channelClips, channelId) => {
+    if (channelClips.length === 0) clipsByChannel.delete(channelId);
+    else if (!hasSameInputs(clipsByChannel.get(channelId) ?? [], channelClips))
+      clipsByChannel.set(channelId, channelClips);
+  });
+  return clipsByChannel;
+}
+
 const partsByChannel = new WeakMap<Channel, Readonly<{ inputs: readonly unknown[]; part: ChannelPart }>>();
 
 /** `layoutInputs` is everything but the clips that a layout depends on. An unchanged channel keeps its part. */
 export function buildChannelParts(project: Project, layoutInputs: readonly unknown[]): ChannelPart[] {
-  const clipsByChannel = new Map(project.channels.map(({ id }) => [id, [] as Clip[]]));
-  for (const clip of project.clips) clipsByChannel.get(clip.channelId)?.push(clip);
+  const groupedClips = groupClips(project.clips);
   return project.channels.map((channel) => {
-    const clips = clipsByChannel.get(channel.id) ?? [];
-    const inputs = [...layoutInputs, ...clips];
+    const clips = groupedClips.get(channel.id);
+    const inputs = layoutInputs.concat([clips]);
     const cached = partsByChannel.get(channel);
-    if (cached && shallow(cached.inputs, inputs)) return cached.part;
-    const part = buildChannelPart(project, channel, clips);
+    if (cached && hasSameInputs(cached.inputs, inputs)) return cached.part;
+    const part = buildChannelPart(project, channel, clips ?? []);
     partsByChannel.set(channel, { inputs, part });
     return part;
   });

@@ -1,8 +1,9 @@
 // The nodes of a render graph: one for each copy of a source, and one for each strip.
+import { findById, joinLists } from '../../core/arrays';
 import { SILENCE_DB } from '../../core/decibels';
-import { memoizeByKey } from '../../core/memoize';
+import { memoizeByInputs, memoizeByKey, memoizeByRange } from '../../core/memoize';
 import { hasSends } from '../../mixer/parameterTargets';
-import { resolveSolo, type Audibility } from '../../mixer/solo';
+import { resolveSolo, type Audibility, type SoloState } from '../../mixer/solo';
 import { DELAY_RETURN_ID, REVERB_RETURN_ID, type MixerStrip } from '../../project/schema';
 import type { GraphEffect, GraphNode, NodeParameters } from '../RenderGraph';
 import { getCopyId, getFaderNodeId, getSourceNodeId, MASTER_FADER_NODE_ID } from './graphIds';
@@ -13,6 +14,8 @@ export type SourceUsage = Readonly<{
   stripIdBySource: ReadonlyMap<string, string>;
   channels: readonly Readonly<{ channelId: string; stripId: string; sourceIds: readonly string[] }>[];
 }>;
+
+export type Sources = ReadonlyMap<string, ProjectSource>;
 
 export const NEUTRAL_PARAMETERS: NodeParameters = {
   volumeDb: 0,
@@ -114,39 +117,66 @@ const buildStripNodes = memoizeByKey((strip: MixerStrip, audibility: Audibility)
   ];
 });
 
-const listPadSidechainIds = memoizeByKey((sources: ReadonlyMap<string, ProjectSource>) =>
+const listPadSidechainIds = memoizeByKey((sources: Sources) =>
   [...sources.values()].flatMap(({ part }) => part.effects.flatMap((effect) => effect.sidechainNodeId ?? [])),
 );
 
-export function buildNodes(
-  strips: readonly MixerStrip[],
-  sources: ReadonlyMap<string, ProjectSource>,
+function getTrackStripId(sourceId: string, sources: Sources, usage: SourceUsage): string {
+  return usage.stripIdBySource.get(sourceId) ?? sources.get(sourceId)?.defaultStripId ?? '';
+}
+
+const indexTrackStripIds = memoizeByKey(
+  (usage: SourceUsage, sources: Sources) =>
+    new Map(
+      usage.channels.map(({ stripId, sourceIds }) => [
+        stripId,
+        sourceIds.map((id) => getTrackStripId(id, sources, usage)),
+      ]),
+    ),
+);
+
+/** One node for each source that is played live, and one for each channel's copy of a source. */
+function buildSourceNodes(
+  sources: Sources,
   usage: SourceUsage,
+  solo: SoloState,
+  channelStrips: readonly MixerStrip[],
 ): GraphNode[] {
-  const getStripId = (sourceId: string): string =>
-    usage.stripIdBySource.get(sourceId) ?? sources.get(sourceId)?.defaultStripId ?? '';
-  const solo = resolveSolo(
-    strips,
-    listPadSidechainIds(sources),
-    new Map(usage.channels.map(({ stripId, sourceIds }) => [stripId, sourceIds.map(getStripId)])),
-  );
   const nodes: GraphNode[] = [];
-  sources.forEach(({ part }, sourceId) => nodes.push(buildLiveSourceNode(part, getStripId(sourceId))));
+  sources.forEach(({ part }, sourceId) =>
+    nodes.push(buildLiveSourceNode(part, getTrackStripId(sourceId, sources, usage))),
+  );
   for (const { channelId, stripId, sourceIds } of usage.channels) {
-    const channel = strips.find(({ id }) => id === stripId);
+    const channel = findById(channelStrips, stripId);
     for (const sourceId of sourceIds) {
       const part = sources.get(sourceId)?.part;
       if (!channel || !part) continue;
-      const trackStripId = getStripId(sourceId);
-      nodes.push(
-        getChannelNodeBuilder(channel, channelId)(
-          part,
-          trackStripId,
-          solo.isChannelTrackAudible(channel, trackStripId),
-        ),
-      );
+      const trackStripId = getTrackStripId(sourceId, sources, usage);
+      const isAudible = solo.isChannelTrackAudible(channel, trackStripId);
+      nodes.push(getChannelNodeBuilder(channel, channelId)(part, trackStripId, isAudible));
     }
   }
-  for (const strip of strips) nodes.push(...buildStripNodes(strip, solo.getAudibility(strip)));
   return nodes;
+}
+
+const getSourceNodes = memoizeByInputs(
+  (...[sources, usage, solo, channelStrips]: Parameters<typeof buildSourceNodes>) => [
+    sources,
+    usage,
+    solo,
+    ...channelStrips,
+  ],
+  buildSourceNodes,
+);
+
+const getStripNodeMapper = memoizeByKey((solo: SoloState) =>
+  memoizeByRange((strip: MixerStrip) => buildStripNodes(strip, solo.getAudibility(strip))),
+);
+
+export function buildNodes(strips: readonly MixerStrip[], sources: Sources, usage: SourceUsage): GraphNode[] {
+  const solo = resolveSolo(strips, listPadSidechainIds(sources), indexTrackStripIds(usage, sources));
+  const channelStrips = strips.filter((strip) => strip.type === 'channel');
+  return getSourceNodes(sources, usage, solo, channelStrips).concat(
+    joinLists(getStripNodeMapper(solo)(strips)),
+  );
 }

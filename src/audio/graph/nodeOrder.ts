@@ -1,5 +1,5 @@
 // Sorts nodes so that each comes after the nodes that feed it.
-import { memoizeByInputs, memoizeByKey } from '../../core/memoize';
+import { memoizeByInputs, memoizeByKey, memoizeByRange } from '../../core/memoize';
 import { MASTER_STRIP_ID } from '../../project/schema';
 import type { GraphNode } from '../RenderGraph';
 
@@ -45,10 +45,7 @@ function sortIndices(nodes: readonly GraphNode[]): number[] {
   return order;
 }
 
-const getSortedIndices = memoizeByInputs(
-  (nodes: readonly GraphNode[]) => nodes.map((node) => getRoutingKey(node)),
-  sortIndices,
-);
+const getSortedIndices = memoizeByInputs(memoizeByRange(getRoutingKey), sortIndices);
 
 /** A node that does not reach the master is left out. */
 export function sortNodes(nodes: readonly GraphNode[]): GraphNode[] {
