@@ -14,7 +14,7 @@ export type AudioFormat = 'WAV' | 'AIFF' | 'FLAC' | 'MP3' | 'AAC' | 'M4A' | 'OGG
 export type AudioProbe = Readonly<{
   format: AudioFormat;
   /** For WAV and AIFF, the engine finds that out. */
-  isCutOff: boolean;
+  isTruncated: boolean;
   /** An MP3 file that was cut off ends so, but a recording of a stream does too. */
   endsInsideFrame: boolean;
   /** A FLAC file is cut off when it decodes to fewer frames. 0 when unknown. */
@@ -51,13 +51,13 @@ async function skipId3Tags(readBytes: ByteReader, offset = 0): Promise<number> {
 }
 
 /** A Xing or Info header has flags, then a frame count (flag 1), then a byte count (flag 2). */
-function isMp3CutOff(header: string, audioBytes: number): boolean {
+function isMp3Truncated(header: string, audioBytes: number): boolean {
   const offset = header.slice(0, 64).search(/Xing|Info/);
   if (offset < 0 || readBigEndian(header, offset + 4, 4) % 4 !== 3) return false;
   return audioBytes < MINIMUM_MP3_SIZE_RATIO * readBigEndian(header, offset + 12, 4);
 }
 
-async function isOggCutOff(readBytes: ByteReader, sizeBytes: number): Promise<boolean> {
+async function isOggTruncated(readBytes: ByteReader, sizeBytes: number): Promise<boolean> {
   const tail = await readBytes(Math.max(0, sizeBytes - MAXIMUM_OGG_PAGE_BYTES), MAXIMUM_OGG_PAGE_BYTES);
   const page = tail.slice(tail.lastIndexOf('OggS\0'));
   const segmentCount = readBigEndian(page, OGG_HEADER_BYTES - 1, 1);
@@ -67,7 +67,7 @@ async function isOggCutOff(readBytes: ByteReader, sizeBytes: number): Promise<bo
   );
 }
 
-async function isMp4CutOff(readBytes: ByteReader, sizeBytes: number): Promise<boolean> {
+async function isMp4Truncated(readBytes: ByteReader, sizeBytes: number): Promise<boolean> {
   let offset = 0;
   for (let boxCount = 0; boxCount < MAXIMUM_MP4_BOX_COUNT && offset < sizeBytes; boxCount += 1) {
     const header = await readBytes(offset, 16);
@@ -98,16 +98,16 @@ export async function probeAudioFile(fileSystem: FileSystem, path: string): Prom
     SIGNATURES.find(([, signature]) => signature.test(header))?.[0] ??
     (audioOffset > 0 || hasMp3Frames(header) ? 'MP3' : undefined);
   if (!format) return undefined;
-  const isCutOff =
-    (format === 'MP3' && (audioOffset >= sizeBytes || isMp3CutOff(header, sizeBytes - audioOffset))) ||
-    ((format === 'OGG' || format === 'Opus') && (await isOggCutOff(readBytes, sizeBytes))) ||
-    (format === 'M4A' && (await isMp4CutOff(readBytes, sizeBytes)));
+  const isTruncated =
+    (format === 'MP3' && (audioOffset >= sizeBytes || isMp3Truncated(header, sizeBytes - audioOffset))) ||
+    ((format === 'OGG' || format === 'Opus') && (await isOggTruncated(readBytes, sizeBytes))) ||
+    (format === 'M4A' && (await isMp4Truncated(readBytes, sizeBytes)));
   const tailOffset = Math.max(audioOffset, sizeBytes - MP3_WINDOW_BYTES);
   const endsInsideFrame =
     format === 'MP3' && endsInsideMp3Frame(await readBytes(tailOffset, MP3_WINDOW_BYTES));
   return {
     format,
-    isCutOff,
+    isTruncated,
     endsInsideFrame,
     declaredFrameCount: format === 'FLAC' ? readFlacFrameCount(header) : 0,
   };

@@ -97,7 +97,7 @@ async function decodeAndConvert(ports: ImportPorts, conversion: Conversion): Pro
 
 async function convertToWav(ports: ImportPorts, conversion: Conversion): Promise<AudioFileInfo> {
   const { inputPath, outputPath, probe, controls } = conversion;
-  if (probe.isCutOff)
+  if (probe.isTruncated)
     throw new EngineError('truncatedFile', `${inputPath} is shorter than its header declares`);
   if (probe.format !== 'WAV' && probe.format !== 'AIFF') return decodeAndConvert(ports, conversion);
   await assertFreeSpace(ports.fileSystem, await ports.fileSystem.getFileSize(inputPath));

@@ -15,7 +15,7 @@ export type PeaksRequest = Readonly<{
 }>;
 
 /** A result holds a minimum and a maximum for each bin. */
-export type Peaks = Readonly<{
+export type PeakReader = Readonly<{
   /** Rejects with an EngineError, as when the file is missing or `signal` is aborted. */
   readPeaks(request: PeaksRequest, signal?: AbortSignal): Promise<Float32Array>;
   /** Lets a row that scrolls back into view draw in its first render. */
@@ -35,7 +35,7 @@ function getCacheKey({
   return `${sample.filePath} ${startFrame} ${endFrame} ${binCount}`;
 }
 
-export function createPeaks(audioEngine: AudioEngine): Peaks {
+export function createPeakReader(audioEngine: AudioEngine): PeakReader {
   // Audio files are immutable, so an entry never goes stale. The least recently read one comes first.
   const results = new Map<string, Float32Array>();
 

@@ -1,7 +1,7 @@
 // Creates the app's stores and services from its ports.
 import { createTaskRunner } from '../core/slicing';
 import { createFactorySounds, type FactorySounds } from '../library/factorySounds';
-import { createPeaks, type Peaks } from '../library/peaks';
+import { createPeakReader, type PeakReader } from '../library/peaks';
 import type { Ports } from '../platform/Ports';
 import { createAudioSweeper, type AudioSweeper } from '../storage/audioSweeper';
 import { discardPath, listTemporaryPaths } from '../storage/files';
@@ -40,7 +40,7 @@ export type Runtime = Recording &
     factorySounds: FactorySounds;
     library: LibraryService;
     importer: Importer;
-    peaks: Peaks;
+    peaks: PeakReader;
     exports: Exports;
     packages: Packages;
     storageUsage: StorageUsage;
@@ -111,7 +111,7 @@ export function createRuntime(ports: Ports): Runtime {
     midi,
     ideaRecorder,
     importer,
-    peaks: createPeaks(audioEngine),
+    peaks: createPeakReader(audioEngine),
     exports: exportService,
     storageUsage: createStorageUsage(context, { session, projects, library }),
     packages,

@@ -2,7 +2,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { memoizeByKey } from '../../core/memoize';
 import { clampNumber } from '../../core/numbers';
-import type { Peaks } from '../../library/peaks';
+import type { PeakReader } from '../../library/peaks';
 import { getPatternTicks } from '../../project/lookups';
 import type { Pattern, Sample } from '../../project/schema';
 import { useRuntime } from '../../runtime/RuntimeContext';
@@ -66,7 +66,7 @@ const convertPeaksToLevels = memoizeByKey((peaks: Float32Array): readonly number
   return levels.map((level) => level / fullScale);
 });
 
-function readLevels(peaks: Peaks, sample: Sample): Promise<readonly number[]> {
+function readLevels(peaks: PeakReader, sample: Sample): Promise<readonly number[]> {
   const binCount = clampNumber(
     Math.ceil(sample.durationMs / MS_PER_BIN),
     MINIMUM_BIN_COUNT,

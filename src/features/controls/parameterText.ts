@@ -79,20 +79,30 @@ function getTypedScale({ unit }: ParameterDefinition): number {
   return unit === 'percent' || unit === 'pan' ? 100 : 1;
 }
 
+/** Seconds are typed to the millisecond. */
+function getTypedDecimalCount({ unit }: ParameterDefinition): number {
+  return unit === 's' ? 3 : 2;
+}
+
 export function formatTypedValue(definition: ParameterDefinition, value: number): string {
-  return String(Number((value * getTypedScale(definition)).toFixed(2)));
+  return String(Number((value * getTypedScale(definition)).toFixed(getTypedDecimalCount(definition))));
 }
 
 export function describeTypedRange(definition: ParameterDefinition): string {
-  const scale = getTypedScale(definition);
-  return `${formatNumber(definition.minimum * scale, 2)} to ${formatNumber(definition.maximum * scale, 2)}`;
+  return [definition.minimum, definition.maximum]
+    .map((limit) => formatNumber(limit * getTypedScale(definition), getTypedDecimalCount(definition)))
+    .join(' to ');
 }
 
 /** Returns undefined when `text` is not a number within the definition's range. */
 export function parseTypedValue(definition: ParameterDefinition, text: string): number | undefined {
   const normalized = text.trim().replace('−', '-').replace(',', '.');
   if (!/^[+-]?(\d+\.?\d*|\.\d+)$/.test(normalized)) return undefined;
-  const value = Number(normalized) / getTypedScale(definition);
+  // A limit is shown rounded, and may be typed as it is shown.
+  const typedLimit = [definition.minimum, definition.maximum].find(
+    (limit) => Number(formatTypedValue(definition, limit)) === Number(normalized),
+  );
+  const value = typedLimit ?? Number(normalized) / getTypedScale(definition);
   return value < definition.minimum || value > definition.maximum
     ? undefined
     : constrainValue(definition, value);

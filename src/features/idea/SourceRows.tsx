@@ -8,7 +8,7 @@ import { ChoiceSheet } from '../controls/ChoiceSheet';
 import { PropertyLink, PropertyRow } from '../controls/PropertyList';
 import { Switch } from '../controls/Switch';
 import { SamplePickerSheet } from '../library/SamplePickerSheet';
-import { formatDuration } from '../library/sampleText';
+import { formatSampleDuration } from '../library/sampleText';
 import { useOpenProject } from '../studio/useOpenProject';
 import { TeachSheet } from './TeachSheet';
 import { useIdeaRecorder, type IdeaDraft } from './useIdeaDraft';
@@ -65,7 +65,7 @@ function TakeRow({ isDisabled }: RowProps): ReactElement | null {
           choices={samples.map(({ id, name, durationMs }) => ({
             value: id,
             label: name,
-            note: formatDuration(durationMs / 1000),
+            note: formatSampleDuration(durationMs / 1000),
           }))}
           value={undefined}
           onChange={openSample}

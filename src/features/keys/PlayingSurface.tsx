@@ -107,7 +107,7 @@ export function PlayingSurface({
         onPress={() => togglePanel('expression')}
       />
       <ToolButton label="Edit notes" caption="Notes" icon="notes" onPress={showNotes} />
-      <ResampleButton namesPad />
+      <ResampleButton showsResultToast />
     </ToolRow>
   );
   const hasRoomAbovePanel = !isCompactHeight && panel === 'expression' && instrument?.engine !== 'hybrid';

@@ -4,15 +4,13 @@ import { View } from 'react-native';
 import { findById } from '../../core/arrays';
 import { ENGINE_DEFINITIONS, isParameterActive } from '../../instruments/engines/engineDefinitions';
 import { getSynthPart, type HybridSide } from '../../instruments/synthParts';
-import type { Instrument, ParameterAddress, Sound } from '../../project/schema';
+import type { Instrument, Sound } from '../../project/schema';
 import { createThemedStyles } from '../../theme/useColors';
 import { useAudition } from '../beat/useAudition';
 import { BottomSheet } from '../controls/BottomSheet';
-import { ChoiceControl } from '../controls/ChoiceControl';
 import { PropertyBreak, PropertyRow } from '../controls/PropertyList';
 import { SegmentedControl } from '../controls/SegmentedControl';
-import { Slider } from '../controls/Slider';
-import { useParameter } from '../mixer/useParameter';
+import { ParameterRow } from '../mixer/ParameterRow';
 import { SoundThumbnail } from './SoundCanvas';
 import { drawSection } from './soundDrawings';
 
@@ -31,19 +29,6 @@ export function SectionGraphic({ sound, side, sectionId = 'source' }: SectionGra
         <SoundThumbnail width={54} height={42} draw={(frame) => drawSection(frame, part, section)} />
       )}
     </View>
-  );
-}
-
-function ParameterRow({ label, ...address }: ParameterAddress & Readonly<{ label: string }>): ReactElement {
-  const control = useParameter(address);
-  return (
-    <PropertyRow label={label}>
-      {control.definition.choices ? (
-        <ChoiceControl {...control} label={label} />
-      ) : (
-        <Slider {...control} label={label} />
-      )}
-    </PropertyRow>
   );
 }
 

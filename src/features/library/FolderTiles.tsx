@@ -1,5 +1,5 @@
 // The open folder and its subfolders, as a scrolling row of tiles.
-import { useMemo, type ReactElement } from 'react';
+import { Fragment, useMemo, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { findById } from '../../core/arrays';
@@ -9,6 +9,7 @@ import type { Folder } from '../../library/schema';
 import { SPACING } from '../../theme/metrics';
 import { createThemedStyles, useColors } from '../../theme/useColors';
 import { Icon } from '../controls/Icon';
+import { IconButton } from '../controls/IconButton';
 import { INSTRUMENT_TEXT_SCALE, Text, TextScaleContext } from '../controls/Text';
 import { Touchable, type LongPressAction } from '../controls/Touchable';
 import { useLayout } from '../controls/useLayout';
@@ -86,13 +87,22 @@ export function FolderTiles({ folderId, onOpen, onShowOptions }: FolderTilesProp
         contentContainerStyle={[styles.row, { paddingHorizontal: margin }]}
       >
         {folders.map((folder) => (
-          <FolderTile
-            key={folder.id}
-            folder={folder}
-            isOpen={folder === openFolder}
-            onPress={() => onOpen(folder === openFolder ? folder.parentId : folder.id)}
-            longPress={onShowOptions && { label: 'Folder options', onPress: () => onShowOptions(folder) }}
-          />
+          <Fragment key={folder.id}>
+            <FolderTile
+              folder={folder}
+              isOpen={folder === openFolder}
+              onPress={() => onOpen(folder === openFolder ? folder.parentId : folder.id)}
+              longPress={onShowOptions && { label: 'Folder options', onPress: () => onShowOptions(folder) }}
+            />
+            {onShowOptions && folder === openFolder && (
+              <IconButton
+                icon="more"
+                label={`Options for folder ${folder.name}`}
+                onPress={() => onShowOptions(folder)}
+                style={styles.options}
+              />
+            )}
+          </Fragment>
         ))}
       </ScrollView>
     </TextScaleContext>
@@ -107,6 +117,12 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: 52,
     paddingHorizontal: SPACING.md,
     justifyContent: 'center',
+    backgroundColor: colors.surface,
+  },
+  options: {
+    height: 'auto',
+    marginTop: TAB_HEIGHT,
+    marginRight: SPACING.sm,
     backgroundColor: colors.surface,
   },
   open: { backgroundColor: colors.text },

@@ -13,10 +13,10 @@ import { useOpenProject } from '../studio/useOpenProject';
 
 const MAXIMUM_WAVEFORM_HEIGHT = 44;
 const TONES = {
-  resting: { fill: 'surfaceRaised', ink: 'text' },
-  selected: { fill: 'text', ink: 'background' },
-  sounding: { fill: 'accent', ink: 'onAccent' },
-} as const satisfies Record<string, Record<'fill' | 'ink', ColorName>>;
+  resting: { fillColor: 'surfaceRaised', foregroundColor: 'text' },
+  selected: { fillColor: 'text', foregroundColor: 'background' },
+  sounding: { fillColor: 'accent', foregroundColor: 'onAccent' },
+} as const satisfies Record<string, Record<'fillColor' | 'foregroundColor', ColorName>>;
 
 export function describePad(project: Project, pad: PadSlot): string {
   return `Pad ${pad.index + 1}, ${pad.sampleId === undefined ? 'empty' : getSourceName(project, pad.id)}`;
@@ -28,14 +28,14 @@ export const PadFace = memo(function PadFace({ pad, tone }: PadFaceProps): React
   const styles = useStyles();
   const colors = useColors();
   const name = useOpenProject((project) => getSourceName(project, pad.id));
-  const { fill, ink } = TONES[tone];
+  const { fillColor, foregroundColor } = TONES[tone];
   const isEmpty = pad.sampleId === undefined;
-  const outline = [styles.empty, tone !== 'resting' && { borderColor: colors[fill] }];
+  const outline = [styles.empty, tone !== 'resting' && { borderColor: colors[fillColor] }];
   return (
-    <View style={[styles.face, isEmpty ? outline : { backgroundColor: colors[fill] }]}>
+    <View style={[styles.face, isEmpty ? outline : { backgroundColor: colors[fillColor] }]}>
       <Text
         variant="scale"
-        color={isEmpty || tone === 'resting' ? 'textSecondary' : ink}
+        color={isEmpty || tone === 'resting' ? 'textSecondary' : foregroundColor}
         maxFontSizeMultiplier={1}
       >
         {pad.index + 1}
@@ -46,11 +46,11 @@ export const PadFace = memo(function PadFace({ pad, tone }: PadFaceProps): React
         </View>
       ) : (
         <>
-          <SourceWaveform sourceId={pad.id} color={ink} style={styles.waveform} />
+          <SourceWaveform sourceId={pad.id} color={foregroundColor} style={styles.waveform} />
           <Text
             variant="button"
             weight="medium"
-            color={ink}
+            color={foregroundColor}
             numberOfLines={1}
             maxFontSizeMultiplier={INSTRUMENT_TEXT_SCALE}
           >

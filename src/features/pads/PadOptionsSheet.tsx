@@ -17,14 +17,14 @@ import { PropertyBreak, PropertyLink, PropertyRow } from '../controls/PropertyLi
 import { ToolButton, ToolRow } from '../controls/ToolButton';
 import { Touchable } from '../controls/Touchable';
 import { SamplePickerSheet } from '../library/SamplePickerSheet';
-import { formatChannels, formatDuration } from '../library/sampleText';
+import { formatChannels, formatSampleDuration } from '../library/sampleText';
+import { useIsResampling } from '../studio/useIsResampling';
 import { useOpenProject } from '../studio/useOpenProject';
 import { useUndoToast } from '../studio/useUndoToast';
 import { EffectsRow } from './EffectsSheet';
 import { PadChooserSheet } from './PadChooserSheet';
 import { PadRecordSheet } from './PadRecordSheet';
 import { PadSettingRows } from './PadSettingRows';
-import { useIsResampling } from './ResampleButton';
 
 const GRAPHIC_SIZE = 66;
 
@@ -52,7 +52,7 @@ function PlacementRows({ pad }: Readonly<{ pad: PadSlot }>): ReactElement {
   const [action, setAction] = useState<'copy' | 'move'>();
   const isCopying = action === 'copy';
 
-  function placePad(destination: PadSlot): void {
+  function copyOrMovePad(destination: PadSlot): void {
     const edit = isCopying ? copyPad : swapPads;
     if (!session.applyEdit((project) => edit(project, pad.id, destination.id)).isApplied) return;
     dismiss(() => showUndoToast(`${isCopying ? 'Copied' : 'Moved'} to pad ${destination.index + 1}.`));
@@ -67,7 +67,7 @@ function PlacementRows({ pad }: Readonly<{ pad: PadSlot }>): ReactElement {
           title={isCopying ? 'Copy to' : 'Move to'}
           status={isCopying ? 'Replaces the sound there' : 'The two pads change places'}
           originId={pad.id}
-          onChoose={placePad}
+          onChoose={copyOrMovePad}
           onClose={() => setAction(undefined)}
         />
       )}
@@ -116,7 +116,7 @@ function OptionsPanel({ kitName, pad }: PanelProps): ReactElement {
       title={title}
       status={
         sample
-          ? `${formatDuration(((pad.end - pad.start) * sample.durationMs) / 1000)} · ${formatChannels(sample)}`
+          ? `${formatSampleDuration(((pad.end - pad.start) * sample.durationMs) / 1000)} · ${formatChannels(sample)}`
           : 'Empty'
       }
       graphic={sample && <PadGraphic padId={pad.id} />}

@@ -6,7 +6,7 @@ import type { PadSlot } from '../../project/schema';
 import { MAXIMUM_PAD_RECORDING_SECONDS } from '../../runtime/recording/createPadRecorder';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { SPACING } from '../../theme/metrics';
-import { SheetPanel } from '../controls/BottomSheet';
+import { SheetPanel, type SheetFooter } from '../controls/BottomSheet';
 import { Overlay, useOverlay } from '../controls/Overlay';
 import { InputPanel } from '../recording/InputPanel';
 import { MicrophoneDenied } from '../recording/MicrophoneDenied';
@@ -16,7 +16,7 @@ import { useInput, useOpenInput } from '../recording/useInput';
 type PanelProps = Readonly<{ pad?: PadSlot }>;
 
 function RecordPanel({ pad }: PanelProps): ReactElement {
-  const { padRecorder } = useRuntime();
+  const { input, padRecorder } = useRuntime();
   const { dismiss } = useOverlay();
   const inputStatus = useInput((state) => state.status);
   const sourceName = useInput((state) => state.source?.name);
@@ -36,18 +36,26 @@ function RecordPanel({ pad }: PanelProps): ReactElement {
       </SheetPanel>
     );
   const readyNote = pad?.sampleId ? 'Replaces this pad’s sound' : 'Opening silence is trimmed';
+  const recordFooter: SheetFooter = {
+    label: isRecording ? 'Stop recording' : 'Start recording',
+    note: isRecording ? `Up to ${MAXIMUM_PAD_RECORDING_SECONDS / 60} minutes` : readyNote,
+    icon: isRecording ? 'stop' : 'record',
+    isLive: true,
+    onPress: isRecording ? padRecorder.stopRecording : () => void recordPad(),
+  };
+  // A call or an unplugged headset closes the input.
+  const armFooter: SheetFooter = {
+    label: 'Arm',
+    note: 'Opens the input',
+    icon: 'microphone',
+    isBusy: inputStatus === 'opening',
+    onPress: () => void input.openInput(),
+  };
   return (
     <SheetPanel
       {...heading}
       status={isRecording ? 'Recording' : sourceName}
-      footer={{
-        label: isRecording ? 'Stop recording' : 'Start recording',
-        note: isRecording ? `Up to ${MAXIMUM_PAD_RECORDING_SECONDS / 60} minutes` : readyNote,
-        icon: isRecording ? 'stop' : 'record',
-        isLive: true,
-        isDisabled: !isRecording && inputStatus !== 'open',
-        onPress: isRecording ? padRecorder.stopRecording : () => void recordPad(),
-      }}
+      footer={isRecording || inputStatus === 'open' ? recordFooter : armFooter}
     >
       <View style={styles.input}>
         <InputPanel isRecording={isRecording} />

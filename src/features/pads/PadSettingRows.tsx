@@ -11,7 +11,7 @@ import { PropertyBreak, PropertyLink, PropertyRow } from '../controls/PropertyLi
 import { SegmentedControl } from '../controls/SegmentedControl';
 import { Slider } from '../controls/Slider';
 import { RenameSheet } from '../controls/TextEntrySheet';
-import { useParameter } from '../mixer/useParameter';
+import { ParameterRow } from '../mixer/ParameterRow';
 import { useOpenProject } from '../studio/useOpenProject';
 import { useDragAudition } from './useDragAudition';
 
@@ -34,24 +34,9 @@ const CHOKE_CHOICES = Array.from({ length: PAD_COUNT + 1 }, (_, value) => ({
 }));
 const { gainDb, pitch, pan, attackMs, releaseMs } = PAD_PARAMETERS;
 
-function ParameterRow({ padId, param }: Readonly<{ padId: string; param: string }>): ReactElement {
-  const control = useParameter({ targetId: padId, param });
-  const auditionPad = useDragAudition(padId);
-
-  function previewValue(value: number): void {
-    control.onPreview?.(value);
-    auditionPad();
-  }
-
-  return (
-    <PropertyRow label={control.definition.label}>
-      <Slider {...control} onPreview={previewValue} />
-    </PropertyRow>
-  );
-}
-
 export function PadSettingRows({ pad }: Readonly<{ pad: PadSlot }>): ReactElement {
   const { session } = useRuntime();
+  const auditionPad = useDragAudition(pad.id);
   const name = useOpenProject((project) => getSourceName(project, pad.id));
   const [openSheet, setOpenSheet] = useState<'role' | 'name'>();
   const closeSheet = (): void => setOpenSheet(undefined);
@@ -59,9 +44,16 @@ export function PadSettingRows({ pad }: Readonly<{ pad: PadSlot }>): ReactElemen
     void session.applyEdit((project) => updatePad(project, pad.id, changes));
   return (
     <>
-      {[gainDb, pitch, pan, attackMs, releaseMs].map(({ id }) => (
-        <ParameterRow key={id} padId={pad.id} param={id} />
-      ))}
+      {[gainDb, pitch, pan, attackMs, releaseMs].map(({ id, label }) =>
+        // A warped pad's pitch is rendered into its audio, so it cannot be previewed or automated.
+        pad.warp && id === pitch.id ? (
+          <PropertyRow key={id} label={label}>
+            <Slider definition={pitch} value={pad.pitch} onCommit={(value) => changePad({ pitch: value })} />
+          </PropertyRow>
+        ) : (
+          <ParameterRow key={id} targetId={pad.id} param={id} label={label} onDrag={auditionPad} />
+        ),
+      )}
       <PropertyBreak />
       <PropertyRow label="Plays">
         <SegmentedControl

@@ -16,10 +16,11 @@ import { Text } from '../controls/Text';
 import { ToolButton, ToolRow } from '../controls/ToolButton';
 import { Touchable } from '../controls/Touchable';
 import { useLayout } from '../controls/useLayout';
+import { useIsResampling } from '../studio/useIsResampling';
 import { useOpenProject } from '../studio/useOpenProject';
 import { EffectsSheet } from './EffectsSheet';
 import { PadRecordSheet } from './PadRecordSheet';
-import { RESAMPLE_BUTTON_WIDTH, ResampleButton, useIsResampling } from './ResampleButton';
+import { RESAMPLE_BUTTON_WIDTH, ResampleButton } from './ResampleButton';
 
 const BAR_HEIGHT = 56;
 const COMPACT_BAR_HEIGHT = 46;

@@ -15,7 +15,6 @@ import { PadGrid } from './PadGrid';
 import { PadOptionsSheet } from './PadOptionsSheet';
 import { PadTools } from './PadTools';
 import { PlayOptionsSheet } from './PlayOptionsSheet';
-import { useIsResampling } from './ResampleButton';
 import { useSelectedKit } from './useSelectedKit';
 
 export function PadsView({ selector, menuItems }: BeatViewProps): ReactElement {
@@ -25,22 +24,16 @@ export function PadsView({ selector, menuItems }: BeatViewProps): ReactElement {
   const kit = useSelectedKit();
   const record = useNoteRecording();
   const isErasing = useStore(performance.store, (state) => state.isErasing);
-  const isResampling = useIsResampling();
   const [optionsPadId, setOptionsPadId] = useState<string>();
   const [openSheet, setOpenSheet] = useState<'kits' | 'playOptions'>();
   const closeSheet = (): void => setOpenSheet(undefined);
   const showPlayOptions = (): void => setOpenSheet('playOptions');
   const optionsPad = findById(kit.pads, optionsPadId);
 
-  function getStatus(): string {
-    if (isResampling) return 'Resampling. Play, then Finish';
-    return isErasing ? 'Play, and hold a pad to erase' : describeKit(kit);
-  }
-
   return (
     <StudioScreen
       title={kit.name}
-      status={getStatus()}
+      status={isErasing ? 'Play, and hold a pad to erase' : describeKit(kit)}
       onTitlePress={() => setOpenSheet('kits')}
       actions={[{ icon: 'library', label: 'Library', onPress: () => navigation.navigate('Library') }]}
       menuItems={[...menuItems, { icon: 'repeat', label: 'Repeat and velocity', onPress: showPlayOptions }]}

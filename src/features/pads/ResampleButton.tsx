@@ -1,26 +1,24 @@
 // Starts and ends the recording of everything that plays into an empty pad.
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 import { findKitOfPad, getPad } from '../../project/lookups';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { ToolButton } from '../controls/ToolButton';
+import { useIsResampling } from '../studio/useIsResampling';
 
 /** Wider than other tools, since its caption is the longest of its row. */
 export const RESAMPLE_BUTTON_WIDTH = 54;
 
-export function useIsResampling(): boolean {
-  return useStore(useRuntime().padRecorder.store, ({ kind }) => kind === 'resample');
-}
-
-/** Set `namesPad` where the pads are not shown. Over the pads, its toast would cover the bottom row. */
-export function ResampleButton({ namesPad = false }: Readonly<{ namesPad?: boolean }>): ReactElement {
+/** Set `showsResultToast` where the pads are not shown. Over the pads, its toast would cover the bottom row. */
+export function ResampleButton({
+  showsResultToast = false,
+}: Readonly<{ showsResultToast?: boolean }>): ReactElement {
   const { padRecorder, messages, session } = useRuntime();
   const isResampling = useIsResampling();
 
   async function resampleOutput(): Promise<void> {
     const padId = await padRecorder.recordToPad('resample');
-    if (padId === undefined || !namesPad) return;
+    if (padId === undefined || !showsResultToast) return;
     const project = session.getProject();
     messages.showToast(
       `Resampled to pad ${getPad(project, padId).index + 1} of ${findKitOfPad(project, padId)?.name}.`,

@@ -12,7 +12,7 @@ import { formatNumber } from '../controls/parameterText';
 import { ToolButton, ToolRow } from '../controls/ToolButton';
 import { useLayout } from '../controls/useLayout';
 import { ValueField } from '../controls/ValueField';
-import { FEWEST_VISIBLE_FRAMES, moveEdge, placeView } from './waveformView';
+import { FEWEST_VISIBLE_FRAMES, moveEdge, createConstrainedView } from './waveformView';
 
 const TOOLS: readonly Readonly<{ edit: RangeEdit; label: string }>[] = [
   { edit: 'crop', label: 'Crop' },
@@ -90,7 +90,9 @@ export function RangeControls({
           value={frameCount / (view.endFrame - view.startFrame)}
           formatValue={formatZoom}
           onCommit={(zoom) =>
-            onViewChange(placeView(frameCount, frameCount / zoom, (view.startFrame + view.endFrame) / 2))
+            onViewChange(
+              createConstrainedView(frameCount, frameCount / zoom, (view.startFrame + view.endFrame) / 2),
+            )
           }
         />
       </View>

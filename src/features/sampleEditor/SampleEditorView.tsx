@@ -10,14 +10,15 @@ import { formatNumber } from '../controls/parameterText';
 import { PropertyBreak, PropertyList } from '../controls/PropertyList';
 import { ScreenHeader } from '../controls/ScreenHeader';
 import { useLayout } from '../controls/useLayout';
-import { formatChannels, formatDuration } from '../library/sampleText';
+import { formatChannels, formatSampleDuration } from '../library/sampleText';
 import { useAudioPreview } from '../library/useAudioPreview';
 import { ChopRows } from './ChopRows';
+import { PitchRow } from './PitchRow';
 import { RangeControls } from './RangeControls';
 import { useChop } from './useChop';
 import { usePadPreview } from './usePadPreview';
 import { useSlices } from './useSlices';
-import { PitchRow, WarpRows } from './WarpRows';
+import { WarpRows } from './WarpRows';
 import { WaveformEditor } from './WaveformEditor';
 
 const WAVEFORM_HEIGHT = 270;
@@ -75,7 +76,7 @@ export function SampleEditorView({
 
   function getStatus(): string {
     if (isBusy) return 'Writing audio';
-    const duration = formatDuration(sample.durationMs / 1000);
+    const duration = formatSampleDuration(sample.durationMs / 1000);
     if (editor.target.kind !== 'pad' && sample.filePath !== originalPath)
       return `${duration} · Copy in Library`;
     return `${duration} · ${formatNumber(sample.sampleRate / 1000, 2)} kHz · ${formatChannels(sample)}`;

@@ -1,14 +1,13 @@
-// The rows for pitch, warp and the sample's own tempo. A pad applies them as it plays; elsewhere they write audio.
-import { useMemo, useState, type ReactElement } from 'react';
+// The rows for warp and the sample's own tempo. A pad follows the tempo as it plays; elsewhere a stretch writes audio.
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { clampNumber } from '../../core/numbers';
 import { defineExponential } from '../../core/parameterBuilders';
 import { convertTicksToSeconds, getTicksPerBar } from '../../core/ticks';
 import { selectOnsets, type Onset } from '../../library/onsets';
 import { estimateTempo } from '../../library/tempoEstimation';
-import { PAD_PARAMETERS } from '../../mixer/parameterTargets';
 import { DEFAULT_TEMPO_BPM } from '../../project/defaults';
-import { setPadSound, type PadSound } from '../../project/edits/pads';
+import { type PadSound } from '../../project/edits/pads';
 import { setTempo } from '../../project/edits/settings';
 import type { Sample } from '../../project/schema';
 import { getFrameRange, type SampleEditor } from '../../runtime/library/createSampleEditor';
@@ -16,59 +15,24 @@ import { useProject, useRuntime } from '../../runtime/RuntimeContext';
 import { SPACING } from '../../theme/metrics';
 import { formatNumber } from '../controls/parameterText';
 import { PropertyRow } from '../controls/PropertyList';
-import { Slider } from '../controls/Slider';
 import { Switch } from '../controls/Switch';
 import { TextButton } from '../controls/TextButton';
 import { ToolButton, ToolRow } from '../controls/ToolButton';
 import { ValueField } from '../controls/ValueField';
-import { useDragAudition } from '../pads/useDragAudition';
 import { useUndoToast } from '../studio/useUndoToast';
 
-const PITCH = { ...PAD_PARAMETERS.pitch, step: 1 };
 const SOURCE_TEMPO = defineExponential('sourceTempo', 'Source tempo', 'BPM', [20, 600], DEFAULT_TEMPO_BPM);
 const BAR_COUNT = defineExponential('barCount', 'Bars', 'none', [0.25, 999], 4);
 const LISTED_BAR_COUNTS = [0.5, 1, 2, 3, 4, 6, 8, 12, 16, 32];
 
-type RowProps = Readonly<{ editor: SampleEditor; sound: PadSound; isBusy: boolean }>;
+type WarpRowsProps = Readonly<{
+  editor: SampleEditor;
+  sound: PadSound;
+  isBusy: boolean;
+  onsets: readonly Onset[] | undefined;
+}>;
 
-export function PitchRow({ editor, sound, isBusy }: RowProps): ReactElement {
-  const { session } = useRuntime();
-  const auditionPad = useDragAudition(editor.target.id);
-  const [semitones, setSemitones] = useState(0);
-  const isPad = editor.target.kind === 'pad';
-
-  function previewPadPitch(pitch: number): void {
-    session.previewEdit((project) => setPadSound(project, editor.target.id, { ...sound, pitch }));
-    auditionPad();
-  }
-
-  async function applyPitch(): Promise<void> {
-    await editor.stretchAudio({ semitones });
-    setSemitones(0);
-  }
-
-  return (
-    <PropertyRow label="Pitch">
-      <Slider
-        definition={PITCH}
-        value={isPad ? sound.pitch : semitones}
-        isDisabled={isBusy}
-        onPreview={isPad ? previewPadPitch : undefined}
-        onCommit={isPad ? (pitch) => editor.changeSound({ pitch }) : setSemitones}
-      />
-      {semitones !== 0 && (
-        <TextButton icon="check" label="Apply pitch" isDisabled={isBusy} onPress={() => void applyPitch()} />
-      )}
-    </PropertyRow>
-  );
-}
-
-export function WarpRows({
-  editor,
-  sound,
-  isBusy,
-  onsets,
-}: RowProps & Readonly<{ onsets: readonly Onset[] | undefined }>): ReactElement {
+export function WarpRows({ editor, sound, isBusy, onsets }: WarpRowsProps): ReactElement {
   const { session } = useRuntime();
   const showUndoToast = useUndoToast();
   const projectTempoBpm = useProject((project) => project.tempo);

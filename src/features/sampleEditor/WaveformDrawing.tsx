@@ -159,7 +159,7 @@ function SliceFlag({
   ]);
   const isPlaying = useDerivedValue(() => findSliceIndex(edges.get(), playheadFrame.get()) === index);
   const fill = useDerivedValue(() => (isPlaying.get() ? colors.accent : colors.surfaceActive));
-  const ink = useDerivedValue(() => (isPlaying.get() ? colors.onAccent : colors.text));
+  const labelColor = useDerivedValue(() => (isPlaying.get() ? colors.onAccent : colors.text));
   return (
     <Group transform={transform}>
       <Rect x={0} y={FLAG_TOP} width={FLAG_WIDTH} height={FLAG_HEIGHT} color={fill} />
@@ -168,7 +168,7 @@ function SliceFlag({
         y={FLAG_TOP + 15}
         text={label}
         font={font}
-        color={ink}
+        color={labelColor}
       />
     </Group>
   );

@@ -28,7 +28,7 @@ import {
   getFramesPerPoint,
   listRulerMarks,
   moveEdge,
-  placeView,
+  createConstrainedView,
   SIDE_INSET,
 } from './waveformView';
 
@@ -135,7 +135,12 @@ export function WaveformEditor(props: WaveformEditorProps): ReactElement {
       drag.set(undefined);
       liveEdges.set(edges);
       liveView.set(
-        placeView(frameCount, (start.spanFrames * start.spread) / spread, start.anchorFrame, anchorRatio),
+        createConstrainedView(
+          frameCount,
+          (start.spanFrames * start.spread) / spread,
+          start.anchorFrame,
+          anchorRatio,
+        ),
       );
     },
     onUpdate: ({ x }) => {
@@ -148,7 +153,12 @@ export function WaveformEditor(props: WaveformEditorProps): ReactElement {
         liveEdges.set(moveEdge(edges, start.edgeIndex, (edges[start.edgeIndex] ?? 0) + shift, frameCount));
       else
         liveView.set(
-          placeView(frameCount, endFrame - startFrame, startFrame + (start.isOnOverview ? shift : -shift), 0),
+          createConstrainedView(
+            frameCount,
+            endFrame - startFrame,
+            startFrame + (start.isOnOverview ? shift : -shift),
+            0,
+          ),
         );
     },
     onDeactivate: () => {

@@ -1,7 +1,7 @@
 // The geometry of the waveform editor. A view is the range of frames that fills its width.
 import { clampNumber } from '../../core/numbers';
 import type { FrameRange } from '../../library/slicing';
-import { formatDuration } from '../library/sampleText';
+import { formatDuration } from '../projects/projectText';
 
 export const OVERVIEW_HEIGHT = 30;
 export const FLAG_TOP = OVERVIEW_HEIGHT + 10;
@@ -40,7 +40,7 @@ export function convertXToFrame(view: FrameRange, width: number, x: number): num
 }
 
 /** Returns a view of about `spanFrames` inside the sample, with `anchorFrame` at `anchorRatio` of its width. */
-export function placeView(
+export function createConstrainedView(
   frameCount: number,
   spanFrames: number,
   anchorFrame: number,

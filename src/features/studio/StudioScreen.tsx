@@ -16,6 +16,7 @@ import type { GestureHintId } from './gestureHints';
 import { OpenProjectThumbnail } from './OpenProjectThumbnail';
 import { ProjectSettingsSheet } from './ProjectSettingsSheet';
 import { TransportBar, type RecordAction } from './TransportBar';
+import { useIsResampling } from './useIsResampling';
 import { useOpenProject } from './useOpenProject';
 
 const MAXIMUM_HEADER_ACTIONS = 2;
@@ -46,11 +47,15 @@ type StudioMenuProps = Readonly<{
 }>;
 
 function StudioMenu({ title, items, onOpenSettings, onClose }: StudioMenuProps): ReactElement {
-  const { session } = useRuntime();
+  const { session, padRecorder } = useRuntime();
   const projectName = useOpenProject((project) => project.name);
   const navigation = useAppNavigation();
   const canRedo = useSession((state) => state.canRedo);
+  const resampleItems: MenuAction[] = useIsResampling()
+    ? [{ icon: 'stop', label: 'Finish resampling', onPress: padRecorder.stopRecording }]
+    : [];
   const commonItems: MenuAction[] = [
+    ...resampleItems,
     {
       icon: 'export',
       label: 'Export',
@@ -118,7 +123,8 @@ export function StudioScreen({
   const openSettings = (): void => setOpenSheet('settings');
   const closeSheet = (): void => setOpenSheet(undefined);
   const menuAction: IconAction = { icon: 'more', label: 'More', onPress: () => setOpenSheet('menu') };
-  const armedStatus = record?.isArmed ? record.armedStatus : undefined;
+  const resamplingStatus = useIsResampling() ? 'Resampling to a pad' : undefined;
+  const armedStatus = record?.isArmed ? record.armedStatus : resamplingStatus;
   const recordItems: MenuAction[] = record?.OptionsSheet
     ? [
         {

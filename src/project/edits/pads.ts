@@ -22,7 +22,7 @@ function replacePad(project: Project, padId: string, content: PadSlot): void {
 export function updatePad(
   project: Project,
   padId: string,
-  changes: Partial<Pick<PadSlot, 'reversed' | 'playMode' | 'chokeGroup' | 'role'>>,
+  changes: Partial<Pick<PadSlot, 'reversed' | 'playMode' | 'chokeGroup' | 'role' | 'pitch'>>,
 ): void {
   Object.assign(getPad(project, padId), changes);
 }

@@ -1,6 +1,6 @@
 import { SILENCE_DB } from '../../../core/decibels';
 import { defineChoice } from '../../../core/parameters';
-import { formatParameterValue, parseTypedValue } from '../parameterText';
+import { formatParameterValue, formatTypedValue, parseTypedValue } from '../parameterText';
 
 function defineParameter(unit, minimum, maximum) {
   return {
@@ -46,4 +46,9 @@ test('parses a decimal comma and the true minus sign', () => {
 
 test.each(['', 'fast', '0', '301', '1e2', '12 0'])('refuses the tempo text "%s"', (text) => {
   expect(parseTypedValue(defineParameter('BPM', 40, 300), text)).toBeUndefined();
+});
+
+test.each([0.123, 0.45678])('the prefilled text of %d s parses to the same value', (seconds) => {
+  const definition = defineParameter('s', 0, 0.45678);
+  expect(parseTypedValue(definition, formatTypedValue(definition, seconds))).toBe(seconds);
 });

@@ -3,6 +3,7 @@ import { createSineWav, importTestFile } from '../../../../test/support/audioFix
 import { createTestStudio } from '../../../../test/support/createTestRuntime';
 import { advanceTime, press, renderApp } from '../../../../test/support/renderApp';
 import { getTicksPerBar } from '../../../core/ticks';
+import { addFolder } from '../../../library/edits';
 
 async function openLibrary(runtime) {
   await renderApp(runtime);
@@ -47,6 +48,16 @@ test('To song places the sample at the playhead', async () => {
   await press('Rain');
   await press('To song');
   expect(runtime.session.getProject().clips).toMatchObject([{ kind: 'audio', startBar: 8 }]);
+});
+
+test('an open folder can be deleted without a long press', async () => {
+  const runtime = await createTestStudio();
+  runtime.library.applyEdit((library) => addFolder(library, 'Drums'));
+  await openLibrary(runtime);
+  await press('Open folder Drums');
+  await press('Options for folder Drums');
+  await press(/^Delete/);
+  expect(runtime.library.getLibrary().folders).toEqual([]);
 });
 
 describe('with 5,000 samples', () => {

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createTestStudio } from '../../../../test/support/createTestRuntime';
-import { advanceTime, playAudio, press, renderApp } from '../../../../test/support/renderApp';
+import { advanceTime, performAction, playAudio, press, renderApp } from '../../../../test/support/renderApp';
 import { measurePeak } from '../../../../test/support/signals';
 import { toggleStep } from '../../../project/edits/steps';
 
@@ -99,4 +99,31 @@ test('a dragged gain is stored only on release', async () => {
   drag.onDeactivate();
   await advanceTime();
   expect(getGainDb()).toBeLessThan(initialGainDb);
+});
+
+test('the options of a warped pad still set its pitch', async () => {
+  const runtime = await renderPads();
+  act(() => void runtime.session.applyEdit((project) => void (project.kits[0].pads[0].warp = true)));
+  await press('Options for pad 1');
+  await performAction('Pitch', 'increment');
+  expect(runtime.session.getProject().kits[0].pads[0].pitch).toBeGreaterThan(0);
+});
+
+test('recording into a pad can be armed again after the input has closed', async () => {
+  const runtime = await renderPads();
+  await press('Record into a pad');
+  act(() => runtime.input.closeInput());
+  await press('Arm');
+  expect(screen.getByLabelText('Start recording')).toBeEnabled();
+});
+
+test('another tab shows a running resample, and can finish it', async () => {
+  const runtime = await renderPads();
+  await press('Resample');
+  await press('Mix');
+  expect(screen.getByText('Resampling to a pad')).toBeTruthy();
+  await press('Night Ferry menu');
+  await press('Finish resampling');
+  await playFor(runtime, 0.3);
+  expect(runtime.padRecorder.store.getState().kind).toBeUndefined();
 });

@@ -1,5 +1,5 @@
 import { listTransientEdges } from '../../../library/slicing';
-import { FEWEST_VISIBLE_FRAMES, listRulerMarks, moveEdge, placeView } from '../waveformView';
+import { FEWEST_VISIBLE_FRAMES, listRulerMarks, moveEdge, createConstrainedView } from '../waveformView';
 
 test('the start cannot pass the end', () => {
   expect(moveEdge([100, 200, 300], 0, 900, 1000)).toEqual([299, 300]);
@@ -10,7 +10,7 @@ test('a marker stops at its neighbour', () => {
 });
 
 test('the deepest zoom of a 30-minute file shows single frames', () => {
-  const { startFrame, endFrame } = placeView(30 * 60 * 48000, 1, 5e7);
+  const { startFrame, endFrame } = createConstrainedView(30 * 60 * 48000, 1, 5e7);
   expect(endFrame - startFrame).toBe(FEWEST_VISIBLE_FRAMES);
 });
 
