@@ -101,6 +101,7 @@ export function createSilentAudioEngine(fileStore: FileStore): SilentAudioEngine
       patternId = nextPatternId;
       setPhase(phase);
     },
+    retryDerivedAudio: ignoreCall,
     setMetronome: ignoreCall,
     triggerPad: ignoreCall,
     releasePad: ignoreCall,

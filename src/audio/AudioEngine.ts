@@ -108,6 +108,8 @@ export type PreviewOptions = Readonly<{ path: string; startSeconds?: number; end
 export type AudioEngine = Readonly<{
   /** Sends only what differs from the previous graph. `undefined` unloads it. */
   setGraph(graph: RenderGraph | undefined): void;
+  /** Writes the graph's stretched audio that found no room earlier. */
+  retryDerivedAudio(): void;
 
   /** While playing, moves to `options.startTick`. */
   play(options: PlayOptions): void;

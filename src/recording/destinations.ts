@@ -4,13 +4,16 @@ import { UserError } from '../core/errors';
 import { createId } from '../core/ids';
 import { convertSecondsToTicks, getTicksPerBar, TICKS_PER_STEP } from '../core/ticks';
 import { DEFAULT_VELOCITY } from '../project/defaults';
-import { addChannel, addClip, getChannel } from '../project/edits/channels';
+import { addClip, getChannel } from '../project/edits/channels';
 import { addKit, createEmptyKitTemplate } from '../project/edits/kits';
+import { findUnusedChokeGroup } from '../project/edits/pads';
 import { assignPadSample } from '../project/edits/samples';
+import { addNamedChannel } from '../project/edits/songPlacement';
 import { updateStep } from '../project/edits/steps';
 import { addTrack } from '../project/edits/tracks';
 import { MAXIMUM_EFFECTS_PER_CHAIN } from '../project/limits';
 import {
+  findKitOfPad,
   getKit,
   getPad,
   getPattern,
@@ -73,8 +76,9 @@ export function sendTakeToTrack(
   const take = getTake(project, takeId);
   putRecordingOnPad(project, padId, { ...getTakeSample(project, take) }, take.offsetMs, effect);
   // A take that is longer than the pattern is cut off by its own next start.
-  const pad = getPad(project, padId);
-  pad.chokeGroup = pad.index + 1;
+  getPad(project, padId).chokeGroup = findUnusedChokeGroup(
+    requireEntity(findKitOfPad(project, padId), 'kit'),
+  );
   const trackId = addTrack(project, slot, padId);
   const startTick = Math.round(take.startTick) % getPatternTicks(getPattern(project, slot));
   if (startTick % TICKS_PER_STEP === 0)
@@ -99,7 +103,7 @@ export function sendTakeToChannel(
 ): string {
   const take = getTake(project, takeId);
   const sample = getTakeSample(project, take);
-  const channel = getChannel(project, channelId ?? addChannel(project, 'Vocal'));
+  const channel = getChannel(project, channelId ?? addNamedChannel(project, 'Vocal'));
   const ticksPerBar = getTicksPerBar(project.timeSig);
   const lengthTicks = convertSecondsToTicks(
     sample.frameCount / sample.sampleRate - take.offsetMs / 1000,

@@ -18,6 +18,7 @@ import { createMessages, type Messages } from './messages';
 import { createMidi, type Midi } from './midi/createMidi';
 import { createPerformance, type Performance } from './performance/createPerformance';
 import { createPlayback, type Playback } from './playback/createPlayback';
+import { manageDerivedAudio } from './playback/manageDerivedAudio';
 import { createProjects, type Projects } from './projects/createProjects';
 import { createRecording, type Recording } from './recording/createRecording';
 import { createSession, type Session } from './session/createSession';
@@ -71,7 +72,7 @@ export function createRuntime(ports: Ports): Runtime {
   const library = createLibrary(context);
   const recentlyDeleted = createRecentlyDeleted(context, { session, projects, library });
   const recording = createRecording(context, { session, playback, projects, library });
-  const midi = createMidi(context, session, performance);
+  const midi = createMidi(context, { session, performance, automation });
   const ideaRecorder = createIdeaRecorder(context, {
     session,
     playback,
@@ -90,6 +91,7 @@ export function createRuntime(ports: Ports): Runtime {
     recording.input.dispose,
     performance.dispose,
     automation.dispose,
+    manageDerivedAudio(context, { session, playback, exports: exportService }),
     suggestBufferOnUnderrun(audioEngine, settings, messages),
     appLifecycle.subscribe((state) => {
       [taskRunner, ...autosaves].forEach((worker) => worker.setBackgrounded(state === 'background'));

@@ -24,7 +24,7 @@ function RecordContent({ navigation, route }: StackScreenProps<'Record'>): React
       playback.setMode('song');
     return recorder.stopRecording;
   }, [playback, recorder, session]);
-  useOpenInput();
+  useOpenInput({ allowsInternal: true });
 
   const header = <RecordHeader onBack={navigation.goBack} />;
   if (isDenied) {

@@ -11,6 +11,7 @@ export const IDEA_DIRECTORY = 'idea';
 export const EXPORTS_DIRECTORY = 'exports';
 /** Peaks and stretched audio, which can be computed again. */
 export const CACHE_DIRECTORY = 'cache';
+export const DERIVED_AUDIO_DIRECTORY = `${CACHE_DIRECTORY}/derived`;
 /** Emptied at every start. */
 export const TEMPORARY_DIRECTORY = 'temporary';
 

@@ -137,10 +137,15 @@ function listEdits(random: () => number): ((project: Project) => unknown)[] {
   ];
 }
 
+export function createRandomEdit(random: () => number) {
+  const edits = listEdits(random);
+  return (project: Project) => void createPickers(random).pickItem(edits)(project);
+}
+
 export function createRandomAction(runtime: TestRuntime, random: () => number) {
   const { session, playback, performance, automation } = runtime;
   const { pickInteger, pickItem, pickSourceId, pickChange } = createPickers(random);
-  const edits = listEdits(random);
+  const editRandomly = createRandomEdit(random);
   const heldNotes: [string, number][] = [];
   const actions = [
     () => {
@@ -153,7 +158,7 @@ export function createRandomAction(runtime: TestRuntime, random: () => number) {
     () => (random() < 0.3 ? performance.startRecording() : performance.stopRecording()),
     () => (random() < 0.3 ? automation.startRecording() : automation.stopRecording()),
     () => automation.commitChanges([pickChange(session.getProject())]),
-    () => session.previewEdit(pickItem(edits)),
+    () => session.previewEdit(editRandomly),
     () => session.select({ patternSlot: pickItem(SLOTS) }),
     () => playback.setMode(pickItem(['pattern', 'song'])),
     () => playback.seek(pickInteger(4 * BAR_TICKS)),
@@ -161,6 +166,5 @@ export function createRandomAction(runtime: TestRuntime, random: () => number) {
     session.undo,
     session.redo,
   ];
-  return () =>
-    random() < 0.6 ? session.applyEdit((project) => void pickItem(edits)(project)) : pickItem(actions)();
+  return () => (random() < 0.6 ? session.applyEdit(editRandomly) : pickItem(actions)());
 }

@@ -11,15 +11,14 @@ import { createRandomAction } from './stressActions';
 const FRAMES_PER_ACTION = 1024;
 const LONGEST_RELEASE_SECONDS = 20;
 
-function expectValidProject({ session }: TestRuntime) {
+export function expectValidProject({ session }: TestRuntime) {
   const project = projectSchema.parse(cloneData(session.getProject()));
   Array.from(repairProject(project));
   expect(project).toEqual(cloneData(session.getProject()));
 }
 
-function expectNoStuckNote({ playback, performance, host, ports }: TestRuntime) {
+export function expectNoStuckNote({ playback, host, ports }: TestRuntime) {
   playback.stop();
-  performance.releaseAllNotes();
   const countVoices = () => ports.audioEngine.pollStatus().activeVoiceCount;
   for (let second = 0; second < LONGEST_RELEASE_SECONDS && (second === 0 || countVoices() > 0); second += 1)
     host.renderFrames(48000);
@@ -43,6 +42,7 @@ export async function runStress(seed: number, roundCount: number, actionsPerRoun
       expectValidProject(runtime);
       await settlePromises();
     }
+    runtime.performance.releaseAllNotes();
     expectNoStuckNote(runtime);
     await projects.deleteProject(projectId);
     memoryBytes.push(host.wasm.getMemoryBytes());

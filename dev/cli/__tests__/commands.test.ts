@@ -3,8 +3,9 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createSineWav } from '../../../test/support/audioFixtures';
 import { createTestProject, enableSteps } from '../../../test/support/projectFixtures';
-import { decodeEngineWav } from '../../../test/support/signals';
+import { decodeEngineWav, measureCents, measureFrequencyHz } from '../../../test/support/signals';
 import type { Command } from '../Command';
+import { correctPitchCommand } from '../commands/correctPitch';
 import { importAudioCommand } from '../commands/importAudio';
 import { renderProjectCommand } from '../commands/renderProject';
 import { withWorkspace } from '../workspace';
@@ -73,4 +74,20 @@ test('import-audio writes nothing for a file that is not audio', async () => {
   );
   await expect(importing).rejects.toThrow('“notes.wav” is not an audio file');
   expect(fs.readdirSync(directory)).toEqual(['notes.wav']);
+});
+
+test.each([
+  [[], 440],
+  [['--strength', '0'], 430],
+  [['--key', 'F#'], 415.3],
+])('correct-pitch with %j moves a tone of 430 Hz to %d Hz', async (options, expectedHz) => {
+  const outputPath = join(directory, 'output.wav');
+  await runCommand(
+    correctPitchCommand,
+    writeInput('tone.wav', createSineWav(430, 48000)),
+    outputPath,
+    ...options,
+  );
+  const { left } = decodeEngineWav(fs.readFileSync(outputPath));
+  expect(measureCents(measureFrequencyHz(left.subarray(12000, 36000)), expectedHz)).toBeLessThan(5);
 });

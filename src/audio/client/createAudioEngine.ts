@@ -108,6 +108,7 @@ export function createAudioEngine(binding: EngineBinding): AudioEngine {
     ...createOfflineClient(binding, jobs.startJob, derivedAudio),
     ...recordCalls,
     setGraph,
+    retryDerivedAudio: derivedAudio.retryFiles,
     play({ mode, startTick, countInBars = 0, runsPastEnd = false }) {
       transportEventCount += 1;
       binding.sendEvent(

@@ -10,6 +10,8 @@ export type DerivedAudioWriter = Readonly<{
   ensureFile(audio: DerivedAudio, controls?: JobControls): Promise<void>;
   /** For playback: writes what `required` adds and cancels what it drops. */
   followGraph(required: readonly DerivedAudio[]): void;
+  /** Writes the files of the current graph again that failed with `storageFull`. */
+  retryFiles(): void;
 }>;
 
 type Callbacks = Readonly<{ onWritten(): void; onFailed(audio: DerivedAudio, error: EngineError): void }>;
@@ -20,6 +22,7 @@ export function createDerivedAudioWriter(
 ): DerivedAudioWriter {
   const enqueue = createSerialQueue();
   const liveFiles = new Map<string, AbortController>();
+  const retryableFiles = new Map<string, DerivedAudio>();
 
   function ensureFile(
     { path, sourcePath, ratio, semitones }: DerivedAudio,
@@ -38,20 +41,26 @@ export function createDerivedAudioWriter(
     });
   }
 
+  function startLiveFile(audio: DerivedAudio): void {
+    const controller = new AbortController();
+    liveFiles.set(audio.path, controller);
+    retryableFiles.delete(audio.path);
+    ensureFile(audio, { signal: controller.signal }).then(onWritten, (error: EngineError) => {
+      if (controller.signal.aborted || error.code === 'cancelled') return;
+      if (error.code === 'storageFull') retryableFiles.set(audio.path, audio);
+      onFailed(audio, error);
+    });
+  }
+
   function followGraph(required: readonly DerivedAudio[]): void {
     liveFiles.forEach((controller, path) => {
       if (required.some((audio) => audio.path === path)) return;
       controller.abort();
       liveFiles.delete(path);
+      retryableFiles.delete(path);
     });
-    for (const audio of required.filter(({ path }) => !liveFiles.has(path))) {
-      const controller = new AbortController();
-      liveFiles.set(audio.path, controller);
-      ensureFile(audio, { signal: controller.signal }).then(onWritten, (error: EngineError) => {
-        if (error.code !== 'cancelled') onFailed(audio, error);
-      });
-    }
+    required.filter(({ path }) => !liveFiles.has(path)).forEach(startLiveFile);
   }
 
-  return { ensureFile, followGraph };
+  return { ensureFile, followGraph, retryFiles: () => [...retryableFiles.values()].forEach(startLiveFile) };
 }

@@ -1,6 +1,6 @@
 // Stretched and transposed copies of audio files, named after what they are made from.
 import { getFileName } from '../../core/paths';
-import { CACHE_DIRECTORY } from '../../storage/layout';
+import { DERIVED_AUDIO_DIRECTORY } from '../../storage/layout';
 import type { DerivedAudio } from '../RenderGraph';
 
 /** Returns undefined when the source plays as it is. */
@@ -13,6 +13,6 @@ export function describeDerivedAudio(
   const roundedRatio = Number(ratio.toFixed(9));
   const roundedSemitones = Number(semitones.toFixed(2));
   if (roundedRatio === 1 && roundedSemitones === 0) return undefined;
-  const path = `${CACHE_DIRECTORY}/derived/${roundedRatio}_${roundedSemitones}_${getFileName(sourcePath)}`;
+  const path = `${DERIVED_AUDIO_DIRECTORY}/${roundedRatio}_${roundedSemitones}_${getFileName(sourcePath)}`;
   return { path, sourcePath, ratio: roundedRatio, semitones: roundedSemitones };
 }

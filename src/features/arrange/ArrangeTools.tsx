@@ -9,7 +9,7 @@ import { ToolButton, ToolRow } from '../controls/ToolButton';
 import { useLayout } from '../controls/useLayout';
 import { useOpenProject } from '../studio/useOpenProject';
 import type { ArrangeEditor } from './useArrangeEditor';
-import { getWorkingRange } from './workingRange';
+import { getNextLoopRange } from './workingRange';
 
 const ROW_HEIGHT = 46;
 const COLUMN_WIDTH = 68;
@@ -25,7 +25,7 @@ export function ArrangeTools({ editor }: Readonly<{ editor: ArrangeEditor }>): R
   const [clipId] = selectedIds;
 
   function toggleLoop(): void {
-    const range = getWorkingRange(session.getProject(), selectedIds, editor.getPlayheadTick());
+    const range = getNextLoopRange(session.getProject(), selectedIds, editor.getPlayheadTick());
     session.applyEdit((project) => (isLooping ? disableLoop(project) : setLoopRange(project, range)));
   }
 

@@ -7,22 +7,38 @@ import { getEndBar } from '../../sequencer/clipTiming';
 
 const DEFAULT_BAR_COUNT = 4;
 
-/** The bars of the selected clips, or else the last loop range, or else four from the playhead on. */
+function roundToWholeBars(startBar: number, endBar: number): BarRange {
+  return { startBar: Math.floor(startBar + BAR_TOLERANCE), endBar: Math.ceil(endBar - BAR_TOLERANCE) };
+}
+
+function getStoredLoopRange({ loopStartTick, loopEndTick, timeSig }: Project): BarRange {
+  return roundToWholeBars(loopStartTick / getTicksPerBar(timeSig), loopEndTick / getTicksPerBar(timeSig));
+}
+
+/** The bars of the selected clips, or else of the loop while it is on, or else four from the playhead on. */
 export function getWorkingRange(
   project: Project,
   selectedIds: readonly string[],
   playheadTick: number,
 ): BarRange {
-  const ticksPerBar = getTicksPerBar(project.timeSig);
   const clips = listClips(project, selectedIds);
-  const roundOut = (startBar: number, endBar: number): BarRange => ({
-    startBar: Math.floor(startBar + BAR_TOLERANCE),
-    endBar: Math.ceil(endBar - BAR_TOLERANCE),
-  });
   if (clips.length > 0)
-    return roundOut(Math.min(...clips.map((clip) => clip.startBar)), Math.max(...clips.map(getEndBar)));
-  if (project.loopEndTick > project.loopStartTick)
-    return roundOut(project.loopStartTick / ticksPerBar, project.loopEndTick / ticksPerBar);
-  const startBar = Math.floor(playheadTick / ticksPerBar);
+    return roundToWholeBars(
+      Math.min(...clips.map((clip) => clip.startBar)),
+      Math.max(...clips.map(getEndBar)),
+    );
+  if (project.loopEnabled) return getStoredLoopRange(project);
+  const startBar = Math.floor(playheadTick / getTicksPerBar(project.timeSig));
   return { startBar, endBar: startBar + DEFAULT_BAR_COUNT };
+}
+
+/** The range for switching the loop on. Without a selection it is the last one, if playback would reach that. */
+export function getNextLoopRange(
+  project: Project,
+  selectedIds: readonly string[],
+  playheadTick: number,
+): BarRange {
+  return selectedIds.length === 0 && playheadTick < project.loopEndTick
+    ? getStoredLoopRange(project)
+    : getWorkingRange(project, selectedIds, playheadTick);
 }

@@ -23,12 +23,10 @@ export function RecordingOffsetSettings(): ReactElement {
   const [isCalibrating, setIsCalibrating] = useState(false);
   useEffect(() => void messages.reportRejection(input.refreshDevices()), [input, messages]);
 
-  async function calibrate(): Promise<void> {
+  async function calibrateLatency(): Promise<void> {
     playback.stop();
     setIsCalibrating(true);
-    // Capture of other apps cannot hear the clicks.
-    const { source, sources } = input.store.getState();
-    if (await input.openInput(source?.kind === 'internal' ? sources[0]?.id : undefined)) {
+    if (await input.openMicrophone()) {
       const seconds = await messages.reportRejection(input.calibrate(), 'The calibration failed.');
       if (seconds !== undefined)
         messages.showToast(`The round trip is ${Math.round(seconds * 1000)} ms. Takes now allow for it.`);
@@ -61,7 +59,7 @@ export function RecordingOffsetSettings(): ReactElement {
         icon="metronome"
         label={isCalibrating ? 'Listening to the clicks' : 'Calibrate'}
         isDisabled={isCalibrating}
-        onPress={() => void calibrate()}
+        onPress={() => void calibrateLatency()}
       />
     </PropertyRow>
   );

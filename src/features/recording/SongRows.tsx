@@ -3,9 +3,12 @@ import { useMemo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { defineInteger } from '../../core/parameterBuilders';
 import { getTicksPerBar } from '../../core/ticks';
+import { disableLoop, setLoopRange } from '../../project/edits/bars';
 import { MAXIMUM_BAR_COUNT } from '../../project/limits';
 import { getSongTicks } from '../../project/lookups';
+import { getSongPlayheadTick } from '../../runtime/playback/songPosition';
 import { useRuntime } from '../../runtime/RuntimeContext';
+import { getNextLoopRange } from '../arrange/workingRange';
 import { PropertyRow } from '../controls/PropertyList';
 import { SegmentedControl } from '../controls/SegmentedControl';
 import { Slider } from '../controls/Slider';
@@ -41,13 +44,7 @@ function PositionRows({ isDisabled }: Readonly<{ isDisabled: boolean }>): ReactE
   const definition = useMemo(() => defineInteger('bar', 'Bar', 'none', [1, lastBar], 1), [lastBar]);
 
   function setLoopBars(firstBar: number, finalBar: number): void {
-    session.applyEdit(
-      (project) =>
-        void Object.assign(project, {
-          loopStartTick: (firstBar - 1) * ticksPerBar,
-          loopEndTick: finalBar * ticksPerBar,
-        }),
-    );
+    session.applyEdit((project) => setLoopRange(project, { startBar: firstBar - 1, endBar: finalBar }));
     playback.seek((firstBar - 1) * ticksPerBar);
   }
 
@@ -90,7 +87,8 @@ export function SongRows({ isDisabled }: Readonly<{ isDisabled: boolean }>): Rea
   const isRunning = phase !== 'stopped';
 
   function toggleLoop(): void {
-    session.applyEdit((project) => void (project.loopEnabled = !isLooping));
+    const range = getNextLoopRange(session.getProject(), [], getSongPlayheadTick(playback));
+    session.applyEdit((project) => (isLooping ? disableLoop(project) : setLoopRange(project, range)));
     if (!isLooping) playback.seek(session.getProject().loopStartTick);
   }
 

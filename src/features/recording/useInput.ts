@@ -8,11 +8,14 @@ export function useInput<Value>(selector: (state: InputState) => Value): Value {
   return useStore(useRuntime().input.store, selector);
 }
 
-/** Opens the input while the component is mounted. After a denial it asks again when the app returns from Settings. */
-export function useOpenInput(): void {
+/**
+ * Opens the input while the component is mounted. After a denial it asks again when the app returns from Settings.
+ * Only a screen with an input picker sets `allowsInternal`.
+ */
+export function useOpenInput({ allowsInternal = false } = {}): void {
   const { input, ports } = useRuntime();
   useEffect(() => {
-    void input.openInput();
+    void (allowsInternal ? input.openInput() : input.openMicrophone());
     const unsubscribe = ports.appLifecycle.subscribe((state) => {
       if (state === 'foreground' && input.store.getState().status === 'denied') void input.openInput();
     });
@@ -20,5 +23,5 @@ export function useOpenInput(): void {
       unsubscribe();
       input.closeInput();
     };
-  }, [input, ports]);
+  }, [allowsInternal, input, ports]);
 }

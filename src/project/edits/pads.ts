@@ -63,7 +63,7 @@ export function listEmptyPads(kit: Pick<Kit, 'pads'>): PadSlot[] {
   return kit.pads.filter((pad) => pad.sampleId === undefined);
 }
 
-function findUnusedChokeGroup(kit: Kit): number {
+export function findUnusedChokeGroup(kit: Kit): number {
   const usedGroups = new Set(
     kit.pads.filter((pad) => pad.sampleId !== undefined).map((pad) => pad.chokeGroup),
   );

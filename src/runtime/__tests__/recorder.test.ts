@@ -187,6 +187,23 @@ test.each([
   expect(measureCents(measureFrequencyHz(left), 440)).toBeLessThan(1);
 });
 
+test('a take that joins playback runs past the end of the song', async () => {
+  const runtime = await createClickStudio();
+  connectInput(runtime, [createSine(440, 1)]);
+  runtime.playback.seek(3 * 3840);
+  runtime.playback.play();
+  await recordFor(runtime, () => runAudio(runtime, 4));
+  expect(readTake(runtime).seconds).toBeGreaterThan(3.5);
+});
+
+test('declining the capture of other apps keeps the previous source', async () => {
+  const { input, ports } = await createStudio();
+  ports.audioInput.state.sources.push({ id: 'apps', kind: 'internal', name: 'Apps', channelCount: 2 });
+  ports.audioInput.state.outcome = 'consentDeclined';
+  await input.openInput('apps');
+  expect(input.store.getState()).toMatchObject({ source: { id: 'microphone' }, channels: 'first' });
+});
+
 test('input 2 records the second channel as mono', async () => {
   const runtime = await createStudio();
   runtime.input.setChannels('second');

@@ -11,6 +11,7 @@ import {
 } from '../../../test/support/signals';
 import { connectInput, runAudio } from '../../../test/support/simulatedInput';
 import { findById } from '../../core/arrays';
+import { clearPad } from '../../project/edits/pads';
 import { getPad } from '../../project/lookups';
 import type { Sample } from '../../project/schema';
 import { getTakeSample, setTakeOffset, switchClipTake } from '../../recording/takeEdits';
@@ -45,6 +46,26 @@ describe('a take', () => {
     const output = await runAudio(runtime, 3.3);
     expect(findOnsets(output)[0]! / 48000).toBeCloseTo(2.52, 1);
     expect(measureCents(measureFrequencyHz(output.subarray(130000, 155000)), 440)).toBeLessThan(5);
+  });
+
+  test('sent to a second new channel gives it another name', async () => {
+    const runtime = await createTestStudio();
+    const take = await recordTake(runtime);
+    await runtime.recorder.sendTake(take.id, { kind: 'channel' });
+    await runtime.recorder.sendTake(take.id, { kind: 'channel' });
+    expect(runtime.session.getProject().channels).toMatchObject([{ name: 'Vocal' }, { name: 'Vocal 2' }]);
+  });
+
+  test('sent to a track chokes no other pad', async () => {
+    const runtime = await createTestStudio();
+    const take = await recordTake(runtime);
+    runtime.session.applyEdit((project) => {
+      clearPad(project, project.kits[0].pads[15].id);
+      project.kits[0].pads[0].chokeGroup = 16;
+    });
+    await runtime.recorder.sendTake(take.id, { kind: 'track' });
+    const { pads } = runtime.session.getProject().kits[0];
+    expect(pads.filter(({ chokeGroup }) => chokeGroup === pads[15].chokeGroup)).toEqual([pads[15]]);
   });
 
   test('sent to a pad starts at its sound, in a new kit when every pad is full', async () => {

@@ -1,39 +1,18 @@
 // Renders one pattern clip to a WAV file, and puts an audio clip of it in its place.
-import { buildRenderGraph } from '../../audio/graph/buildRenderGraph';
-import { removeWhere } from '../../core/arrays';
-import { applyRecipe } from '../../core/drafts';
 import { getTicksPerBar } from '../../core/ticks';
 import { createSample } from '../../library/sampleRecords';
 import { replaceClipWithRender } from '../../project/edits/audioClips';
-import { getTargetStripId } from '../../project/edits/automation';
-import { getChannel } from '../../project/edits/channels';
 import { getClip, getClipName } from '../../project/edits/clips';
-import { MASTER_STRIP_ID, type Project } from '../../project/schema';
+import { MASTER_STRIP_ID } from '../../project/schema';
 import { getBarMs, getEndBar } from '../../sequencer/clipTiming';
 import { storeAudioFile } from '../../storage/audioFiles';
 import { withTemporaryDirectory } from '../../storage/files';
 import { assertFreeSpace } from '../../storage/freeSpace';
 import type { Runtime } from '../createRuntime';
+import { buildSingleClipGraph } from './singleClipGraph';
 
 /** Stereo in floating point, which keeps peaks that only the master's limiter would have caught. */
 const BYTES_PER_FRAME = 8;
-
-/** Leaves only the clip. Its channel and the master are bypassed, since the audio clip will pass through them. */
-function isolateClip(project: Project, clipId: string): void {
-  const bypassedIds = [
-    getChannel(project, getClip(project, clipId).channelId).mixerChannelId,
-    MASTER_STRIP_ID,
-  ];
-  removeWhere(project.clips, ({ id }) => id !== clipId);
-  removeWhere(project.automationLanes, ({ targetId }) =>
-    bypassedIds.includes(getTargetStripId(project, targetId)),
-  );
-  for (const strip of project.strips) {
-    strip.solo = false;
-    if (bypassedIds.includes(strip.id))
-      Object.assign(strip, { volumeDb: 0, pan: 0, mute: false, effects: [] });
-  }
-}
 
 /** Resolves with the audio clip's id, or undefined when the edit was refused. */
 export function renderClipToAudio(
@@ -43,7 +22,7 @@ export function renderClipToAudio(
   const { audioEngine, fileSystem } = ports;
   return sweeper.protectAudio(() =>
     withTemporaryDirectory(fileSystem, async (directory) => {
-      const project = applyRecipe(session.getProject(), (draft) => isolateClip(draft, clipId)).next;
+      const project = session.getProject();
       const { sampleRate } = project;
       const clip = getClip(project, clipId);
       const ticksPerBar = getTicksPerBar(project.timeSig);
@@ -58,7 +37,7 @@ export function renderClipToAudio(
         ((clip.lengthBars * getBarMs(project)) / 1000) * sampleRate * BYTES_PER_FRAME,
       );
       const outputs = [{ nodeId: MASTER_STRIP_ID, path: renderedPath }];
-      const { frameCount } = await audioEngine.renderOffline(buildRenderGraph(project), {
+      const { frameCount } = await audioEngine.renderOffline(buildSingleClipGraph(project, clipId), {
         scope,
         sampleRate,
         bitDepth: 32,

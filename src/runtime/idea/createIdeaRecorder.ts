@@ -139,7 +139,7 @@ export function createIdeaRecorder(
     options: Pick<CaptureOptions, 'path' | 'maximumSeconds' | 'onEvent'>,
     onStart?: () => void,
   ): Promise<Sample | undefined> {
-    if (input.store.getState().status !== 'open' && !(await input.openInput())) return undefined;
+    if (input.store.getState().status !== 'open' && !(await input.openMicrophone())) return undefined;
     const { path } = options;
     await fileSystem.makeDirectory(getParentPath(path));
     capture = await startCapture(context, { ...options, channelCount: 1 });

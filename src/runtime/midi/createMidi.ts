@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { findById } from '../../core/arrays';
 import { createEmitter } from '../../core/emitter';
 import type { MidiDevice, MidiEvent, MidiInputEvent } from '../../midi/MidiPort';
+import type { Automation } from '../automation/createAutomation';
 import type { Performance } from '../performance/createPerformance';
 import type { ServiceContext } from '../ServiceContext';
 import type { Session } from '../session/createSession';
@@ -21,11 +22,13 @@ export type Midi = Readonly<{
   subscribeToActivity(listener: (deviceId: string) => void): () => void;
 }>;
 
-export function createMidi(context: ServiceContext, session: Session, performance: Performance): Midi {
+type Services = Readonly<{ session: Session; performance: Performance; automation: Automation }>;
+
+export function createMidi(context: ServiceContext, { session, performance, automation }: Services): Midi {
   const { messages, midiPort, settings } = context;
   const store = createStore<{ devices: readonly MidiDevice[] }>(() => ({ devices: [] }));
   const bluetooth = createBluetoothSearch(context);
-  const learn = createMidiLearn(session);
+  const learn = createMidiLearn(session, automation);
   const activity = createEmitter<string>();
   /** Only the devices that have sent something. */
   const players = new Map<string, DevicePlayer>();

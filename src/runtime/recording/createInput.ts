@@ -22,6 +22,8 @@ export type Input = Readonly<{
   refreshDevices(): Promise<void>;
   /** Opens `sourceId`, or the source that was open last. Resolves with whether it is open; never rejects. */
   openInput(sourceId?: string): Promise<boolean>;
+  /** As openInput, but the built-in microphone stands in for a capture of other apps. */
+  openMicrophone(): Promise<boolean>;
   closeInput(): void;
   setChannels(channels: InputChannels): void;
   /** Changes the stored offset of the current route. */
@@ -84,9 +86,10 @@ export function createInput({
     }
     if (outcome === 'unavailable')
       messages.showToast('That input could not be opened. Another app may be using it.');
-    if (source?.id !== previous?.id) setChannels(source?.kind === 'internal' ? 'stereo' : 'first');
+    const selected = outcome === 'consentDeclined' ? previous : source;
+    if (selected?.id !== previous?.id) setChannels(selected?.kind === 'internal' ? 'stereo' : 'first');
     store.setState({
-      source,
+      source: selected,
       status: outcome === 'opened' ? 'open' : outcome === 'permissionDenied' ? 'denied' : 'closed',
     });
     return outcome === 'opened';
@@ -146,6 +149,10 @@ export function createInput({
     setChannels,
     getReportedRoundTripSeconds,
     openInput,
+    openMicrophone() {
+      const { source, sources } = store.getState();
+      return openInput(source?.kind === 'internal' ? sources[0]?.id : undefined);
+    },
     updateOffset(changes) {
       const routeId = store.getState().route?.id;
       if (routeId === undefined) return;

@@ -1,4 +1,5 @@
 import { createTestRuntime, createTestStudio } from '../../../../test/support/createTestRuntime';
+import { addTestClip } from '../../../../test/support/projectFixtures';
 import { findFactoryPreset } from '../../../instruments/presets/factoryPresets';
 import { addInstrument } from '../../../project/edits/instruments';
 import { addQuickControl } from '../../../project/edits/quickControls';
@@ -166,6 +167,32 @@ describe('MIDI learn', () => {
     jest.restoreAllMocks();
     session.undo();
     expect(getPan()).toBe(0);
+  });
+
+  async function recordControllerSweep() {
+    const studio = await createStudioWithControls();
+    studio.session.applyEdit((project) => void addTestClip(project, { lengthBars: 4 }));
+    studio.automation.startRecording();
+    for (const value of [0, 127]) {
+      studio.host.renderFrames(24000);
+      studio.moveControl(21, value);
+    }
+    return {
+      ...studio,
+      listValues: () => studio.session.getProject().automationLanes[0].points.map(({ value }) => value),
+    };
+  }
+
+  test('a sweep is written to a lane when automation recording ends', async () => {
+    const { playback, listValues } = await recordControllerSweep();
+    playback.stop();
+    expect(listValues()).toEqual(expect.arrayContaining([0, 1]));
+  });
+
+  test('a sweep that is recorded when the project closes is not written to the next one', async () => {
+    const { projects, session } = await recordControllerSweep();
+    await projects.createProject({ name: 'Second' });
+    expect(session.store.getState()).toMatchObject({ canUndo: false, project: { automationLanes: [] } });
   });
 
   test('learning a controller takes it from the slot that had it', async () => {
