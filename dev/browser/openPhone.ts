@@ -1,5 +1,6 @@
 // A fresh install of the app on a touch screen, which records every page error and request that leaves the preview.
 import type { Browser, Locator, Page } from 'playwright-core';
+import { GESTURE_HINTS } from '../../src/features/studio/gestureHints';
 import { createTouch, type Touch } from './touch';
 
 const ACTION_TIMEOUT_MS = 30_000;
@@ -18,6 +19,8 @@ export type PhoneOptions = Readonly<{
   deviceScaleFactor?: number;
   /** The microphone is denied unless this is set. */
   allowsMicrophone?: boolean;
+  /** The one-time hints, which cover the header, start as seen unless this is set. */
+  showsHints?: boolean;
 }>;
 
 type Role = Parameters<Page['getByRole']>[0];
@@ -41,7 +44,7 @@ export type Phone = Readonly<{
 }>;
 
 export async function openPhone(browser: Browser, url: string, options: PhoneOptions = {}): Promise<Phone> {
-  const { viewport = 'portrait', allowsMicrophone, ...display } = options;
+  const { viewport = 'portrait', allowsMicrophone, showsHints, ...display } = options;
   const permissions = allowsMicrophone ? ['microphone'] : [];
   const context = await browser.newContext({
     ...display,
@@ -50,6 +53,10 @@ export async function openPhone(browser: Browser, url: string, options: PhoneOpt
     permissions,
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  if (!showsHints) {
+    const settingsText = JSON.stringify({ seenHintIds: Object.keys(GESTURE_HINTS) });
+    await context.addInitScript(`localStorage.settings ??= '${settingsText}'`);
+  }
   const page = await context.newPage();
   const problems: string[] = [];
   page.on('pageerror', (error) => problems.push(error.stack || `${error.name}: ${error.message}`));

@@ -6,8 +6,6 @@ export type Scene = Readonly<{
   names: readonly string[];
   options?: PhoneOptions;
   microphoneFile?: string;
-  /** Otherwise the one-time hints start as seen. */
-  showsHints?: boolean;
   /** `capture` writes `<name>-light.png` and `<name>-dark.png`. */
   run(phone: Phone, capture: (name: string) => Promise<void>): Promise<void>;
 }>;

@@ -1,9 +1,8 @@
 // `npm run -s screenshots -- <outputDirectory> [name filter] [display...]`: runs the SCENES of every file in scenes/.
 import { mkdirSync, readdirSync } from 'node:fs';
 import path from 'node:path';
-import { GESTURE_HINTS } from '../../src/features/studio/gestureHints';
 import { launchChromium } from '../browser/launchChromium';
-import { openPhone, type Phone } from '../browser/openPhone';
+import { openPhone } from '../browser/openPhone';
 import { servePreview } from '../browser/servePreview';
 import { captureState, DISPLAYS } from './captureState';
 import type { Scene } from './Scene';
@@ -20,12 +19,6 @@ async function loadScenes(): Promise<Scene[]> {
   return modules.flatMap((module) => module.SCENES);
 }
 
-async function markHintsSeen(phone: Phone): Promise<void> {
-  const settings = JSON.stringify({ seenHintIds: Object.keys(GESTURE_HINTS) });
-  await phone.page.evaluate((text) => localStorage.setItem('settings', text), settings);
-  await phone.reload();
-}
-
 async function runScene(
   scene: Scene,
   url: string,
@@ -34,7 +27,6 @@ async function runScene(
   const browser = await launchChromium({ microphoneFile: scene.microphoneFile });
   try {
     const phone = await openPhone(browser, url, { deviceScaleFactor: 2, ...scene.options });
-    if (!scene.showsHints) await markHintsSeen(phone);
     await scene.run(phone, (name) => captureState(phone.page, outputDirectory, name, displayNames));
     await phone.close();
   } finally {

@@ -78,7 +78,7 @@ export function ProjectsScreen(): ReactElement {
           message="Start with four beats and build from there. Everything you make stays on this phone."
           action={footer}
         >
-          <TextButton {...demoAction} />
+          <TextButton {...demoAction} isBusy={isOpeningDemo} />
         </EmptyState>
       )}
       {isMenuOpen && (

@@ -33,7 +33,7 @@ function hashStoredAudio(phone) {
     const waitForResult = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
     const files = (await waitForResult(indexedDB.open('tactus-preview'))).transaction('files').objectStore('files');
     const contents = await waitForResult(files.getAll(IDBKeyRange.bound('audio/', 'audio/~')));
-    const digests = await Promise.all(contents.map((bytes) => crypto.subtle.digest('SHA-256', bytes)));
+    const digests = await Promise.all(contents.map(async (blob) => crypto.subtle.digest('SHA-256', await blob.arrayBuffer())));
     return digests.map((digest) => [...new Uint8Array(digest)].map((byte) => byte.toString(16).padStart(2, '0')).join(''));
   })()`);
 }

@@ -54,14 +54,14 @@ export const SCENES: Scene[] = [
       await capture('long-names-export');
     },
   },
-  {
-    names: listNames('hint'),
-    showsHints: true,
+  ...(['portrait', 'landscape'] as const).map((viewport): Scene => ({
+    names: listNames(`hint-${viewport}`),
+    options: { viewport, showsHints: true },
     async run(phone, capture) {
       await openDemoSong(phone);
-      await captureTabs(phone, capture, 'hint');
+      await captureTabs(phone, capture, `hint-${viewport}`);
     },
-  },
+  })),
   {
     names: ['export-rendering', 'export-failed'],
     async run(phone, capture) {

@@ -12,6 +12,7 @@ import { useRuntime } from '../../runtime/RuntimeContext';
 import type { MenuAction } from '../controls/ActionList';
 import { EmptyState } from '../controls/EmptyState';
 import { useLayout } from '../controls/useLayout';
+import { useZoomMenu } from '../controls/useZoomMenu';
 import { formatDuration } from '../projects/projectText';
 import { StudioScreen } from '../studio/StudioScreen';
 import { useOpenProject } from '../studio/useOpenProject';
@@ -40,6 +41,7 @@ export function ArrangeView({ automated, onAutomatedShown }: ArrangeViewProps): 
   const navigation = useAppNavigation();
   const { isLandscape, isCompactHeight } = useLayout();
   const editor = useArrangeEditor();
+  const { zoomRef, zoomItems } = useZoomMenu();
   const sketches = useClipSketches();
   const songStatus = useOpenProject(describeSong);
   const hasClips = useOpenProject(({ clips }) => clips.length > 0);
@@ -79,6 +81,7 @@ export function ArrangeView({ automated, onAutomatedShown }: ArrangeViewProps): 
       note: 'Any parameter',
       onPress: () => editor.setSheet({ kind: 'parameter' }),
     },
+    ...(isEmpty ? [] : zoomItems),
     ...(importPercent === undefined
       ? []
       : [{ icon: 'close' as const, label: 'Cancel import', onPress: importer.cancelImport }]),
@@ -111,7 +114,7 @@ export function ArrangeView({ automated, onAutomatedShown }: ArrangeViewProps): 
         />
       ) : (
         <View style={[styles.content, isLandscape && styles.landscapeContent]}>
-          <Timeline editor={editor} sketches={sketches} />
+          <Timeline ref={zoomRef} editor={editor} sketches={sketches} />
           <ArrangeTools editor={editor} />
         </View>
       )}

@@ -4,9 +4,11 @@ import { StyleSheet } from 'react-native';
 import { defineLinear } from '../../core/parameterBuilders';
 import type { ParameterDefinition } from '../../core/parameters';
 import { getStepsPerBar, getTicksPerBar } from '../../core/ticks';
+import type { Notation } from '../controls/TextEntrySheet';
 import { ValueField } from '../controls/ValueField';
 import { formatPosition } from '../studio/TransportPosition';
 import { useOpenProject } from '../studio/useOpenProject';
+import { parsePosition } from './positionText';
 import { getScrollableBarCount } from './timelineRows';
 
 type BarFieldProps = Readonly<{
@@ -38,11 +40,21 @@ export function BarField({
       ? String(Math.round(value))
       : formatPosition(Math.round((value - 1) * getTicksPerBar(timeSig)), timeSig);
   };
+  const positionNotation: Notation = {
+    format: (value) => formatValue(definition, value),
+    parse(text) {
+      const tick = parsePosition(text, timeSig);
+      const ticksPerBar = getTicksPerBar(timeSig);
+      return tick === undefined || tick > barCount * ticksPerBar ? undefined : 1 + tick / ticksPerBar;
+    },
+    range: `1.1.1 to ${formatValue(definition, definition.maximum)}`,
+  };
   return (
     <ValueField
       definition={definition}
       value={bar + 1}
       formatValue={formatValue}
+      notation={isWholeBars ? undefined : positionNotation}
       hasDivider={hasDivider}
       onPreview={(value) => onPreview?.(convertToBar(value))}
       onCommit={(value) => onCommit(convertToBar(value))}

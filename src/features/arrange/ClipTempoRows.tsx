@@ -11,7 +11,6 @@ import type { Clip } from '../../project/schema';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { getEndBar, getSampleMs, getSourceMsPerBar } from '../../sequencer/clipTiming';
 import { ActionRow } from '../controls/ActionList';
-import { BusyBars } from '../controls/BusyBars';
 import { formatNumber } from '../controls/parameterText';
 import { PropertyBreak, PropertyRow } from '../controls/PropertyList';
 import { Switch } from '../controls/Switch';
@@ -105,7 +104,7 @@ export function ClipTempoRows({
         icon="metronome"
         label="Set project tempo from this"
         isDisabled={isBusy}
-        trailing={runningTask === 'tempo' && <BusyBars />}
+        isBusy={runningTask === 'tempo'}
         onPress={() => runTask('tempo', setProjectTempo)}
       />
       <ActionRow
@@ -113,7 +112,7 @@ export function ClipTempoRows({
         label="First hit to a bar line"
         note={clip.reversed ? 'Not while reversed' : undefined}
         isDisabled={isBusy || clip.reversed}
-        trailing={runningTask === 'firstHit' && <BusyBars />}
+        isBusy={runningTask === 'firstHit'}
         onPress={() => runTask('firstHit', alignFirstHit)}
       />
       <ActionRow

@@ -7,7 +7,6 @@ import type { Clip } from '../../project/schema';
 import { renderClipToAudio } from '../../runtime/arrange/renderClip';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { ActionRow } from '../controls/ActionList';
-import { BusyBars } from '../controls/BusyBars';
 import { useOverlay } from '../controls/Overlay';
 import { PropertyBreak } from '../controls/PropertyList';
 import { useOpenProject } from '../studio/useOpenProject';
@@ -73,7 +72,7 @@ export function PatternClipRows({
         label="Render to audio"
         note="Replaces this clip"
         isDisabled={isRendering}
-        trailing={isRendering && <BusyBars />}
+        isBusy={isRendering}
         onPress={() => void renderToAudio()}
       />
     </>

@@ -49,7 +49,12 @@ function ChannelHeader({ row, editor, margin }: OwnerHeaderProps): ReactElement 
       longPress={{ label, onPress }}
       style={[styles.header, { paddingLeft: margin }]}
     >
-      <Text variant="smallName" color={flag === 'mute' ? 'textDisabled' : 'text'} numberOfLines={1}>
+      <Text
+        variant="smallName"
+        color={flag === 'mute' ? 'textDisabled' : 'text'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1}
+      >
         {name}
       </Text>
       <LaneIcons row={row} />

@@ -1,6 +1,6 @@
 // The timeline: one canvas for the overview, ruler, clips and lanes, under a column of row headers.
 import { createPicture, Picture, Skia } from '@shopify/react-native-skia';
-import { useEffect, useEffectEvent, useMemo, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useMemo, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
@@ -12,6 +12,7 @@ import { useColors } from '../../theme/useColors';
 import { SkiaPanel, useSkiaFont } from '../controls/SkiaPanel';
 import { useLayout } from '../controls/useLayout';
 import { useMeasuredSize } from '../controls/useMeasuredSize';
+import type { ZoomHandle } from '../controls/useZoomMenu';
 import { usePlayback, usePlayhead } from '../studio/Playhead';
 import { useDerivedProjectData, useOpenProject } from '../studio/useOpenProject';
 import type { ClipSketches } from './clipSketches';
@@ -33,9 +34,9 @@ import { useTimelineViewport } from './useTimelineViewport';
 
 const OVERVIEW_AREA_HEIGHT = 41;
 
-type TimelineProps = Readonly<{ editor: ArrangeEditor; sketches: ClipSketches }>;
+type TimelineProps = Readonly<{ editor: ArrangeEditor; sketches: ClipSketches; ref: Ref<ZoomHandle> }>;
 
-export function Timeline({ editor, sketches }: TimelineProps): ReactElement {
+export function Timeline({ editor, sketches, ref }: TimelineProps): ReactElement {
   const { selectedIds, selectedPoint, isSnapOn, revealed, dragCount } = editor;
   const colors = useColors();
   const labelFont = useSkiaFont('monoMedium', 10);
@@ -90,6 +91,7 @@ export function Timeline({ editor, sketches }: TimelineProps): ReactElement {
     scheduleOnUI(() =>
       setViewport(zoomViewport({ frame, viewport: viewport.get() }, scale, HEADER_WIDTH, HEADER_WIDTH)),
     );
+  useImperativeHandle(ref, () => ({ zoomBy }));
 
   const visibleRows = useDerivedValue(() =>
     listVisibleRows({ frame, viewport: viewport.get() }, rows.get()).map((row) =>

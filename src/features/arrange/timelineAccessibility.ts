@@ -5,6 +5,7 @@ import { formatCount } from '../../core/text';
 import { getEndBar } from '../../sequencer/clipTiming';
 import { getActionProps } from '../controls/accessibilityActions';
 import { formatNumber } from '../controls/parameterText';
+import { ZOOM_STEP } from '../controls/useZoomMenu';
 import type { TimelineFrame } from './timelineGeometry';
 import type { ShownClip } from './timelineRows';
 import type { ArrangeEditor } from './useArrangeEditor';
@@ -72,8 +73,8 @@ export function getTimelineAccessibilityProps(
         ...(item && listClipActions(editor, item.clip, frame.ticksPerBeat / frame.ticksPerBar)),
         'Playhead to next bar': () => seekBy(1),
         'Playhead to previous bar': () => seekBy(-1),
-        'Zoom in': () => zoomBy(2),
-        'Zoom out': () => zoomBy(0.5),
+        'Zoom in': () => zoomBy(ZOOM_STEP),
+        'Zoom out': () => zoomBy(1 / ZOOM_STEP),
       },
     ),
   };

@@ -6,7 +6,6 @@ import { getKit } from '../../project/lookups';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { ActionRow } from '../controls/ActionList';
 import { BottomSheet } from '../controls/BottomSheet';
-import { BusyBars } from '../controls/BusyBars';
 import { useOpenProject } from '../studio/useOpenProject';
 
 type FactoryKitSheetProps = Readonly<{ kitId: string; onClose: () => void }>;
@@ -41,7 +40,7 @@ export function FactoryKitSheet({ kitId, onClose }: FactoryKitSheetProps): React
           note={description}
           isSelected={name === kitName}
           isDisabled={loadingKitId !== undefined && loadingKitId !== id}
-          trailing={loadingKitId === id && <BusyBars />}
+          isBusy={loadingKitId === id}
           onPress={() => loadKit(id)}
         />
       ))}

@@ -124,7 +124,7 @@ export function TrackListSheet({ trackId, onAddTrack, onClose }: TrackListSheetP
         label: 'Done',
         note: 'Changes play at once',
         icon: 'check',
-        secondary: { label: 'Add track', icon: 'add', onPress: onAddTrack },
+        secondary: { label: 'Add track', icon: 'add', afterClose: onAddTrack },
       }}
       onClose={onClose}
     >

@@ -94,7 +94,12 @@ export function ActionFooter({
             style={[styles.primary, !isLabelAtMargin && styles.indented]}
           >
             <View style={styles.words}>
-              <Text variant="action" color={isDisabled ? 'textDisabled' : 'text'} numberOfLines={1}>
+              <Text
+                variant="action"
+                color={isDisabled ? 'textDisabled' : 'text'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1}
+              >
                 {label}
               </Text>
               {note !== undefined && (

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { IconName } from '../../theme/icons';
 import { FORM_ROW_HEIGHT, SPACING } from '../../theme/metrics';
 import { BottomSheet, type BottomSheetProps } from './BottomSheet';
+import { BusyBars } from './BusyBars';
 import { Icon } from './Icon';
 import { useOverlay } from './Overlay';
 import { AxisRow } from './PropertyList';
@@ -23,6 +24,8 @@ type ActionRowProps = MenuAction &
   Readonly<{
     /** Makes the row one of several choices. */
     isSelected?: boolean;
+    /** Keeps its colour, ends in moving bars, and takes no press. */
+    isBusy?: boolean;
     trailing?: ReactNode;
   }>;
 
@@ -33,9 +36,10 @@ export function ActionRow({
   onPress,
   isDisabled,
   isSelected,
+  isBusy,
   trailing,
 }: ActionRowProps): ReactElement {
-  const color = isDisabled ? 'textDisabled' : 'text';
+  const color = isDisabled && !isBusy ? 'textDisabled' : 'text';
   const shownIcon = isSelected ? 'check' : icon;
   return (
     <Touchable
@@ -44,7 +48,8 @@ export function ActionRow({
       accessibilityHint={note}
       aria-checked={isSelected}
       onPress={onPress}
-      isDisabled={isDisabled}
+      aria-busy={isBusy}
+      isDisabled={isDisabled || isBusy}
     >
       <AxisRow
         leading={<View style={styles.icon}>{shownIcon && <Icon name={shownIcon} color={color} />}</View>}
@@ -60,7 +65,7 @@ export function ActionRow({
               </Text>
             )}
           </View>
-          {trailing}
+          {isBusy ? <BusyBars /> : trailing}
         </View>
       </AxisRow>
     </Touchable>

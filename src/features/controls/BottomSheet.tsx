@@ -13,7 +13,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { RULE_WIDTH, SPACING } from '../../theme/metrics';
 import { TIMINGS } from '../../theme/motion';
 import { createThemedStyles } from '../../theme/useColors';
-import { ActionFooter, type ActionFooterProps } from './ActionFooter';
+import { ActionFooter, type ActionFooterProps, type SecondaryAction } from './ActionFooter';
 import { Overlay, useOverlay } from './Overlay';
 import { PropertyList } from './PropertyList';
 import { FormHeader, type HeadingProps } from './ScreenHeader';
@@ -25,8 +25,11 @@ const DISMISS_DISTANCE = 96;
 const DISMISS_VELOCITY = 800;
 
 /** `onPress` stays on the sheet. Without it the button closes the sheet and then calls `afterClose`. */
-export type SheetFooter = Omit<ActionFooterProps, 'onPress'> &
-  Readonly<{ onPress?: () => void; afterClose?: () => void }>;
+type SheetHandlers = Readonly<{ onPress?: () => void; afterClose?: () => void }>;
+
+export type SheetFooter = Omit<ActionFooterProps, 'onPress' | 'secondary'> &
+  SheetHandlers &
+  Readonly<{ secondary?: Omit<SecondaryAction, 'onPress'> & SheetHandlers }>;
 
 export type BottomSheetProps = HeadingProps &
   Readonly<{
@@ -58,6 +61,9 @@ export function SheetPanel({
   const close = (): void => {
     if (!requestDismiss()) dragOffset.set(withTiming(0, TIMINGS.sheetOut));
   };
+
+  const getPressHandler = ({ onPress, afterClose }: SheetHandlers): (() => void) =>
+    onPress ?? (() => dismiss(afterClose));
 
   const drag = usePanGesture({
     enabled: !isLandscape,
@@ -111,7 +117,13 @@ export function SheetPanel({
           <PropertyList>{children}</PropertyList>
         )}
         {footer && (
-          <ActionFooter {...footer} onPress={footer.onPress ?? (() => dismiss(footer.afterClose))} />
+          <ActionFooter
+            {...footer}
+            onPress={getPressHandler(footer)}
+            secondary={
+              footer.secondary && { ...footer.secondary, onPress: getPressHandler(footer.secondary) }
+            }
+          />
         )}
       </Animated.View>
     </View>

@@ -1,9 +1,9 @@
 // What a screen shows when it is empty, denied or blocked: a figure, a heading, an explanation and one action.
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/metrics';
 import { ActionFooter, type ActionFooterProps } from './ActionFooter';
-import { HEADING_TEXT_SCALE, Text, useTextScale } from './Text';
+import { HEADING_TEXT_SCALE, Text, TextScaleContext } from './Text';
 import { useLayout } from './useLayout';
 
 const MAXIMUM_TEXT_WIDTH = 330;
@@ -19,7 +19,7 @@ type EmptyStateProps = Readonly<{
 
 export function EmptyState({ figure, title, message, action, children }: EmptyStateProps): ReactElement {
   const { isLandscape } = useLayout();
-  const textScale = useTextScale();
+  const titleScale = Math.min(useContext(TextScaleContext), HEADING_TEXT_SCALE);
   return (
     <>
       <ScrollView contentContainerStyle={[styles.content, isLandscape && styles.sideBySide]}>
@@ -28,7 +28,7 @@ export function EmptyState({ figure, title, message, action, children }: EmptySt
           <Text
             accessibilityRole="header"
             variant="title"
-            maxFontSizeMultiplier={Math.min(textScale, HEADING_TEXT_SCALE)}
+            maxFontSizeMultiplier={titleScale}
             style={styles.centered}
           >
             {title}

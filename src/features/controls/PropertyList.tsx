@@ -144,7 +144,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderLeftWidth: RULE_WIDTH,
     borderColor: colors.border,
   },
-  label: { marginLeft: SPACING.sm, textAlign: 'right' },
+  label: { marginLeft: SPACING.xxs, textAlign: 'right' },
   stackedLabel: { marginTop: SPACING.md },
   value: { minHeight: FORM_ROW_HEIGHT, justifyContent: 'center' },
   link: { minHeight: FORM_ROW_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },

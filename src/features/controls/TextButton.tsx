@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import type { IconName } from '../../theme/icons';
 import { SPACING, TOUCH_TARGET } from '../../theme/metrics';
+import { BusyBars } from './BusyBars';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -12,19 +13,29 @@ type TextButtonProps = Readonly<{
   icon?: IconName;
   onPress: () => void;
   isDisabled?: boolean;
+  /** Keeps its colour, shows moving bars in place of the icon, and takes no press. */
+  isBusy?: boolean;
   style?: StyleProp<ViewStyle>;
 }>;
 
-export function TextButton({ label, icon, onPress, isDisabled, style }: TextButtonProps): ReactElement {
-  const color = isDisabled ? 'textDisabled' : 'text';
+export function TextButton({
+  label,
+  icon,
+  onPress,
+  isDisabled,
+  isBusy,
+  style,
+}: TextButtonProps): ReactElement {
+  const color = isDisabled && !isBusy ? 'textDisabled' : 'text';
   return (
     <Touchable
       accessibilityLabel={label}
       onPress={onPress}
-      isDisabled={isDisabled}
+      aria-busy={isBusy}
+      isDisabled={isDisabled || isBusy}
       style={[styles.button, style]}
     >
-      {icon && <Icon name={icon} size={18} color={color} />}
+      {isBusy ? <BusyBars /> : icon && <Icon name={icon} size={18} color={color} />}
       <Text variant="label" weight="medium" color={color}>
         {label}
       </Text>

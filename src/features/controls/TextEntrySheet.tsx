@@ -132,7 +132,23 @@ export function RenameSheet({
   );
 }
 
+/** How a value is typed. `parse` returns undefined for text that is not a value in `range`. */
+export type Notation = Readonly<{
+  format: (value: number) => string;
+  parse: (text: string) => number | undefined;
+  range: string;
+}>;
+
+function getDecimalNotation(definition: ParameterDefinition): Notation {
+  return {
+    format: (value) => formatTypedValue(definition, value),
+    parse: (text) => parseTypedValue(definition, text),
+    range: describeTypedRange(definition),
+  };
+}
+
 type NumberEntrySheetProps = Readonly<{
+  notation?: Notation;
   definition: ParameterDefinition;
   value: number;
   onSubmit: (value: number) => void;
@@ -141,12 +157,12 @@ type NumberEntrySheetProps = Readonly<{
 
 export function NumberEntrySheet({
   definition,
+  notation: { format, parse, range } = getDecimalNotation(definition),
   value,
   onSubmit,
   onClose,
 }: NumberEntrySheetProps): ReactElement {
-  const [text, setText] = useState(formatTypedValue(definition, value));
-  const range = describeTypedRange(definition);
+  const [text, setText] = useState(format(value));
   return (
     <Overlay onClose={onClose}>
       <EntryPanel
@@ -156,7 +172,7 @@ export function NumberEntrySheet({
         fieldLabel="Value"
         text={text}
         onChangeText={setText}
-        parseText={(entry) => parseTypedValue(definition, entry)}
+        parseText={parse}
         errorMessage={`Enter a number from ${range}.`}
         inputProps={{ keyboardType: definition.minimum < 0 ? SIGNED_KEYBOARD : 'decimal-pad' }}
         onSubmit={onSubmit}

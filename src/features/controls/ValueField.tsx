@@ -11,7 +11,7 @@ import { Icon } from './Icon';
 import { formatParameterValue } from './parameterText';
 import { SharedText } from './SharedText';
 import { INSTRUMENT_TEXT_SCALE, Text } from './Text';
-import { NumberEntrySheet } from './TextEntrySheet';
+import { NumberEntrySheet, type Notation } from './TextEntrySheet';
 import { useParameterControl, type ParameterControlProps } from './useParameterControl';
 
 const FIELD_HEIGHT = 46;
@@ -22,6 +22,8 @@ type ValueFieldProps = ParameterControlProps &
   Readonly<{
     /** The values that a tap lists. Without them a tap lists a choice parameter's choices, or opens a keypad. */
     listedValues?: readonly number[];
+    /** Replaces the keypad's decimal number. */
+    notation?: Notation;
     /** Draws a rule on its left, between it and the previous field of a row. */
     hasDivider?: boolean;
     style?: StyleProp<ViewStyle>;
@@ -32,7 +34,13 @@ function getDragTravel({ minimum, maximum, step }: ParameterDefinition): number 
   return Math.min(MAXIMUM_DRAG_TRAVEL, ((maximum - minimum) / step) * TRAVEL_PER_STEP);
 }
 
-export function ValueField({ listedValues, hasDivider, style, ...props }: ValueFieldProps): ReactElement {
+export function ValueField({
+  listedValues,
+  notation,
+  hasDivider,
+  style,
+  ...props
+}: ValueFieldProps): ReactElement {
   const {
     definition,
     value,
@@ -87,7 +95,13 @@ export function ValueField({ listedValues, hasDivider, style, ...props }: ValueF
         <ChoiceSheet title={label} choices={choices} value={value} onChange={onCommit} onClose={closeSheet} />
       )}
       {isSheetOpen && !choices && (
-        <NumberEntrySheet definition={definition} value={value} onSubmit={onCommit} onClose={closeSheet} />
+        <NumberEntrySheet
+          definition={definition}
+          notation={notation}
+          value={value}
+          onSubmit={onCommit}
+          onClose={closeSheet}
+        />
       )}
     </>
   );

@@ -27,9 +27,11 @@ export function useLayout(): Layout {
   const { width, height } = useWindowDimensions();
   const isCompactWidth = width < REGULAR_WIDTH;
   const hasLargeText = useTextScale() >= LARGE_FONT_SCALE;
-  const labelledAxis = isCompactWidth ? COMPACT_AXIS : REGULAR_AXIS;
+  const isLandscape = width > height;
+  // A form in landscape has half of the width.
+  const labelledAxis = isCompactWidth || isLandscape ? COMPACT_AXIS : REGULAR_AXIS;
   return {
-    isLandscape: width > height,
+    isLandscape,
     isCompactWidth,
     isCompactHeight: height < REGULAR_HEIGHT,
     hasLargeText,

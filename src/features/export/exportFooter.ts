@@ -44,7 +44,7 @@ export function getExportFooter(state: ExportState): ActionFooterProps {
   if (job?.state === 'failed')
     return {
       label: 'Try again',
-      note: 'Your project is unchanged',
+      note: 'It failed · nothing is lost',
       icon: 'export',
       onPress: state.startExport,
     };

@@ -28,7 +28,7 @@ const SEND_POSITIONS = [
 const NOTES_BY_TYPE: Readonly<Partial<Record<MixerStrip['type'], string>>> = {
   master: 'Everything ends here, and exports as it sounds.',
   bus: 'Tracks reach this return through their sends.',
-  channel: 'Patterns use their own tracks’ effects, sends and routes.',
+  channel: 'Patterns use their own tracks’ sends and routes.',
 };
 
 export function StripInspector({
@@ -74,7 +74,7 @@ export function StripInspector({
       </View>
       <View style={[styles.row, styles.chainRow]}>
         <EffectChain ownerId={stripId} style={styles.chain} />
-        {strip.routeTo !== undefined && (
+        {strip.routeTo !== undefined && !playsOnlyPatterns && (
           <SelectTile
             label={`${name} goes to`}
             value={destinationName}

@@ -19,6 +19,7 @@ import type { MenuAction } from '../controls/ActionList';
 import { EmptyState } from '../controls/EmptyState';
 import { ToolButton, ToolRow } from '../controls/ToolButton';
 import { useLayout } from '../controls/useLayout';
+import { useZoomMenu } from '../controls/useZoomMenu';
 import { ValueField } from '../controls/ValueField';
 import { AddInstrumentSheet } from '../keys/AddInstrumentSheet';
 import { StudioScreen } from '../studio/StudioScreen';
@@ -66,6 +67,7 @@ function TrackNotes({
   const [tool, setTool] = useState<RollTool>('draw');
   const [isEditing, setIsEditing] = useState(false);
   const editor = useNoteEditor(pattern, track, SNAP_VALUES[snapIndex] ?? TICKS_PER_STEP);
+  const { zoomRef, zoomItems } = useZoomMenu();
   const hasSelection = editor.selectedNotes.length > 0;
   const hasNotes = editor.shownNotes.length > 0;
   const selectAllNotes = (): void => editor.selectNotes(editor.shownNotes.map(({ index }) => index));
@@ -93,12 +95,12 @@ function TrackNotes({
       status={`Pattern ${pattern.slot} · ${describeSelection(editor)}`}
       onTitlePress={onShowTracks}
       selector={selector}
-      menuItems={[...menuItems, ...ownMenuItems]}
+      menuItems={[...menuItems, ...ownMenuItems, ...zoomItems]}
       record={record}
       hintId={editor.shownNotes.length > 0 ? 'notes' : undefined}
     >
       <View style={[styles.content, isLandscape && styles.landscapeContent]}>
-        <PianoRoll pattern={pattern} track={track} tool={tool} editor={editor} />
+        <PianoRoll ref={zoomRef} pattern={pattern} track={track} tool={tool} editor={editor} />
         <ToolRow style={isLandscape ? styles.landscapeTools : { paddingHorizontal: margin }}>
           <ToolButton
             label="Draw"

@@ -1,6 +1,6 @@
 // The Piano Roll's one canvas: keys, grid, notes, chord names and the velocity lane.
 import { createPicture, Picture, Rect, Skia } from '@shopify/react-native-skia';
-import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { useEffect, useImperativeHandle, useMemo, useRef, type ReactElement, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
@@ -13,6 +13,7 @@ import { useColors } from '../../theme/useColors';
 import { SkiaPanel, useSkiaFont } from '../controls/SkiaPanel';
 import { useLayout } from '../controls/useLayout';
 import { useMeasuredSize } from '../controls/useMeasuredSize';
+import type { ZoomHandle } from '../controls/useZoomMenu';
 import { useSoundingPitches } from '../keys/useSoundingPitches';
 import { usePatternPlayhead } from '../studio/Playhead';
 import { useDerivedProjectData, useOpenProject } from '../studio/useOpenProject';
@@ -24,6 +25,7 @@ import {
   DEFAULT_ROW_HEIGHT,
   listVisibleNotes,
   RULER_HEIGHT,
+  zoomViewport,
   type RollFrame,
   type ShownNote,
   type Viewport,
@@ -47,9 +49,15 @@ function createViewport(frame: RollFrame, notes: readonly ShownNote[]): Viewport
   });
 }
 
-type PianoRollProps = Readonly<{ pattern: Pattern; track: Track; tool: RollTool; editor: NoteEditor }>;
+type PianoRollProps = Readonly<{
+  pattern: Pattern;
+  track: Track;
+  tool: RollTool;
+  editor: NoteEditor;
+  ref: Ref<ZoomHandle>;
+}>;
 
-export function PianoRoll({ pattern, track, tool, editor }: PianoRollProps): ReactElement {
+export function PianoRoll({ pattern, track, tool, editor, ref }: PianoRollProps): ReactElement {
   const { shownNotes, snapTicks } = editor;
   const colors = useColors();
   const labelFont = useSkiaFont('monoMedium', 10);
@@ -76,6 +84,8 @@ export function PianoRoll({ pattern, track, tool, editor }: PianoRollProps): Rea
   const drag = useSharedValue<RollDrag | undefined>(undefined);
   const gesture = useRollGestures({ viewport, notes, drag, playhead }, frame, tool, editor);
   const fittedFrame = useRef<RollFrame>(undefined);
+  const zoomBy = (scale: number): void => viewport.set(zoomViewport(frame, viewport.get(), scale));
+  useImperativeHandle(ref, () => ({ zoomBy }));
 
   useEffect(() => {
     notes.set(shownNotes);
@@ -121,7 +131,7 @@ export function PianoRoll({ pattern, track, tool, editor }: PianoRollProps): Rea
 
   return (
     <GestureDetector gesture={gesture}>
-      <SkiaPanel {...getRollAccessibilityProps(editor)} onLayout={handleLayout} style={styles.canvas}>
+      <SkiaPanel {...getRollAccessibilityProps(editor, zoomBy)} onLayout={handleLayout} style={styles.canvas}>
         {() => (
           <>
             <Picture picture={rollPicture} />

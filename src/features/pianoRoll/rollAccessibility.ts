@@ -7,6 +7,7 @@ import { TICKS_PER_STEP } from '../../core/ticks';
 import { ROOT_PITCH } from '../../sequencer/trackEvents';
 import { getActionProps } from '../controls/accessibilityActions';
 import { formatNumber } from '../controls/parameterText';
+import { ZOOM_STEP } from '../controls/useZoomMenu';
 import type { NoteEditor } from './useNoteEditor';
 
 const VELOCITY_INCREMENT = 10;
@@ -20,7 +21,7 @@ function describeNotes({ shownNotes, selectedNotes }: NoteEditor): string {
   return `${formatPitch(note.pitch)}, step ${step}, length ${length}, velocity ${note.velocity}`;
 }
 
-export function getRollAccessibilityProps(editor: NoteEditor): ViewProps {
+export function getRollAccessibilityProps(editor: NoteEditor, zoomBy: (scale: number) => void): ViewProps {
   const { shownNotes, selectedNotes, nudgeTicks, changeNotes } = editor;
   const note = selectedNotes.at(-1);
   const selectIndex = (index: number): void => editor.selectNotes([wrapNumber(index, shownNotes.length)]);
@@ -41,6 +42,8 @@ export function getRollAccessibilityProps(editor: NoteEditor): ViewProps {
       Softer: () => changeNotes({ velocity: -VELOCITY_INCREMENT }),
       Delete: () => editor.removeNotes(),
     }),
+    'Zoom in': () => zoomBy(ZOOM_STEP),
+    'Zoom out': () => zoomBy(1 / ZOOM_STEP),
   };
   return {
     accessible: true,

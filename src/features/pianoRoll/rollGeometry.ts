@@ -130,6 +130,23 @@ export function pinchViewport(
   });
 }
 
+/** Scales time by `scale` from the left edge, and the rows by its square root around the middle one. */
+export function zoomViewport(frame: RollFrame, viewport: Viewport, scale: number): Viewport {
+  'worklet';
+  const rowHeight = clampNumber(
+    viewport.rowHeight * Math.sqrt(scale),
+    MINIMUM_ROW_HEIGHT,
+    MAXIMUM_ROW_HEIGHT,
+  );
+  const halfHeight = (frame.gridBottom - RULER_HEIGHT) / 2;
+  return constrainViewport(frame, {
+    startTick: viewport.startTick,
+    pointsPerTick: viewport.pointsPerTick * scale,
+    rowHeight,
+    topPitch: viewport.topPitch - halfHeight / viewport.rowHeight + halfHeight / rowHeight,
+  });
+}
+
 /** Returns the notes that the rectangle between two corners touches. */
 export function listNotesInBox(
   notes: readonly ShownNote[],

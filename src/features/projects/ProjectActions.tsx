@@ -49,8 +49,9 @@ export function ProjectActions({
   const close = (): void => onNavigate(undefined);
   const graphic = <ProjectThumbnail voices={thumbnail} size={68} />;
 
-  async function sharePackage(): Promise<void> {
-    await packages.sendPackage(await packages.exportProject(projectId), 'share');
+  async function sendPackage(destination: 'share' | 'save'): Promise<void> {
+    const outcome = await packages.sendPackage(await packages.exportProject(projectId), destination);
+    if (destination === 'save' && outcome === 'completed') messages.showToast('Package saved');
   }
 
   async function deleteProject(): Promise<void> {
@@ -119,7 +120,13 @@ export function ProjectActions({
       icon: 'export',
       label: 'Export package',
       isDisabled,
-      onPress: () => runTask(projectId, sharePackage()),
+      onPress: () => runTask(projectId, sendPackage('share')),
+    },
+    {
+      icon: 'folder',
+      label: 'Save package',
+      isDisabled,
+      onPress: () => runTask(projectId, sendPackage('save')),
     },
     { icon: 'delete', label: 'Delete', onPress: () => onNavigate({ kind: 'delete', projectId }) },
   ];

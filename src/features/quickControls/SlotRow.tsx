@@ -16,7 +16,7 @@ import { RULE_WIDTH, SPACING, TOUCH_TARGET } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/useColors';
 import { IconButton } from '../controls/IconButton';
 import { PropertyRow } from '../controls/PropertyList';
-import { Text } from '../controls/Text';
+import { INSTRUMENT_TEXT_SCALE, Text } from '../controls/Text';
 import { useMeasuredSize } from '../controls/useMeasuredSize';
 import { MidiLearnButton } from '../midi/MidiLearnButton';
 import { useOpenProject } from '../studio/useOpenProject';
@@ -76,7 +76,12 @@ export function SlotRow({ slot, index, slotCount, drag }: SlotRowProps): ReactEl
     <Animated.View onLayout={handleLayout} style={shiftStyle}>
       <PropertyRow label={targetName}>
         <View style={styles.row}>
-          <Text variant="item" numberOfLines={1} style={styles.name}>
+          <Text
+            variant="item"
+            numberOfLines={2}
+            maxFontSizeMultiplier={INSTRUMENT_TEXT_SCALE}
+            style={styles.name}
+          >
             {parameterName}
           </Text>
           <MidiLearnButton slot={slot} name={name} />

@@ -149,13 +149,15 @@ export function StudioScreen({
       {transportBar}
     </View>
   );
+  // Without room for More, a caret on the title opens the menu.
+  const hasMenuButton = actions.length < MAXIMUM_HEADER_ACTIONS;
   const portraitHeader = (
     <>
       <ScreenHeader
         overline={projectName}
         title={title}
         status={armedStatus ?? status}
-        onTitlePress={onTitlePress}
+        onTitlePress={onTitlePress ?? (hasMenuButton ? undefined : menuAction.onPress)}
         actions={[...actions, menuAction].slice(0, MAXIMUM_HEADER_ACTIONS)}
         leading={
           <Touchable accessibilityLabel={`${projectName} menu`} onPress={menuAction.onPress}>

@@ -1,5 +1,11 @@
 import { limitMove } from '../noteChanges';
-import { convertXToTick, convertYToPitch, followPlayhead, pinchViewport } from '../rollGeometry';
+import {
+  convertXToTick,
+  convertYToPitch,
+  followPlayhead,
+  pinchViewport,
+  zoomViewport,
+} from '../rollGeometry';
 
 const FRAME = { width: 390, height: 500, gridBottom: 424, patternTicks: 15360 };
 const VIEWPORT = { startTick: 2000, topPitch: 72, pointsPerTick: 0.1, rowHeight: 18 };
@@ -48,4 +54,10 @@ test('the view returns to the start when the pattern loops', () => {
 
 test('a view that was scrolled away from the playhead stays there', () => {
   expect(followPlayhead(FRAME, VIEWPORT, 9020, 9000)).toBe(VIEWPORT);
+});
+
+test('a zoom from the menu enlarges both axes around the middle row', () => {
+  const zoomed = zoomViewport(FRAME, VIEWPORT, 2);
+  expect(zoomed).toMatchObject({ startTick: 2000, pointsPerTick: 0.2, rowHeight: 18 * Math.SQRT2 });
+  expect(convertYToPitch(zoomed, 228)).toBe(convertYToPitch(VIEWPORT, 228));
 });
