@@ -1,0 +1,109 @@
+// Visits each screen that moves during playback or has a drag, and counts React commits.
+import { act, fireEvent, isHiddenFromAccessibility, screen } from '@testing-library/react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { createTestStudio } from '../support/createTestRuntime';
+import { addTestClip, addTestInstrument, enableSteps } from '../support/projectFixtures';
+import { advanceTime, playAudio, press, renderApp } from '../support/renderApp';
+
+const LAYOUT = { x: 0, y: 0, width: 360, height: 400 };
+/** Long enough for the first edit to be saved, which Projects shows. */
+const AUTOSAVE_MS = 5000;
+const DRAG_FRAME_COUNT = 12;
+const NOTES = [{ startTick: 0, lengthTicks: 960, pitch: 60, velocity: 100 }];
+
+/** The labels to press, from Projects. */
+const SCREENS = {
+  Projects: [],
+  Steps: ['Beat'],
+  Pads: ['Beat', 'Pads'],
+  'Piano Roll': ['Beat', 'Notes'],
+  'Beat DNA': ['Beat', 'Beat DNA'],
+  Record: ['Beat', 'Record audio'],
+  'Sample Editor': ['Beat', 'Pads', 'Options for pad 1', /^Edit sample/],
+  Keys: ['Keys'],
+  Arrange: ['Arrange'],
+  Mix: ['Mix'],
+  Equalizer: ['Mix', 'Add effect', 'Equalizer'],
+  Compressor: ['Mix', 'Add effect', 'Compressor'],
+};
+
+const listShown = (elements) => elements.filter((element) => !isHiddenFromAccessibility(element));
+
+async function openScreen(labels) {
+  const runtime = await createTestStudio();
+  runtime.session.applyEdit((project) => {
+    enableSteps(project, 0, [0, 1, 2, 3, 4, 5, 6, 7]);
+    addTestInstrument(project, 'Lead', NOTES);
+    addTestClip(project, { lengthBars: 4 });
+  });
+  const view = await renderApp(runtime);
+  for (const label of labels) await press(label);
+  const measured = screen.UNSAFE_root.findAll(
+    ({ type, props }) => typeof type === 'string' && props.onLayout,
+  );
+  for (const element of listShown(measured))
+    fireEvent(element, 'layout', { nativeEvent: { layout: LAYOUT }, persist() {} });
+  await advanceTime();
+  return { ...view, runtime };
+}
+
+function listPanGestures() {
+  const flattenGesture = (gesture) => gesture.gestures?.flatMap(flattenGesture) ?? [gesture];
+  return listShown(screen.UNSAFE_queryAllByType(GestureDetector))
+    .flatMap(({ props }) => flattenGesture(props.gesture))
+    .filter(({ type }) => type === 'PanGestureHandler');
+}
+
+/** Moves one finger a point a frame, and returns the count of frames that had a commit. */
+async function dragFinger({ config }, getCommitCount) {
+  const createEvent = (distance) => {
+    const point = { x: 120 + distance, y: 120 - distance };
+    const touches = [{ id: 0, ...point }];
+    const movement = { translationX: distance, translationY: -distance, changeX: 1, changeY: -1 };
+    return {
+      ...point,
+      ...movement,
+      velocityX: 0,
+      velocityY: 0,
+      numberOfPointers: 1,
+      allTouches: touches,
+      changedTouches: touches,
+    };
+  };
+  const sendEvents = async (names, event) => {
+    act(() => names.forEach((name) => config[name]?.(event)));
+    await advanceTime(16);
+  };
+  await sendEvents(['onBegin', 'onTouchesDown', 'onActivate'], createEvent(0));
+  let committingFrameCount = 0;
+  for (let distance = 1; distance <= DRAG_FRAME_COUNT; distance += 1) {
+    const countBefore = getCommitCount();
+    await sendEvents(['onTouchesMove', 'onUpdate'], createEvent(distance));
+    if (getCommitCount() > countBefore) committingFrameCount += 1;
+  }
+  await sendEvents(['onTouchesCancel', 'onDeactivate', 'onFinalize'], {
+    ...createEvent(DRAG_FRAME_COUNT),
+    canceled: true,
+  });
+  return committingFrameCount;
+}
+
+describe.each(Object.entries(SCREENS))('on %s', (_name, labels) => {
+  test('playback causes no React commit', async () => {
+    const { runtime, getCommitCount } = await openScreen(labels);
+    act(() => runtime.playback.play());
+    await playAudio(runtime, 0.1);
+    await advanceTime(AUTOSAVE_MS);
+    const countBefore = getCommitCount();
+    const samples = await playAudio(runtime, 0.4);
+    expect(samples.some((sample) => sample !== 0)).toBe(true);
+    expect(getCommitCount()).toBe(countBefore);
+  });
+
+  test('no drag commits in more than one of its frames', async () => {
+    const { getCommitCount } = await openScreen(labels);
+    const counts = [];
+    for (const gesture of listPanGestures()) counts.push(await dragFinger(gesture, getCommitCount));
+    expect(counts.filter((count) => count > 1)).toEqual([]);
+  });
+});
