@@ -49,7 +49,7 @@ function RecordPanel({ pad }: PanelProps): ReactElement {
     note: 'Opens the input',
     icon: 'microphone',
     isBusy: inputStatus === 'opening',
-    onPress: () => void input.openInput(),
+    onPress: () => void input.openMicrophone(),
   };
   return (
     <SheetPanel
