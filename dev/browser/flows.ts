@@ -1,6 +1,6 @@
 // Steps that many end-to-end tests and screenshot scenes begin with.
 import type { Phone } from './openPhone';
-import { getPoint } from './touch';
+import { getPoint, type Point } from './touch';
 
 // The Piano Roll's measurements in portrait, at its initial zoom.
 const ROLL_FIRST_STEP_X = 49;
@@ -81,17 +81,25 @@ export async function pressKeys(phone: Phone, keyNames: readonly string[]): Prom
   await phone.touch.press(...points);
 }
 
+/** The middle of a cell of the Piano Roll, for a 16-step pattern at the initial zoom. */
+export async function getRollPoint(
+  phone: Phone,
+  stepNumber: number,
+  semitonesFromMiddleC: number,
+): Promise<Point> {
+  const { x, y } = await getPoint(phone.find('slider', 'Piano roll'), 0);
+  return {
+    x: x + ROLL_FIRST_STEP_X + (stepNumber - 1) * ROLL_STEP_WIDTH,
+    y: y + ROLL_MIDDLE_C_OFFSET - semitonesFromMiddleC * ROLL_ROW_HEIGHT,
+  };
+}
+
 /** Starts on Keys, with a track that has no notes in a 16-step pattern, and ends in the Piano Roll. */
 export async function drawNotes(
   phone: Phone,
   notes: readonly (readonly [stepNumber: number, semitonesFromMiddleC: number])[],
 ): Promise<void> {
   await phone.tap('Edit notes');
-  const { x, y } = await getPoint(phone.find('slider', 'Piano roll'), 0);
-  for (const [stepNumber, semitones] of notes) {
-    await phone.touch.tap({
-      x: x + ROLL_FIRST_STEP_X + (stepNumber - 1) * ROLL_STEP_WIDTH,
-      y: y + ROLL_MIDDLE_C_OFFSET - semitones * ROLL_ROW_HEIGHT,
-    });
-  }
+  for (const [stepNumber, semitones] of notes)
+    await phone.touch.tap(await getRollPoint(phone, stepNumber, semitones));
 }

@@ -14,6 +14,10 @@ const INITIAL_EDIT_COUNT = 60;
 const FRAMES_PER_ACTION = 2048;
 /** Some actions land during the previous one's transition, as a quick tap does. */
 const ACTION_INTERVALS_MS = [20, 20, 300];
+/** Of an edit through the session, which often deletes what a hidden tab or the open screen shows. */
+const EDIT_PROBABILITY = 0.15;
+const NAVIGATION_PROBABILITY = 0.06;
+const PLAY_PROBABILITY = 0.3;
 const CANDIDATE_COUNT = 4;
 const REPORTED_ACTION_COUNT = 25;
 
@@ -36,7 +40,9 @@ function createActionPicker(random: () => number, useCounts: Map<string, number>
       /^press "(Back|Beat|Keys|Arrange|Mix)"/.test(description),
     );
     return pickItem(
-      tabs.length > 0 && random() < 0.06 ? tabs : actions.filter((action) => getActionKind(action) === kind),
+      tabs.length > 0 && random() < NAVIGATION_PROBABILITY
+        ? tabs
+        : actions.filter((action) => getActionKind(action) === kind),
     );
   };
 }
@@ -76,8 +82,12 @@ export async function runScreenStress(seed: number, actionCount: number) {
   try {
     await renderApp(runtime);
     for (let index = 0; index < actionCount; index += 1) {
-      if (random() < 0.3 && runtime.playback.store.getState().phase === 'stopped')
+      if (random() < PLAY_PROBABILITY && runtime.playback.store.getState().phase === 'stopped')
         act(() => runtime.playback.play());
+      if (random() < EDIT_PROBABILITY && runtime.session.store.getState().project) {
+        descriptions.push('a random edit');
+        act(() => void runtime.session.applyEdit(createRandomEdit(random)));
+      }
       const action = pickAction(listScreenActions(random));
       descriptions.push(`${index}: ${action.description}`);
       action.run();

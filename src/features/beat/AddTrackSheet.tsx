@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { addTrack } from '../../project/edits/tracks';
 import { getPadName, getPattern } from '../../project/lookups';
 import type { Project } from '../../project/schema';
-import { useRuntime } from '../../runtime/RuntimeContext';
+import { useRuntime, useSelection } from '../../runtime/RuntimeContext';
 import { ChoiceSheet } from '../controls/ChoiceSheet';
 import { useDerivedProjectData } from '../studio/useOpenProject';
 import { useAudition } from './useAudition';
@@ -11,9 +11,14 @@ import { usePatternSlot } from './useBeatData';
 
 type SourceChoice = Readonly<{ value: string; label: string; note: string }>;
 
-function listUnusedSources(project: Project, slot: number): SourceChoice[] {
+/** The pads of `firstKitId` come before those of other kits. */
+function listUnusedSources(project: Project, slot: number, firstKitId: string | undefined): SourceChoice[] {
   const usedIds = new Set(getPattern(project, slot).tracks.map((track) => track.sourceId));
-  const pads = project.kits.flatMap((kit) =>
+  const kits = [
+    ...project.kits.filter(({ id }) => id === firstKitId),
+    ...project.kits.filter(({ id }) => id !== firstKitId),
+  ];
+  const pads = kits.flatMap((kit) =>
     kit.pads
       .filter((pad) => pad.sampleId !== undefined)
       .map((pad) => ({
@@ -36,7 +41,8 @@ export function AddTrackSheet({ onAddInstrument, onClose }: AddTrackSheetProps):
   const { session } = useRuntime();
   const { playSoundIfStopped } = useAudition();
   const slot = usePatternSlot();
-  const choices = useDerivedProjectData((project) => listUnusedSources(project, slot));
+  const kitId = useSelection((selection) => selection.kitId);
+  const choices = useDerivedProjectData((project) => listUnusedSources(project, slot, kitId));
 
   function addSelectedTrack(sourceId: string): void {
     const result = session.applyEdit((project) => addTrack(project, slot, sourceId));

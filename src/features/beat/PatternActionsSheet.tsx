@@ -15,7 +15,7 @@ import { useUndoToast } from '../studio/useUndoToast';
 type PatternActionsSheetProps = Readonly<{ slot: number; onClose: () => void }>;
 
 export function PatternActionsSheet({ slot, onClose }: PatternActionsSheetProps): ReactElement {
-  const { session, messages } = useRuntime();
+  const { session, messages, playback } = useRuntime();
   const showUndoToast = useUndoToast();
   const pattern = useOpenProject((project) => getPattern(project, slot));
   const voices = useDerivedProjectData((project) => getThumbnailVoices(project, pattern));
@@ -27,6 +27,13 @@ export function PatternActionsSheet({ slot, onClose }: PatternActionsSheetProps)
   function copyPattern(): void {
     session.clipboard.setState({ pattern });
     messages.showToast(`Pattern ${slot} copied`);
+  }
+
+  function pasteIntoSlot(): void {
+    if (!copiedPattern) return;
+    const { isApplied } = session.applyEdit((project) => pastePattern(project, slot, copiedPattern));
+    // During playback, selecting would also launch it.
+    if (isApplied && playback.store.getState().phase === 'stopped') session.select({ patternSlot: slot });
   }
 
   function clearSlot(): void {
@@ -42,8 +49,7 @@ export function PatternActionsSheet({ slot, onClose }: PatternActionsSheetProps)
       label: 'Paste',
       note: copiedPattern ? `From pattern ${copiedPattern.slot}` : 'Copy a pattern first',
       isDisabled: !copiedPattern,
-      onPress: () =>
-        copiedPattern && session.applyEdit((project) => pastePattern(project, slot, copiedPattern)),
+      onPress: pasteIntoSlot,
     },
     {
       icon: 'loop',

@@ -30,7 +30,7 @@ export function TrackBar({ trackId, onShowTracks, onAddTrack }: TrackBarProps): 
   return (
     <View style={styles.bar}>
       <Touchable accessibilityLabel={`Tracks, ${name} selected`} onPress={onShowTracks} style={styles.name}>
-        <Text variant="name" numberOfLines={1} style={styles.nameText}>
+        <Text variant="name" numberOfLines={1} ellipsizeMode="middle" style={styles.nameText}>
           {name}
         </Text>
         <Icon name="down" color="textSecondary" />

@@ -1,6 +1,6 @@
 // Every track of the shown bar, one small row each, under the ruler and the playhead.
-import { FlashList } from '@shopify/flash-list';
-import { memo, useMemo, type ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { memo, useEffect, useMemo, useRef, type ReactElement, type RefObject } from 'react';
 import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -30,6 +30,8 @@ const NAME_WIDTH = 58;
 const SHORTEST_ROW = 20;
 const TALLEST_ROW = 32;
 const VISIBLE_ROW_COUNT = 8;
+/** With more tracks than fit, half of the next row shows that the list scrolls. */
+const OVERFLOWING_ROW_COUNT = VISIBLE_ROW_COUNT + 0.5;
 const GROUP_GAP = 4;
 const SWIPE_DISTANCE = 32;
 const LONGEST_SHORT_NAME = 7;
@@ -84,6 +86,7 @@ const OverviewRow = memo(function OverviewRow({
           weight={isSelected ? 'bold' : 'medium'}
           color={isSelected ? 'background' : 'textSecondary'}
           numberOfLines={1}
+          ellipsizeMode="middle"
           maxFontSizeMultiplier={DENSE_TEXT_SCALE}
           style={track.muted && styles.mutedName}
         >
@@ -122,6 +125,30 @@ function PlayheadLine({ bar, columns }: Pick<RowProps, 'bar' | 'columns'>): Reac
   );
 }
 
+type SelectionFollowerProps = Readonly<{
+  list: RefObject<FlashListRef<string> | null>;
+  trackIds: readonly string[];
+  rowHeight: number;
+  listHeight: number;
+}>;
+
+/** Keeps the selected track's row in view. As a component, it spares the list a render on each selection. */
+function SelectionFollower({ list, trackIds, rowHeight, listHeight }: SelectionFollowerProps): null {
+  const selectedIndex = useSelection(({ trackId = '' }) => trackIds.indexOf(trackId));
+  useEffect(() => {
+    if (selectedIndex < 0 || listHeight === 0) return;
+    // The list can scroll to a new row only after it has laid it out.
+    const frameId = requestAnimationFrame(() => {
+      const top = selectedIndex * rowHeight;
+      const currentOffset = list.current?.getAbsoluteLastScrollOffset() ?? 0;
+      const offset = clampNumber(currentOffset, top + rowHeight - listHeight, top);
+      if (offset !== currentOffset) list.current?.scrollToOffset({ offset });
+    });
+    return () => cancelAnimationFrame(frameId);
+  }, [list, selectedIndex, rowHeight, listHeight]);
+  return null;
+}
+
 type TrackOverviewProps = Readonly<{ bar: Bar; onSelectBar: (index: number) => void }>;
 
 export function TrackOverview({ bar, onSelectBar }: TrackOverviewProps): ReactElement {
@@ -138,8 +165,10 @@ export function TrackOverview({ bar, onSelectBar }: TrackOverviewProps): ReactEl
     () => layOutColumns(width - NAME_WIDTH, bar.stepsPerBar, bar.groupSize, GROUP_GAP),
     [width, bar],
   );
-  const rowHeight = clampNumber(Math.floor(height / VISIBLE_ROW_COUNT), SHORTEST_ROW, TALLEST_ROW);
+  const rowCount = Math.min(Math.max(trackIds.length, VISIBLE_ROW_COUNT), OVERFLOWING_ROW_COUNT);
+  const rowHeight = clampNumber(Math.floor(height / rowCount), SHORTEST_ROW, TALLEST_ROW);
   const barIndex = bar.index;
+  const list = useRef<FlashListRef<string>>(null);
 
   const swipe = usePanGesture({
     enabled: barCount > 1,
@@ -170,6 +199,7 @@ export function TrackOverview({ bar, onSelectBar }: TrackOverviewProps): ReactEl
           style={styles.fill}
         >
           <FlashList
+            ref={list}
             data={trackIds}
             maintainVisibleContentPosition={{ disabled: true }}
             renderItem={({ item }) => (
@@ -184,6 +214,7 @@ export function TrackOverview({ bar, onSelectBar }: TrackOverviewProps): ReactEl
           />
         </View>
       </GestureDetector>
+      <SelectionFollower list={list} trackIds={trackIds} rowHeight={rowHeight} listHeight={height} />
       <PlayheadLine bar={bar} columns={columns} />
     </View>
   );

@@ -4,6 +4,7 @@ import { useEffect, useImperativeHandle, useMemo, useRef, type ReactElement, typ
 import { StyleSheet } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
+import { findById } from '../../core/arrays';
 import { listScalePitchClasses } from '../../core/pitches';
 import { getPatternTicks } from '../../project/lookups';
 import type { Pattern, Track } from '../../project/schema';
@@ -35,11 +36,13 @@ import { useRollGestures } from './useRollGestures';
 
 const LANE_HEIGHT = 76;
 const COMPACT_LANE_HEIGHT = 52;
+/** C2. */
+const BASS_MIDDLE_PITCH = 36;
 
-/** Shows the whole pattern, with the track's median pitch in the middle. */
-function createViewport(frame: RollFrame, notes: readonly ShownNote[]): Viewport {
+/** Shows the whole pattern, with the median pitch of `notes` in the middle, or `defaultPitch` without any. */
+function createViewport(frame: RollFrame, notes: readonly ShownNote[], defaultPitch: number): Viewport {
   const pitches = notes.map(({ pitch }) => pitch).sort((first, second) => first - second);
-  const middlePitch = pitches[Math.floor(pitches.length / 2)] ?? ROOT_PITCH;
+  const middlePitch = pitches[Math.floor(pitches.length / 2)] ?? defaultPitch;
   const topPitch = middlePitch + 0.5 + (frame.gridBottom - RULER_HEIGHT) / DEFAULT_ROW_HEIGHT / 2;
   return constrainViewport(frame, {
     startTick: 0,
@@ -79,7 +82,10 @@ export function PianoRoll({ pattern, track, tool, editor, ref }: PianoRollProps)
   const playhead = usePatternPlayhead(pattern.id);
   const soundingPitches = useSoundingPitches(track.sourceId);
 
-  const viewport = useSharedValue(createViewport(frame, []));
+  const defaultPitch = useOpenProject(({ instruments }) =>
+    findById(instruments, track.sourceId)?.engine === 'bass' ? BASS_MIDDLE_PITCH : ROOT_PITCH,
+  );
+  const viewport = useSharedValue(createViewport(frame, [], defaultPitch));
   const notes = useSharedValue<readonly ShownNote[]>([]);
   const drag = useSharedValue<RollDrag | undefined>(undefined);
   const gesture = useRollGestures({ viewport, notes, drag, playhead }, frame, tool, editor);
@@ -90,9 +96,9 @@ export function PianoRoll({ pattern, track, tool, editor, ref }: PianoRollProps)
   useEffect(() => {
     notes.set(shownNotes);
     drag.set(undefined);
-    if (fittedFrame.current !== frame) viewport.set(createViewport(frame, shownNotes));
+    if (fittedFrame.current !== frame) viewport.set(createViewport(frame, shownNotes, defaultPitch));
     fittedFrame.current = frame;
-  }, [shownNotes, frame, notes, drag, viewport]);
+  }, [shownNotes, frame, defaultPitch, notes, drag, viewport]);
 
   const view = useDerivedValue(() => {
     const previewedNotes = previewDrag(notes.get(), drag.get(), snapTicks);

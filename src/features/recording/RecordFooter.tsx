@@ -28,7 +28,7 @@ export function RecordFooter(): ReactElement {
       <ActionFooter
         isLive
         label="Stop"
-        note={`Keeps take ${takeNumber}`}
+        note={phase === 'saving' ? 'Saving' : `Keeps take ${takeNumber}`}
         icon="stop"
         isBusy={phase === 'saving'}
         onPress={recorder.stopRecording}

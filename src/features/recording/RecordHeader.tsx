@@ -56,7 +56,7 @@ function useStatusText(): Readonly<{ text: string; isLive: boolean }> {
   const phase = useStore(useRuntime().recorder.store, (state) => state.phase);
   const isCountingIn = usePlayback((state) => state.phase === 'starting');
   const takeNumber = useOpenProject(getNextTakeNumber);
-  if (phase === 'saving') return { text: `Saving take ${takeNumber}`, isLive: false };
+  if (phase === 'saving') return { text: 'Saving the take', isLive: false };
   if (phase !== 'idle')
     return { text: isCountingIn ? 'Counting in' : `Recording take ${takeNumber}`, isLive: true };
   if (status === 'open') return { text: 'Armed · check your level', isLive: true };

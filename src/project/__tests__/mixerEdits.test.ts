@@ -106,3 +106,10 @@ test('a preset keeps the reverb of a return fully wet', () => {
   applyEffectPreset(project, reverb.id, REVERB.presets.at(-1));
   expect(reverb.params).toMatchObject({ decay: 20, mix: 1 });
 });
+
+test('a parameter is a Quick Control at most once', () => {
+  const project = createTestProject();
+  addQuickControl(project, { targetId: 'master', param: 'pan' });
+  addQuickControl(project, { targetId: 'master', param: 'pan' });
+  expect(getQuickControlSlots(project)).toHaveLength(1);
+});

@@ -13,7 +13,10 @@ export function getQuickControlSlots(project: Project): readonly QuickControlSlo
   return project.quickControls[0]?.slots ?? NO_SLOTS;
 }
 
+/** Does nothing when the bar has the parameter already. */
 export function addQuickControl(project: Project, { targetId, param }: ParameterAddress): void {
+  if (getQuickControlSlots(project).some((slot) => slot.targetId === targetId && slot.param === param))
+    return;
   if (getQuickControlSlots(project).length >= MAXIMUM_QUICK_CONTROL_SLOTS) {
     throw new UserError(`The bar holds at most ${MAXIMUM_QUICK_CONTROL_SLOTS} controls. Remove one first.`);
   }

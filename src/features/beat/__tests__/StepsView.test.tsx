@@ -63,6 +63,15 @@ test('a copied pattern can be pasted into another slot', async () => {
   expect(getPattern(2).tracks[0].steps).toEqual(getPattern(1).tracks[0].steps);
 });
 
+test('pasting while stopped selects the pasted pattern', async () => {
+  const { runtime } = await renderBeat();
+  await performAction('Pattern 1, empty', 'longpress');
+  await press('Copy');
+  await performAction('Pattern 2, empty', 'longpress');
+  await press('Paste');
+  expect(runtime.session.selection.getState().patternSlot).toBe(2);
+});
+
 test('a track moves down the list', async () => {
   const { getPattern } = await renderBeat();
   const [first, second] = getPattern().tracks;
