@@ -1,10 +1,11 @@
 // The browser's microphone as the preview's AudioInput.
+import { createEmitter } from '../../src/core/emitter';
 import type { AudioInput, AudioInputEvent } from '../../src/platform/AudioInput';
 
 const UNPROCESSED_AUDIO = { echoCancellation: false, noiseSuppression: false, autoGainControl: false };
 
 export function createBrowserAudioInput(engineNode: AudioWorkletNode): AudioInput {
-  const listeners = new Set<(event: AudioInputEvent) => void>();
+  const { emitEvent, subscribe } = createEmitter<AudioInputEvent>();
   let source: MediaStreamAudioSourceNode | undefined;
 
   function closeInput(): void {
@@ -15,7 +16,7 @@ export function createBrowserAudioInput(engineNode: AudioWorkletNode): AudioInpu
 
   function reportLoss(): void {
     closeInput();
-    listeners.forEach((listener) => listener({ type: 'inputLost', reason: 'unplugged' }));
+    emitEvent({ type: 'inputLost', reason: 'unplugged' });
   }
 
   return {
@@ -36,9 +37,6 @@ export function createBrowserAudioInput(engineNode: AudioWorkletNode): AudioInpu
       }
     },
     openSystemSettings: () => window.alert("Allow the microphone in the browser's site settings."),
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
   };
 }

@@ -1,15 +1,10 @@
 // The AppLifecycle stand-in.
+import { createEmitter } from '../../src/core/emitter';
 import type { AppLifecycle, LifecycleState } from '../../src/platform/AppLifecycle';
 
 export type ScriptedAppLifecycle = AppLifecycle & Readonly<{ emitState(state: LifecycleState): void }>;
 
 export function createScriptedAppLifecycle(): ScriptedAppLifecycle {
-  const listeners = new Set<(state: LifecycleState) => void>();
-  return {
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-    emitState: (state) => listeners.forEach((listener) => listener(state)),
-  };
+  const { emitEvent, subscribe } = createEmitter<LifecycleState>();
+  return { subscribe, emitState: emitEvent };
 }

@@ -1,4 +1,5 @@
 // An AudioInput whose devices and answers a test sets.
+import { createEmitter } from '../../src/core/emitter';
 import type {
   AudioInput,
   AudioInputEvent,
@@ -22,7 +23,7 @@ export type ScriptedAudioInput = AudioInput &
   }>;
 
 export function createScriptedAudioInput(): ScriptedAudioInput {
-  const listeners = new Set<(event: AudioInputEvent) => void>();
+  const { emitEvent, subscribe } = createEmitter<AudioInputEvent>();
   const state: ScriptedAudioInput['state'] = {
     sources: [{ id: 'microphone', kind: 'microphone', name: 'Microphone', channelCount: 1 }],
     route: { id: 'wired', kind: 'wired', name: 'Headphones' },
@@ -46,17 +47,14 @@ export function createScriptedAudioInput(): ScriptedAudioInput {
     openSystemSettings() {
       state.settingsOpenCount += 1;
     },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
     changeRoute(route) {
       state.route = route;
-      listeners.forEach((listener) => listener({ type: 'devicesChanged' }));
+      emitEvent({ type: 'devicesChanged' });
     },
     loseInput(reason) {
       state.openSourceId = undefined;
-      listeners.forEach((listener) => listener({ type: 'inputLost', reason }));
+      emitEvent({ type: 'inputLost', reason });
     },
   };
 }

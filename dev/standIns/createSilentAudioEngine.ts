@@ -2,6 +2,7 @@
 import type { AudioEngine, EngineEvent, EngineStatus, TransportPhase } from '../../src/audio/AudioEngine';
 import { EngineError } from '../../src/audio/EngineError';
 import type { AudioFileInfo, JobControls } from '../../src/audio/engineJobs';
+import { createEmitter } from '../../src/core/emitter';
 import { convertSecondsToTicks } from '../../src/core/ticks';
 import type { FileStore } from '../storage/FileStore';
 import { encodeWav } from '../storage/wavBytes';
@@ -31,8 +32,7 @@ function runFileOperation<Result>(
 }
 
 export function createSilentAudioEngine(fileStore: FileStore): SilentAudioEngine {
-  const listeners = new Set<(event: EngineEvent) => void>();
-  const emitEvent = (event: EngineEvent): void => listeners.forEach((listener) => listener(event));
+  const { emitEvent, subscribe } = createEmitter<EngineEvent>();
   const recordingEnds = new Map<string, () => void>();
   let phase: TransportPhase = 'stopped';
   let patternId: string | undefined;
@@ -52,7 +52,6 @@ export function createSilentAudioEngine(fileStore: FileStore): SilentAudioEngine
       previewSeconds: undefined,
       meters: new Map(),
       effectReadouts: new Map(),
-      notes: [],
       spectrumDb: [],
     };
     emitEvent({ type: 'status', status });
@@ -125,10 +124,7 @@ export function createSilentAudioEngine(fileStore: FileStore): SilentAudioEngine
     isRecording: () => recordingEnds.size > 0,
     resetClipIndicators: ignoreCall,
     setSpectrumTap: ignoreCall,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
     async renderOffline(_graph, { outputs, sampleRate }, controls) {
       writeSilence(
         outputs.map(({ path }) => path),

@@ -70,8 +70,6 @@ export type EngineStatus = Readonly<{
   meters: ReadonlyMap<string, MeterReading>;
   /** By effect id, such as gain reduction in dB. Absent when 0. */
   effectReadouts: ReadonlyMap<string, number>;
-  /** The latest notes since the previous poll, for drawing. `notes` events miss none. */
-  notes: readonly PlayedNote[];
   /** dBFS of evenly spaced logarithmic bands from 20 Hz to 20 kHz; empty without setSpectrumTap. */
   spectrumDb: readonly number[];
 }>;

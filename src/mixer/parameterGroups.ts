@@ -28,7 +28,7 @@ export type TargetGroup = Readonly<{
 const CATEGORIES = { track: 'Tracks', channel: 'Channels', bus: 'Buses', master: 'Master' } as const;
 
 export function getEffectName(effect: Pick<Effect, 'type'>): string {
-  return EFFECT_DEFINITIONS[effect.type]?.label ?? 'Effect';
+  return EFFECT_DEFINITIONS[effect.type].label;
 }
 
 /** Returns the name of the strip, pad or instrument that `targetId` is, or that holds it as an effect. */

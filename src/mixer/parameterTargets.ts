@@ -36,7 +36,7 @@ export function hasSends(strip: MixerStrip): boolean {
 }
 
 export function getEffectParameters(effect: Pick<Effect, 'type'>): readonly ParameterDefinition[] {
-  return EFFECT_DEFINITIONS[effect.type]?.parameters ?? [];
+  return EFFECT_DEFINITIONS[effect.type].parameters;
 }
 
 /** `targetId` names a strip, a pad, an instrument or an effect. An unknown target has no parameters. */

@@ -72,10 +72,6 @@ function checkMixer(project: Project): void {
     project.kits.every((kit) => isDestination(kit.busId) && isBus(kit.busId)),
     'the bus of a kit is missing',
   );
-  assertValid(
-    listEffects(project).every((effect) => EFFECT_DEFINITIONS[effect.type]),
-    'it uses an unknown effect',
-  );
 }
 
 function checkSources(project: Project): void {
@@ -144,7 +140,7 @@ function clampParameters(
 function repairValues(project: Project): string[] {
   const changes = [
     ...listEffects(project).map(({ type, params }) =>
-      clampParameters(params, EFFECT_DEFINITIONS[type]?.parameters ?? []),
+      clampParameters(params, EFFECT_DEFINITIONS[type].parameters),
     ),
     ...project.instruments.map((instrument) =>
       clampParameters(instrument.params, getSoundParameters(instrument)),

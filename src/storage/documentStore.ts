@@ -35,7 +35,7 @@ export type DocumentStore<Document> = Readonly<{
   /** Call before saving over a document: it sets aside a damaged save and the source of a migration. */
   openDocument(directory: string): Promise<LoadedDocument<Document> | undefined>;
   /** Renames every copy of a document that does not load, so that a new one can be saved there. */
-  setAsideDocument(directory: string): Promise<void>;
+  quarantineDocument(directory: string): Promise<void>;
   /** Replaces the older copies with the latest save, if that loads, so that they hold on to no deleted audio. */
   renewCopies(directory: string): Promise<void>;
   /** Saves finish in the order of the calls. */
@@ -73,7 +73,7 @@ export function createDocumentStore<Document>(
     return undefined;
   }
 
-  async function setAsideFile(directory: string, fileName: string): Promise<void> {
+  async function quarantineFile(directory: string, fileName: string): Promise<void> {
     const path = `${directory}/${fileName}`;
     if (await fileSystem.exists(path))
       await fileSystem.moveFile(path, `${directory}/damaged-${createId()}.json`);
@@ -83,7 +83,7 @@ export function createDocumentStore<Document>(
     const copy = await loadNewestCopy(directory);
     if (!copy) return undefined;
     const { loaded, text } = copy;
-    if (loaded.isRecovered) await setAsideFile(directory, CURRENT_FILE_NAME);
+    if (loaded.isRecovered) await quarantineFile(directory, CURRENT_FILE_NAME);
     if (loaded.sourceVersion < format.version) {
       await audioEngine.writeTextFileAtomically(`${directory}/version-${loaded.sourceVersion}.json`, text);
     }
@@ -110,9 +110,9 @@ export function createDocumentStore<Document>(
   return {
     readDocument: (directory) => enqueue(async () => (await loadNewestCopy(directory))?.loaded),
     openDocument: (directory) => enqueue(() => openDocument(directory)),
-    setAsideDocument: (directory) =>
+    quarantineDocument: (directory) =>
       enqueue(async () => {
-        for (const fileName of COPY_FILE_NAMES) await setAsideFile(directory, fileName);
+        for (const fileName of COPY_FILE_NAMES) await quarantineFile(directory, fileName);
       }),
     renewCopies: (directory) =>
       enqueue(async () => {

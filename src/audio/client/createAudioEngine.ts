@@ -1,7 +1,8 @@
 // The one implementation of AudioEngine, over any EngineBinding.
+import { createEmitter } from '../../core/emitter';
 import { LAUNCH_QUANTIZE_MODES } from '../../project/schema';
 import { ROOT_PITCH } from '../../sequencer/trackEvents';
-import { INPUT_CHANNELS, type AudioEngine, type EngineEvent, type PlayedNote } from '../AudioEngine';
+import { INPUT_CHANNELS, type AudioEngine, type EngineEvent } from '../AudioEngine';
 import type { EngineBinding, EngineNotification } from '../EngineBinding';
 import type { RenderGraph } from '../RenderGraph';
 import { decodePlayedNotes, decodeStatus } from './decodeStatus';
@@ -13,12 +14,8 @@ import { createOfflineClient } from './offlineClient';
 import { REALTIME_EVENTS, TRANSPORT_PHASES, type Notification } from './protocol';
 import { createRecordClient } from './recordClient';
 
-/** More than one frame's notes; older ones are dropped while nothing polls. */
-const MAXIMUM_UNPOLLED_NOTES = 128;
-
 export function createAudioEngine(binding: EngineBinding): AudioEngine {
-  const listeners = new Set<(event: EngineEvent) => void>();
-  const emitEvent = (event: EngineEvent): void => listeners.forEach((listener) => listener(event));
+  const { emitEvent, subscribe } = createEmitter<EngineEvent>();
   const jobs = createJobClient(binding);
   const { handleEnd: handleRecordEnd, ...recordCalls } = createRecordClient(sendCommand);
   const derivedAudio = createDerivedAudioWriter(jobs.startJob, {
@@ -26,12 +23,11 @@ export function createAudioEngine(binding: EngineBinding): AudioEngine {
     onFailed: ({ sourcePath }, { code }) => emitEvent({ type: 'fileError', path: sourcePath, code }),
   });
   /** The latest call of each kind whose effect lasts, to repeat on an engine that replaces this one. */
-  const lastingCalls = new Map<string, () => void>();
+  const replayCalls = new Map<string, () => void>();
   let handles = createHandleTable();
   let graph = EMPTY_GRAPH;
   let transportEventCount = 0;
   let previewId = 0;
-  let unpolledNotes: readonly PlayedNote[] = [];
 
   function sendCommand(command: object): void {
     binding.sendCommand(JSON.stringify(command));
@@ -41,8 +37,8 @@ export function createAudioEngine(binding: EngineBinding): AudioEngine {
     binding.sendEvent(REALTIME_EVENTS[type], handles.getHandle(id), first, second);
   }
 
-  function runLastingCall(kind: string, call: () => void): void {
-    lastingCalls.set(kind, call);
+  function runAndRecordCall(kind: string, call: () => void): void {
+    replayCalls.set(kind, call);
     call();
   }
 
@@ -60,7 +56,7 @@ export function createAudioEngine(binding: EngineBinding): AudioEngine {
     handles = createHandleTable();
     transportEventCount = 0;
     setGraph(lostGraph);
-    lastingCalls.forEach((call) => call());
+    replayCalls.forEach((call) => call());
     emitEvent({ type: 'previewEnded' });
     emitEvent({ type: 'reset' });
   }
@@ -75,11 +71,8 @@ export function createAudioEngine(binding: EngineBinding): AudioEngine {
         const patternId = handles.getOwner(notification.patternHandle)?.documentId;
         return emitEvent({ type: 'transport', phase, patternId, positionTick: notification.positionTick });
       }
-      case 'notesPlayed': {
-        const notes = decodePlayedNotes(values, handles);
-        unpolledNotes = [...unpolledNotes, ...notes].slice(-MAXIMUM_UNPOLLED_NOTES);
-        return emitEvent({ type: 'notes', notes });
-      }
+      case 'notesPlayed':
+        return emitEvent({ type: 'notes', notes: decodePlayedNotes(values, handles) });
       case 'previewEnded':
         return notification.previewId === previewId ? emitEvent({ type: 'previewEnded' }) : undefined;
       case 'fileError':
@@ -124,16 +117,16 @@ export function createAudioEngine(binding: EngineBinding): AudioEngine {
     },
     setTempo: (tempoBpm) => sendEvent('setTempo', '', tempoBpm),
     schedulePattern: (patternId, quantize) =>
-      runLastingCall('pattern', () =>
+      runAndRecordCall('pattern', () =>
         sendEvent('schedulePattern', patternId, LAUNCH_QUANTIZE_MODES.indexOf(quantize)),
       ),
     setMetronome: (isEnabled) =>
-      runLastingCall('metronome', () => sendEvent('setMetronome', '', Number(isEnabled))),
+      runAndRecordCall('metronome', () => sendEvent('setMetronome', '', Number(isEnabled))),
     triggerPad: (padId, velocity) => sendEvent('playNote', padId, ROOT_PITCH, velocity),
     releasePad: (padId) => sendEvent('playNote', padId, ROOT_PITCH, 0),
     noteOn: (sourceId, pitch, velocity) => sendEvent('playNote', sourceId, pitch, velocity),
     noteOff: (sourceId, pitch) => sendEvent('playNote', sourceId, pitch, 0),
-    setNoteRepeat: (rateTicks) => runLastingCall('repeat', () => sendEvent('setNoteRepeat', '', rateTicks)),
+    setNoteRepeat: (rateTicks) => runAndRecordCall('repeat', () => sendEvent('setNoteRepeat', '', rateTicks)),
     setSustain: (sourceId, isDown) => sendEvent('setSustain', sourceId, Number(isDown)),
     setExpression: (sourceId, pitchBendSemitones, modulation) =>
       sendEvent('setExpression', sourceId, pitchBendSemitones, modulation),
@@ -141,21 +134,17 @@ export function createAudioEngine(binding: EngineBinding): AudioEngine {
     playPreview: (options) => sendCommand({ type: 'setPreview', previewId: (previewId += 1), ...options }),
     stopPreview: () => sendCommand({ type: 'setPreview' }),
     setInputChannels: (channels) =>
-      runLastingCall('inputChannels', () =>
+      runAndRecordCall('inputChannels', () =>
         sendEvent('setInputChannels', '', INPUT_CHANNELS.indexOf(channels)),
       ),
     pollStatus() {
-      const status = decodeStatus(binding.readStatus(), handles, unpolledNotes);
-      unpolledNotes = [];
+      const status = decodeStatus(binding.readStatus(), handles);
       emitEvent({ type: 'status', status });
       return status;
     },
     resetClipIndicators: () => sendEvent('resetClipIndicators'),
     setSpectrumTap: (effectId) =>
-      runLastingCall('spectrum', () => sendCommand({ type: 'setSpectrumTap', effectId })),
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+      runAndRecordCall('spectrum', () => sendCommand({ type: 'setSpectrumTap', effectId })),
+    subscribe,
   };
 }

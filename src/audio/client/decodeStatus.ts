@@ -30,11 +30,7 @@ function addMeterRecord(
 }
 
 /** The layout is written by Engine::readStatus: a header, meter and readout records, then the spectrum. */
-export function decodeStatus(
-  values: Float64Array,
-  handles: HandleTable,
-  notes: readonly PlayedNote[],
-): EngineStatus {
+export function decodeStatus(values: Float64Array, handles: HandleTable): EngineStatus {
   const getValue = (index: number): number => values[index] ?? 0;
   const meters = new Map<string, MeterReading>();
   const effectReadouts = new Map<string, number>();
@@ -66,7 +62,6 @@ export function decodeStatus(
     inputPeak: getValue(7),
     meters,
     effectReadouts,
-    notes,
     spectrumDb: Array.from(values.subarray(offset + 1)),
   };
 }

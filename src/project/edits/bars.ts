@@ -67,7 +67,7 @@ function cutOutClips(project: Project, { startBar, endBar }: BarRange): Clip[] {
   );
 }
 
-function openGap(project: Project, bar: number, barCount: number, sourceBar?: number): void {
+function shiftLaterBars(project: Project, bar: number, barCount: number, sourceBar?: number): void {
   splitClipsAt(project, project.clips, bar);
   shiftSong(project, bar, barCount);
   spliceLanes(project, { startBar: bar, endBar: bar }, barCount, sourceBar);
@@ -75,7 +75,7 @@ function openGap(project: Project, bar: number, barCount: number, sourceBar?: nu
 
 /** `range` becomes empty bars, and what was there follows them. */
 export function insertBars(project: Project, { startBar, endBar }: BarRange): void {
-  openGap(project, startBar, endBar - startBar);
+  shiftLaterBars(project, startBar, endBar - startBar);
 }
 
 export function deleteBars(project: Project, range: BarRange): void {
@@ -91,7 +91,7 @@ export function deleteBars(project: Project, range: BarRange): void {
 export function copyBars(project: Project, range: BarRange, toBar: number): void {
   // The clips are cut in a scratch copy, so that the originals stay whole.
   const copiedClips = cutOutClips({ ...project, clips: cloneData(project.clips) }, range);
-  openGap(project, toBar, range.endBar - range.startBar, range.startBar);
+  shiftLaterBars(project, toBar, range.endBar - range.startBar, range.startBar);
   for (const clip of copiedClips)
     addClip(project, { ...clip, startBar: Math.max(0, clip.startBar + toBar - range.startBar) });
 }

@@ -74,7 +74,7 @@ export function createLibrary(context: ServiceContext): LibraryService {
   }
 
   async function startNewLibrary(): Promise<void> {
-    await sweeper.protectAudio(() => documents.setAsideDocument(LIBRARY_DIRECTORY));
+    await sweeper.protectAudio(() => documents.quarantineDocument(LIBRARY_DIRECTORY));
     messages.dismiss(LIBRARY_KEY);
     await load();
   }

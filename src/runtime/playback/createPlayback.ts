@@ -32,8 +32,6 @@ export type Playback = Readonly<{
   /** Moves the song's start position, and playback with it. */
   seek(tick: number): void;
   setMode(mode: TransportMode): void;
-  /** Selects the pattern. Playback follows the selection at the playing pattern's launch quantization. */
-  launchPattern(patternId: string): void;
   setMetronome(isOn: boolean): void;
   /** Plays the open input through these effects; `undefined` stops monitoring. */
   setMonitor(effects: readonly Effect[] | undefined): void;
@@ -177,10 +175,6 @@ export function createPlayback(
       if (mode === store.getState().mode) return;
       store.setState({ mode });
       if (isRunning()) play();
-    },
-    launchPattern(patternId) {
-      const pattern = findById(getProject()?.patterns ?? [], patternId);
-      if (pattern) session.select({ patternSlot: pattern.slot });
     },
     setMetronome: (isOn) => settings.update({ isMetronomeOn: isOn }),
     setMonitor(effects) {

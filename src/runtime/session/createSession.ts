@@ -13,7 +13,7 @@ import {
   type History,
 } from '../../project/history';
 import { findKitOfPad } from '../../project/lookups';
-import type { Pattern, Project, Sample } from '../../project/schema';
+import type { Pattern, Project } from '../../project/schema';
 import type { Messages } from '../messages';
 import { INITIAL_SELECTION, resolveSelection, type Selection } from './selection';
 
@@ -23,8 +23,8 @@ export type EditResult<Value> = Readonly<{ isApplied: true; value: Value } | { i
 
 export type SessionState = Readonly<{ project: Project | undefined; canUndo: boolean; canRedo: boolean }>;
 
-/** It refers to the open project, so opening another one empties it. `samples` keeps their audio from clean-up. */
-export type Clipboard = Readonly<{ pattern?: Pattern; samples?: readonly Sample[] }>;
+/** It refers to the open project, so opening another one empties it. */
+export type Clipboard = Readonly<{ pattern?: Pattern }>;
 
 export type Session = Readonly<{
   store: StoreApi<SessionState>;
@@ -50,7 +50,7 @@ export type Session = Readonly<{
   select(changes: Partial<Selection>): void;
   /** Starts a new history. Screens call projects.openProject instead. */
   setProject(project: Project | undefined): void;
-  /** The audio of the project, its undo and redo steps, the preview and the clipboard. */
+  /** The audio of the project, its undo and redo steps, and the preview. */
   listAudioPaths(): string[];
 }>;
 
@@ -139,8 +139,8 @@ export function createSession(messages: Messages, haptics: Haptics): Session {
     },
     listAudioPaths() {
       const projects = history ? [...history.past, history.present, ...history.future] : [];
-      const sampleLists = [...projects, audibleProject.getState().project, clipboard.getState()].map(
-        (holder) => holder?.samples ?? [],
+      const sampleLists = [...projects, audibleProject.getState().project].map(
+        (project) => project?.samples ?? [],
       );
       return [...new Set(sampleLists)].flat().map((sample) => sample.filePath);
     },
