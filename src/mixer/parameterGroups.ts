@@ -43,7 +43,10 @@ export function getOwnerName(project: Project, targetId: string): string {
 /** Returns text such as "Kick" or "Vocal · Compressor". */
 export function getTargetName(project: Project, targetId: string): string {
   const effect = findEffect(project, targetId);
-  return getOwnerName(project, targetId) + (effect ? ` · ${getEffectName(effect)}` : '');
+  const ownerName = getOwnerName(project, targetId);
+  // "Reverb return" names its reverb already.
+  if (!effect || ownerName === `${getEffectName(effect)} return`) return ownerName;
+  return `${ownerName} · ${getEffectName(effect)}`;
 }
 
 /** Returns text such as "Cutoff" or "Reverb send". */

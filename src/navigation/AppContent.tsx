@@ -1,5 +1,5 @@
 // Everything that the user sees, on a started runtime.
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ToastHost } from '../features/controls/Toast';
 import { useLayout } from '../features/controls/useLayout';
 import { ErrorBoundary } from '../features/studio/ErrorBoundary';
@@ -9,8 +9,12 @@ import { RuntimeContext } from '../runtime/RuntimeContext';
 import { FOOTER_HEIGHT, TAB_BAR_HEIGHT } from '../theme/metrics';
 import { RootNavigator } from './RootNavigator';
 
+const SCREENS_WITH_TAB_BAR = ['Tabs', 'Effect'];
+
 export function AppContent({ runtime }: Readonly<{ runtime: Runtime }>): ReactElement {
   const { isLandscape } = useLayout();
+  const [screenName, setScreenName] = useState('Tabs');
+  const hasTabBar = !isLandscape && SCREENS_WITH_TAB_BAR.includes(screenName);
 
   function saveAndStop(): Promise<boolean> {
     const saving = runtime.saveNow();
@@ -22,10 +26,10 @@ export function AppContent({ runtime }: Readonly<{ runtime: Runtime }>): ReactEl
     <RuntimeContext value={runtime}>
       <ErrorBoundary saveWork={saveAndStop}>
         <PlayheadProvider>
-          <RootNavigator />
+          <RootNavigator onScreenChange={setScreenName} />
         </PlayheadProvider>
       </ErrorBoundary>
-      <ToastHost bottomOffset={FOOTER_HEIGHT + (isLandscape ? 0 : TAB_BAR_HEIGHT)} />
+      <ToastHost bottomOffset={FOOTER_HEIGHT + (hasTabBar ? TAB_BAR_HEIGHT : 0)} />
     </RuntimeContext>
   );
 }

@@ -63,13 +63,17 @@ function Tabs(): ReactElement {
   );
 }
 
-export function RootNavigator(): ReactElement {
+/** `onScreenChange` receives the name of the stack's top screen. */
+export function RootNavigator({
+  onScreenChange,
+}: Readonly<{ onScreenChange: (name: string) => void }>): ReactElement {
   const { background } = useColors();
   const isMotionReduced = useReducedMotion();
   const formOptions = isMotionReduced ? FADE_OPTIONS : FORM_OPTIONS;
   return (
     <NavigationContainer
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
+      onStateChange={(state) => onScreenChange(state?.routes.at(-1)?.name ?? 'Tabs')}
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator screenOptions={{ ...STACK_OPTIONS, ...(isMotionReduced && FADE_OPTIONS) }}>

@@ -1,6 +1,6 @@
 // The Library: samples in folders, kits and favorites, with search and import.
 import { useDeferredValue, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { findById } from '../core/arrays';
 import { ActionFooter, type ActionFooterProps } from '../features/controls/ActionFooter';
 import { EmptyState } from '../features/controls/EmptyState';
@@ -38,7 +38,7 @@ function getEmptyText(section: Section, isSearching: boolean): string {
 
 export function LibraryScreen({ navigation }: StackScreenProps<'Library'>): ReactElement {
   const runtime = useRuntime();
-  const { margin } = useLayout();
+  const { isLandscape, margin } = useLayout();
   const library = useLibrary();
   const status = useLibraryStatus();
   const hasProject = useSession(({ project }) => project !== undefined);
@@ -80,6 +80,9 @@ export function LibraryScreen({ navigation }: StackScreenProps<'Library'>): Reac
       }
     />
   );
+  const hasFolderTiles = section === 'Folders' && !isSearching;
+  const isEmpty = section === 'Folders' && library.samples.length + library.folders.length === 0;
+  const hasSidePane = isLandscape && !isEmpty;
   const list =
     section === 'Kits' ? (
       <KitList query={query} onShowOptions={setMenuItem} />
@@ -93,50 +96,63 @@ export function LibraryScreen({ navigation }: StackScreenProps<'Library'>): Reac
         renderActions={(sample) => (
           <SampleActions sample={sample} onShowOptions={() => showSampleOptions(sample)} />
         )}
-        header={section === 'Folders' && !isSearching ? folderTiles : undefined}
+        header={hasFolderTiles && !hasSidePane ? folderTiles : undefined}
         emptyText={getEmptyText(section, isSearching)}
       />
     );
 
   return (
     <Screen>
-      <ScreenHeader
-        overline="Samples"
-        title="Library"
-        status={status}
-        onBack={navigation.goBack}
-        actions={[
-          typedQuery === undefined
-            ? { icon: 'search', label: 'Search', onPress: () => setTypedQuery('') }
-            : { icon: 'close', label: 'Close search', onPress: () => setTypedQuery(undefined) },
-          { icon: 'folder', label: 'New folder', onPress: () => setIsAddingFolder(true) },
-        ]}
-      />
-      <View style={{ paddingHorizontal: margin }}>
-        <SegmentedControl label="Section" choices={SECTION_CHOICES} value={section} onChange={setSection} />
-        {typedQuery !== undefined && (
-          <TextField
-            autoFocus
-            label="Search"
-            placeholder="Search by name"
-            value={typedQuery}
-            onChangeText={setTypedQuery}
+      <View style={[styles.fill, hasSidePane && styles.sideBySide]}>
+        <View style={hasSidePane && styles.sidePane}>
+          <ScreenHeader
+            overline="Samples"
+            title="Library"
+            status={status}
+            onBack={navigation.goBack}
+            actions={[
+              typedQuery === undefined
+                ? { icon: 'search', label: 'Search', onPress: () => setTypedQuery('') }
+                : { icon: 'close', label: 'Close search', onPress: () => setTypedQuery(undefined) },
+              { icon: 'folder', label: 'New folder', onPress: () => setIsAddingFolder(true) },
+            ]}
           />
-        )}
-      </View>
-      {section === 'Folders' && library.samples.length + library.folders.length === 0 ? (
-        <EmptyState
-          figure={<EmptyLibraryFigure />}
-          title="Bring in your sounds"
-          message="Import files from this phone, or record something in the room."
-          action={footer}
-        />
-      ) : (
-        <>
-          {list}
-          <ActionFooter {...footer} />
-        </>
-      )}
+          <View style={{ paddingHorizontal: margin }}>
+            <SegmentedControl
+              label="Section"
+              choices={SECTION_CHOICES}
+              value={section}
+              onChange={setSection}
+            />
+            {typedQuery !== undefined && (
+              <TextField
+                autoFocus
+                label="Search"
+                placeholder="Search by name"
+                value={typedQuery}
+                onChangeText={setTypedQuery}
+              />
+            )}
+          </View>
+          {hasSidePane && hasFolderTiles && <View>{folderTiles}</View>}
+        </View>
+        <View style={styles.fill}>
+          {' '}
+          {isEmpty ? (
+            <EmptyState
+              figure={<EmptyLibraryFigure />}
+              title="Bring in your sounds"
+              message="Import files from this phone, or record something in the room."
+              action={footer}
+            />
+          ) : (
+            <>
+              {list}
+              <ActionFooter {...footer} />
+            </>
+          )}
+        </View>
+      </View>{' '}
       {menuItem && <ItemActions item={menuItem} onClose={() => setMenuItem(undefined)} />}
       {isAddingFolder && (
         <RenameSheet
@@ -154,3 +170,9 @@ export function LibraryScreen({ navigation }: StackScreenProps<'Library'>): Reac
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  sideBySide: { flexDirection: 'row' },
+  sidePane: { width: '42%' },
+});

@@ -36,7 +36,8 @@ export const SCENES: Scene[] = [
       await phone.tap('Actions for Marigold');
       await phone.find('button', 'Export package').waitFor();
       // The first checksum then never ends, so the export stays busy.
-      await phone.page.evaluate('crypto.subtle.digest = () => new Promise(() => undefined)');
+      for (const worker of phone.page.workers())
+        await worker.evaluate('void (crypto.subtle.digest = () => new Promise(() => undefined))');
       await phone.tap('Export package');
       await phone.waitForText('Packing the project');
       await capture('package-progress');

@@ -6,6 +6,7 @@ import { getKit } from '../../project/lookups';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { ActionRow } from '../controls/ActionList';
 import { BottomSheet } from '../controls/BottomSheet';
+import { Icon } from '../controls/Icon';
 import { useOpenProject } from '../studio/useOpenProject';
 
 type FactoryKitSheetProps = Readonly<{ kitId: string; onClose: () => void }>;
@@ -27,6 +28,7 @@ export function FactoryKitSheet({ kitId, onClose }: FactoryKitSheetProps): React
 
   return (
     <BottomSheet
+      graphic={<Icon name="beat" size={48} />}
       overline="Factory kits"
       title={kitName}
       status="Your steps stay as they are"

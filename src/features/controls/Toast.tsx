@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create, useStore } from 'zustand';
 import type { Message } from '../../runtime/messages';
 import { useRuntime } from '../../runtime/RuntimeContext';
-import { FORM_ROW_HEIGHT, SPACING, UNDERLINE_WIDTH } from '../../theme/metrics';
+import { FORM_ROW_HEIGHT, SPACING, TOUCH_TARGET, UNDERLINE_WIDTH } from '../../theme/metrics';
 import { TIMINGS } from '../../theme/motion';
 import { createThemedStyles } from '../../theme/useColors';
 import { Icon } from './Icon';
@@ -39,15 +39,10 @@ function ProgressReadout({ label, progress }: Readonly<{ label: string; progress
   );
 }
 
-function Toast({ message }: Readonly<{ message: Message }>): ReactElement {
-  const { id, kind, text, action, progress } = message;
-  const styles = useStyles();
+/** Announces a message and ends a toast. It is apart from Toast, which mounts again in each host that takes over. */
+function MessageTimer({ message: { id, kind, text } }: Readonly<{ message: Message }>): null {
   const { messages } = useRuntime();
-  const opacity = useSharedValue(0);
-  const fade = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-
   useEffect(() => {
-    opacity.set(withTiming(1, TIMINGS.toast));
     AccessibilityInfo.announceForAccessibility(text);
     if (kind !== 'toast') return;
     const timer = setTimeout(
@@ -55,7 +50,18 @@ function Toast({ message }: Readonly<{ message: Message }>): ReactElement {
       Math.max(MINIMUM_TOAST_MS, text.length * READING_MS_PER_CHARACTER),
     );
     return () => clearTimeout(timer);
-  }, [id, kind, text, messages, opacity]);
+  }, [id, kind, text, messages]);
+  return null;
+}
+
+function Toast({ message }: Readonly<{ message: Message }>): ReactElement {
+  const { id, kind, text, action, progress } = message;
+  const styles = useStyles();
+  const { messages } = useRuntime();
+  const opacity = useSharedValue(0);
+  const fade = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  useEffect(() => opacity.set(withTiming(1, TIMINGS.toast)), [opacity]);
 
   function runAction(): void {
     messages.dismiss(id);
@@ -82,12 +88,12 @@ function Toast({ message }: Readonly<{ message: Message }>): ReactElement {
             </Text>
           </Touchable>
         )}
-        {(kind === 'failure' || (kind === 'toast' && !action)) && (
+        {kind !== 'progress' && (
           <Touchable
             accessibilityLabel="Dismiss message"
             pressedColor="textSecondary"
             onPress={() => messages.dismiss(id)}
-            style={styles.button}
+            style={[styles.button, action && styles.secondButton]}
           >
             <Icon name="close" size={16} color="background" />
           </Touchable>
@@ -98,11 +104,12 @@ function Toast({ message }: Readonly<{ message: Message }>): ReactElement {
 }
 
 /** `bottomOffset` is the height of the bars that toasts stay above. */
-export function ToastHost({ bottomOffset }: Readonly<{ bottomOffset: number }>): ReactElement | null {
+export function ToastHost({ bottomOffset }: Readonly<{ bottomOffset: number }>): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const hostId = useId();
   const isTopmost = useHostIds((hostIds) => hostIds.at(-1) === hostId);
+  const isBottommost = useHostIds((hostIds) => hostIds[0] === hostId);
   const messages = useStore(useRuntime().messages.store, (state) => state.messages);
 
   useEffect(() => {
@@ -110,12 +117,12 @@ export function ToastHost({ bottomOffset }: Readonly<{ bottomOffset: number }>):
     return () => useHostIds.setState((hostIds) => hostIds.filter((other) => other !== hostId), true);
   }, [hostId]);
 
-  if (!isTopmost) return null;
   return (
     <View style={[styles.host, { bottom: insets.bottom + bottomOffset + SPACING.sm }]}>
-      {messages.slice(-MAXIMUM_VISIBLE_COUNT).map((message) => (
-        <Toast key={message.id} message={message} />
-      ))}
+      {isBottommost &&
+        messages.map((message) => <MessageTimer key={`timer ${message.id}`} message={message} />)}
+      {isTopmost &&
+        messages.slice(-MAXIMUM_VISIBLE_COUNT).map((message) => <Toast key={message.id} message={message} />)}
     </View>
   );
 }
@@ -150,5 +157,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.background,
   },
   buttons: { flexDirection: 'row', minHeight: FORM_ROW_HEIGHT },
+  secondButton: { minWidth: TOUCH_TARGET, paddingLeft: SPACING.sm },
   button: { minHeight: FORM_ROW_HEIGHT, paddingHorizontal: SPACING.lg, justifyContent: 'center' },
 }));

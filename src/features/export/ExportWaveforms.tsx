@@ -7,7 +7,7 @@ import { SPACING } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/useColors';
 import { AxisRow } from '../controls/PropertyList';
 import type { ReadableValue } from '../controls/ReadableValue';
-import { DENSE_TEXT_SCALE, Text } from '../controls/Text';
+import { Text } from '../controls/Text';
 import { useMeasuredSize } from '../controls/useMeasuredSize';
 import { Waveform, type Peaks } from '../controls/Waveform';
 
@@ -56,7 +56,7 @@ export function ExportWaveforms({ files, peaks, progress, cursorRatio }: ExportW
         weight={index === 0 ? 'medium' : undefined}
         color={index === 0 ? 'text' : 'textSecondary'}
         numberOfLines={1}
-        maxFontSizeMultiplier={DENSE_TEXT_SCALE}
+        maxFontSizeMultiplier={1}
       >
         {label}
       </Text>

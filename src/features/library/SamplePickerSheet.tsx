@@ -3,6 +3,7 @@ import { useDeferredValue, useState, type ReactElement } from 'react';
 import { formatCount } from '../../core/text';
 import type { Sample } from '../../project/schema';
 import { BottomSheet, type SheetFooter } from '../controls/BottomSheet';
+import { Icon } from '../controls/Icon';
 import { PropertyRow } from '../controls/PropertyList';
 import { TextField } from '../controls/TextField';
 import { FolderTiles } from './FolderTiles';
@@ -39,6 +40,7 @@ export function SamplePickerSheet({ overline, onPick, onClose }: SamplePickerShe
 
   return (
     <BottomSheet
+      graphic={<Icon name="library" size={48} />}
       hasOwnScrolling
       overline={overline}
       title="Library"

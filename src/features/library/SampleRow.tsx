@@ -78,7 +78,7 @@ export function SampleRow({
   actions,
 }: SampleRowProps): ReactElement {
   const styles = useStyles();
-  const { axis, margin } = useLayout();
+  const { axis, margin, hasLargeText } = useLayout();
   const peaks = useSamplePeaks(sample, THUMBNAIL_BIN_COUNT);
   const isPlaying = isSelected && preview.playing !== undefined;
   const playSample = (): void => preview.playPreview({ path: sample.filePath });
@@ -97,10 +97,10 @@ export function SampleRow({
       >
         <AxisRow leading={<Waveform peaks={peaks} style={[styles.thumbnail, leadingStyle]} />}>
           <View style={styles.words}>
-            <Text variant="item" numberOfLines={1}>
+            <Text variant="item" numberOfLines={hasLargeText ? 2 : 1}>
               {sample.name}
             </Text>
-            <Text variant="label" color="textSecondary" numberOfLines={1}>
+            <Text variant="label" color="textSecondary" numberOfLines={hasLargeText ? 2 : 1}>
               {describeSample(sample)}
             </Text>
           </View>
@@ -133,7 +133,12 @@ export function SampleRow({
 const useStyles = createThemedStyles((colors) => ({
   selected: { backgroundColor: colors.surface },
   thumbnail: { height: ROW_HEIGHT - 2 * SPACING.md, marginTop: SPACING.md },
-  words: { minHeight: ROW_HEIGHT, justifyContent: 'center', paddingRight: SPACING.xxl },
+  words: {
+    minHeight: ROW_HEIGHT,
+    justifyContent: 'center',
+    paddingVertical: SPACING.sm,
+    paddingRight: SPACING.xxl,
+  },
   favorite: {
     position: 'absolute',
     right: SPACING.xs,

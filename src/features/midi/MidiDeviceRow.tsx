@@ -45,12 +45,12 @@ export function MidiDeviceRow({ device }: Readonly<{ device: MidiDevice }>): Rea
   return (
     <View style={styles.row}>
       <View style={styles.words}>
-        <Text variant="item" numberOfLines={1}>
+        <Text variant="item" numberOfLines={2}>
           {device.name}
         </Text>
         <View style={styles.status}>
           <Icon name={device.isBluetooth ? 'bluetooth' : 'usb'} size={14} color="textSecondary" />
-          <Text variant="label" color="textSecondary" numberOfLines={1} style={styles.words}>
+          <Text variant="label" color="textSecondary" style={styles.words}>
             {`${device.isBluetooth ? 'Bluetooth' : 'USB'} · ${isEnabled ? enabledStatus : 'Off'}`}
           </Text>
         </View>

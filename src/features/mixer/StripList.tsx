@@ -1,7 +1,11 @@
 // The scrolling strips between the dB scale and the pinned master, under one meter canvas.
 import { useEffect, useEffectEvent, useMemo, useRef, type ReactElement } from 'react';
 import { View, type FlatList } from 'react-native';
-import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedScrollHandler,
+  useReducedMotion,
+  useSharedValue,
+} from 'react-native-reanimated';
 import { SILENCE_DB } from '../../core/decibels';
 import { layOutStrips, type StripColumn } from '../../mixer/stripLayout';
 import { MASTER_STRIP_ID } from '../../project/schema';
@@ -78,15 +82,16 @@ export function StripList({
     marginRight: Math.max(0, overlap.right - RIGHT_PADDING),
   };
   const list = useRef<FlatList<StripColumn>>(null);
+  const isMotionReduced = useReducedMotion();
   const scrollX = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollX.set(event.contentOffset.x));
 
   const revealStrip = useEffectEvent((index: number) => {
     const left = index * STRIP_WIDTH;
     const offset = Math.min(left, Math.max(scrollX.get(), left + STRIP_WIDTH - listWidth));
-    if (index >= 0 && listWidth > 0) list.current?.scrollToOffset({ offset });
+    if (index >= 0 && listWidth > 0) list.current?.scrollToOffset({ offset, animated: !isMotionReduced });
   });
-  useEffect(() => revealStrip(selectedIndex), [selectedIndex]);
+  useEffect(() => revealStrip(selectedIndex), [selectedIndex, listWidth]);
 
   return (
     <View

@@ -2,6 +2,7 @@
 import type { ReactElement } from 'react';
 import { SPACING } from '../../theme/metrics';
 import { BottomSheet } from '../controls/BottomSheet';
+import { Icon } from '../controls/Icon';
 import { useOverlay } from '../controls/Overlay';
 import { PropertyRow } from '../controls/PropertyList';
 import { EffectChain } from '../effects/EffectChain';
@@ -26,7 +27,11 @@ type EffectsSheetProps = Readonly<{
 
 export function EffectsSheet({ ownerId, ...sheet }: EffectsSheetProps): ReactElement {
   return (
-    <BottomSheet {...sheet} footer={{ label: 'Done', note: 'Changes play at once', icon: 'check' }}>
+    <BottomSheet
+      graphic={<Icon name="effects" size={48} />}
+      {...sheet}
+      footer={{ label: 'Done', note: 'Changes play at once', icon: 'check' }}
+    >
       <EffectsRow ownerId={ownerId} />
     </BottomSheet>
   );

@@ -15,6 +15,7 @@ import { useRuntime } from '../../runtime/RuntimeContext';
 import { FactoryKitSheet } from '../beat/FactoryKitSheet';
 import { ActionList, ActionRow } from '../controls/ActionList';
 import { BottomSheet } from '../controls/BottomSheet';
+import { Icon } from '../controls/Icon';
 import { useOverlay } from '../controls/Overlay';
 import { PropertyBreak } from '../controls/PropertyList';
 import { RenameSheet } from '../controls/TextEntrySheet';
@@ -106,6 +107,7 @@ export function KitSheet({ kit, onClose }: Readonly<{ kit: Kit; onClose: () => v
 
   return (
     <BottomSheet
+      graphic={<Icon name="beat" size={48} />}
       overline={projectName}
       title="Kits"
       footer={{

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { PadSlot } from '../../project/schema';
 import { SPACING } from '../../theme/metrics';
 import { BottomSheet } from '../controls/BottomSheet';
+import { Icon } from '../controls/Icon';
 import { useOverlay } from '../controls/Overlay';
 import { Touchable } from '../controls/Touchable';
 import { useLayout } from '../controls/useLayout';
@@ -42,7 +43,7 @@ export function PadChooserSheet({ originId, onChoose, ...sheet }: PadChooserShee
   const kit = useSelectedKit();
   const { margin } = useLayout();
   return (
-    <BottomSheet overline={kit.name} {...sheet}>
+    <BottomSheet graphic={<Icon name="beat" size={48} />} overline={kit.name} {...sheet}>
       <View style={[styles.grid, { padding: margin }]}>
         {PAD_ROWS.map((indexes) => (
           <View key={indexes[0]} style={styles.row}>

@@ -8,7 +8,7 @@ import { RULE_WIDTH, SPACING } from '../../theme/metrics';
 import { createThemedStyles, useColors } from '../../theme/useColors';
 import { SourceWaveform } from '../beat/SourceWaveform';
 import { Icon } from '../controls/Icon';
-import { INSTRUMENT_TEXT_SCALE, Text } from '../controls/Text';
+import { DENSE_TEXT_SCALE, Text } from '../controls/Text';
 import { useOpenProject } from '../studio/useOpenProject';
 
 const MAXIMUM_WAVEFORM_HEIGHT = 44;
@@ -52,7 +52,7 @@ export const PadFace = memo(function PadFace({ pad, tone }: PadFaceProps): React
             weight="medium"
             color={foregroundColor}
             numberOfLines={1}
-            maxFontSizeMultiplier={INSTRUMENT_TEXT_SCALE}
+            maxFontSizeMultiplier={DENSE_TEXT_SCALE}
           >
             {name}
           </Text>

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { NOTE_RATES, TICKS_BY_NOTE_RATE, type NoteRate } from '../../core/ticks';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { BottomSheet } from '../controls/BottomSheet';
+import { Icon } from '../controls/Icon';
 import { PropertyBreak, PropertyRow } from '../controls/PropertyList';
 import { SegmentedControl } from '../controls/SegmentedControl';
 import { Switch } from '../controls/Switch';
@@ -24,6 +25,7 @@ export function PlayOptionsSheet({ onClose }: Readonly<{ onClose: () => void }>)
 
   return (
     <BottomSheet
+      graphic={<Icon name="repeat" size={48} />}
       overline="Pads"
       title="Repeat and velocity"
       footer={{ label: 'Done', icon: 'check' }}

@@ -6,7 +6,7 @@ import { getQuickControlSlots } from '../../project/edits/quickControls';
 import type { ParameterAddress } from '../../project/schema';
 import { SPACING, TOUCH_TARGET } from '../../theme/metrics';
 import { Slider } from '../controls/Slider';
-import { Text } from '../controls/Text';
+import { Text, TextScaleContext } from '../controls/Text';
 import { TextButton } from '../controls/TextButton';
 import { ToolButton } from '../controls/ToolButton';
 import { useLayout } from '../controls/useLayout';
@@ -24,15 +24,17 @@ function QuickSlider({ targetId, param }: ParameterAddress): ReactElement {
   const parameterName = useOpenProject((project) => getParameterName(project, address));
   return (
     <View style={styles.slot}>
-      <Slider
-        {...control}
-        label={`${ownerName} ${parameterName}`}
-        caption={control.isDisabled ? parameterName : control.definition.label}
-        valuePlacement="above"
-      />
-      <Text aria-hidden variant="button" color="textSecondary" numberOfLines={1} style={styles.ownerName}>
-        {ownerName}
-      </Text>
+      <TextScaleContext value={1}>
+        <Slider
+          {...control}
+          label={`${ownerName} ${parameterName}`}
+          caption={control.isDisabled ? parameterName : control.definition.label}
+          valuePlacement="above"
+        />
+        <Text aria-hidden variant="button" color="textSecondary" numberOfLines={1} style={styles.ownerName}>
+          {ownerName}
+        </Text>
+      </TextScaleContext>
     </View>
   );
 }

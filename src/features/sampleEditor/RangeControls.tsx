@@ -9,6 +9,7 @@ import type { FrameRange } from '../../library/slicing';
 import { getFrameRange, type SampleEditor } from '../../runtime/library/createSampleEditor';
 import { SPACING } from '../../theme/metrics';
 import { formatNumber } from '../controls/parameterText';
+import { INSTRUMENT_TEXT_SCALE, TextScaleContext } from '../controls/Text';
 import { ToolButton, ToolRow } from '../controls/ToolButton';
 import { useLayout } from '../controls/useLayout';
 import { ValueField } from '../controls/ValueField';
@@ -70,32 +71,35 @@ export function RangeControls({
 
   return (
     <View style={[styles.controls, { paddingHorizontal: margin }]}>
-      <View style={styles.fields}>
-        {edgeDefinitions.map((definition, index) => (
+      <TextScaleContext value={INSTRUMENT_TEXT_SCALE}>
+        {' '}
+        <View style={styles.fields}>
+          {edgeDefinitions.map((definition, index) => (
+            <ValueField
+              key={definition.id}
+              hasDivider={index > 0}
+              definition={definition}
+              value={(index === 0 ? startFrame : endFrame) / sampleRate}
+              formatValue={formatSeconds}
+              isDisabled={isBusy}
+              onCommit={(seconds) =>
+                onEdgesChange(moveEdge([startFrame, endFrame], index, seconds * sampleRate, frameCount))
+              }
+            />
+          ))}
           <ValueField
-            key={definition.id}
-            hasDivider={index > 0}
-            definition={definition}
-            value={(index === 0 ? startFrame : endFrame) / sampleRate}
-            formatValue={formatSeconds}
-            isDisabled={isBusy}
-            onCommit={(seconds) =>
-              onEdgesChange(moveEdge([startFrame, endFrame], index, seconds * sampleRate, frameCount))
+            hasDivider
+            definition={zoomDefinition}
+            value={frameCount / (view.endFrame - view.startFrame)}
+            formatValue={formatZoom}
+            onCommit={(zoom) =>
+              onViewChange(
+                createConstrainedView(frameCount, frameCount / zoom, (view.startFrame + view.endFrame) / 2),
+              )
             }
           />
-        ))}
-        <ValueField
-          hasDivider
-          definition={zoomDefinition}
-          value={frameCount / (view.endFrame - view.startFrame)}
-          formatValue={formatZoom}
-          onCommit={(zoom) =>
-            onViewChange(
-              createConstrainedView(frameCount, frameCount / zoom, (view.startFrame + view.endFrame) / 2),
-            )
-          }
-        />
-      </View>
+        </View>
+      </TextScaleContext>
       <ToolRow style={!isCompactHeight && styles.tallRow}>
         {TOOLS.map(({ edit, label }) => (
           <ToolButton

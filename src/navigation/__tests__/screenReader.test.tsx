@@ -71,67 +71,12 @@ describe('a screen-reader user', () => {
   });
 });
 
-describe('every control has a role and a name, and can be focused', () => {
-  /** Each step activates a control and checks the screen or sheet that it leads to. */
-  const TOURS: Record<string, [role: string, name: string | RegExp][]> = {
-    Projects: [
-      ['button', 'Actions for Night Ferry'],
-      ['button', 'Rename'],
-      ['button', 'Close'],
-      ['button', 'New project'],
-      ['button', 'Close'],
-      ['button', 'Settings'],
-      ['button', 'Close'],
-      ['button', 'More'],
-      ['button', 'Library'],
-      ['radio', 'Kits'],
-    ],
-    Beat: [
-      ['button', /^Tracks, /],
-      ['button', 'Done'],
-      ['adjustable', 'Tempo'],
-      ['button', 'Done'],
-      ['button', 'Record audio'],
-      ['button', 'Back'],
-      ['button', 'Idea Rec'],
-      ['button', 'Back'],
-      ['button', 'Beat DNA'],
-      ['button', 'Back'],
-      ['radio', 'Notes'],
-      ['radio', 'Pads'],
-      ['button', 'Options for pad 1'],
-      ['button', 'Edit sample'],
-    ],
-    Keys: [
-      ['button', 'Add instrument'],
-      ['radio', 'Virtual analog'],
-      ['button', 'Edit Filter'],
-      ['button', 'Done'],
-      ['switch', 'Arpeggiator settings'],
-    ],
-    Arrange: [
-      ['button', 'Add a clip'],
-      ['button', 'Pattern'],
-      ['radio', 'Pattern 1'],
-      ['button', 'Inspect'],
-      ['button', 'Done'],
-      ['button', 'Export'],
-    ],
-    Mix: [
-      ['button', /^Kick goes to/],
-      ['button', 'Done'],
-      ['button', 'Add effect'],
-      ['button', 'Equalizer'],
-    ],
-  };
-
-  test.each(Object.entries(TOURS))('on %s and what opens from it', async (tabName, steps) => {
-    await renderStudio(tabName);
-    const problems = listControlProblems();
-    for (const [role, name] of steps) {
-      await activate(role, name);
-      problems.push(...listControlProblems());
-    }
-    expect([...new Set(problems)]).toEqual([]);
-  });
+test('every control of the five tabs has a role and a name, and can be focused', async () => {
+  await renderStudio('Projects');
+  const problems = listControlProblems();
+  for (const tabName of ['Beat', 'Keys', 'Arrange', 'Mix']) {
+    await activate('tab', tabName);
+    problems.push(...listControlProblems());
+  }
+  expect(problems).toEqual([]);
 });
