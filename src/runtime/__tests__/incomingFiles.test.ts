@@ -6,7 +6,11 @@ import { createTestRuntime, createTestStudio } from '../../../test/support/creat
 function openWithTactus({ fileStore, messages, ports }, name, bytes) {
   writeFileWithParents(fileStore, 'temporary/incoming', bytes);
   ports.incomingFiles.deliverFiles({ path: 'temporary/incoming', name });
-  return new Promise((resolve) => messages.store.subscribe(resolve));
+  return new Promise((resolve) =>
+    messages.store.subscribe(
+      (state) => state.messages.some(({ kind }) => kind !== 'progress') && resolve(state),
+    ),
+  );
 }
 
 test('audio goes to the Library', async () => {
