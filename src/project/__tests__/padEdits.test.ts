@@ -79,3 +79,10 @@ test('clearing a pad keeps its track', () => {
   clearPad(project, kit.pads[0]!.id);
   expect(getTrackName(project, project.patterns[0]!.tracks[0]!)).toBe('Pad 1');
 });
+
+test('pads of two kits cannot be swapped', () => {
+  const project = createTestProject();
+  addKit(project, createEmptyKitTemplate());
+  const [first, second] = project.kits;
+  expect(() => swapPads(project, first.pads[0].id, second.pads[1].id)).toThrow('only within its kit');
+});

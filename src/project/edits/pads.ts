@@ -45,8 +45,10 @@ export function copyPad(project: Project, padId: string, destinationId: string):
 export function swapPads(project: Project, padId: string, otherId: string): void {
   const pad = getPad(project, padId);
   const other = getPad(project, otherId);
+  const kit = requireEntity(findKitOfPad(project, padId), 'kit');
+  if (kit.id !== findKitOfPad(project, otherId)?.id) throw new UserError('A pad moves only within its kit.');
   [pad.index, other.index] = [other.index, pad.index];
-  requireEntity(findKitOfPad(project, padId), 'kit').pads.sort((first, second) => first.index - second.index);
+  kit.pads.sort((first, second) => first.index - second.index);
 }
 
 /** Other users of the pad's previous sample are unchanged. */
