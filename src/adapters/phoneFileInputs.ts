@@ -29,9 +29,8 @@ async function copyToTemporaryDirectory({ uri, name, size }: ExternalFile): Prom
   const path = `${TEMPORARY_DIRECTORY}/${fileName}`;
   await phoneFileSystem.makeDirectory(TEMPORARY_DIRECTORY);
   if (copy.status === 'success') await moveFile(decodeFileUri(copy.localUri), resolvePath(path));
-  // On Android the library refuses an empty file, which must not fail the files picked with it.
+  // On Android the library refuses an empty file, whose message should say that it is empty.
   else if (size === 0) await phoneFileSystem.writeBytes(path, new Uint8Array());
-  else throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
   return { path, name: name ?? 'Untitled' };
 }
 

@@ -21,6 +21,7 @@ export const phoneMidiTransport: MidiTransport = {
     NativeMidi.onDeviceAdded((device) => listener({ type: 'deviceAdded', device }));
     NativeMidi.onDeviceRemoved((deviceId) => listener({ type: 'deviceRemoved', deviceId }));
     NativeMidi.onPeripheralFound((peripheral) => listener({ type: 'peripheralFound', peripheral }));
+    NativeMidi.onSearchFailed(() => listener({ type: 'searchFailed' }));
     NativeMidi.onPacket(({ deviceId, bytes, epochMs }) =>
       listener({ type: 'packet', deviceId, bytes, ageSeconds: (Date.now() - epochMs) / 1000 }),
     );

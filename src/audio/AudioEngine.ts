@@ -95,6 +95,7 @@ export type EngineEvent = Readonly<
   | { type: 'recordMarker'; path: string; seconds: number; positionTick: number }
   /** About twice a second, once that much is readable on disk. The last `silentSeconds` hold only zeros. */
   | { type: 'recordProgress'; path: string; seconds: number; silentSeconds: number }
+  | { type: 'recordEnded' }
   | { type: 'fileError'; path: string; code: EngineErrorCode }
   | { type: 'underrun' }
   /** The device's sample rate changed. The graph has been loaded again and the transport is stopped. */

@@ -14,8 +14,9 @@ import { probeAudioFile, type AudioProbe } from './audioFormats';
 import { createSample } from './sampleRecords';
 
 const MAXIMUM_AUDIO_MINUTES = 30;
-/** Decoded size over compressed size, for a 128 kbit/s file. */
-const TYPICAL_COMPRESSION_RATIO = 11;
+/** The size decoded to 32-bit float over the compressed size: at 128 kbit/s, and for 16-bit FLAC. */
+const LOSSY_EXPANSION_RATIO = 22;
+const FLAC_EXPANSION_RATIO = 4;
 /** The part of a compressed file's progress that decoding takes. Conversion takes the rest. */
 const DECODING_SHARE = 0.8;
 
@@ -52,7 +53,8 @@ async function decodeFile(
   { audioDecoder, fileSystem }: ImportPorts,
   { inputPath, outputPath, probe, controls }: Conversion,
 ): Promise<DecodedAudio> {
-  await assertFreeSpace(fileSystem, TYPICAL_COMPRESSION_RATIO * (await fileSystem.getFileSize(inputPath)));
+  const expansionRatio = probe.format === 'FLAC' ? FLAC_EXPANSION_RATIO : LOSSY_EXPANSION_RATIO;
+  await assertFreeSpace(fileSystem, expansionRatio * (await fileSystem.getFileSize(inputPath)));
   // iOS chooses its parser by the extension, and a picked copy has none.
   const sourcePath = `${getParentPath(outputPath)}/source.${probe.format.toLowerCase()}`;
   await fileSystem.moveFile(inputPath, sourcePath);
@@ -115,6 +117,7 @@ export async function importAudioFile(
 ): Promise<ImportedAudio> {
   const { fileSystem } = ports;
   const createRefusal = (cause: string): UserError => new UserError(`“${file.name}” ${cause}.`);
+  if (!(await fileSystem.exists(file.path))) throw createRefusal('could not be read');
   if ((await fileSystem.getFileSize(file.path)) === 0) throw createRefusal('is empty');
   const probe = await probeAudioFile(fileSystem, file.path);
   if (!probe)

@@ -19,6 +19,7 @@ type ConnectionEvent = Readonly<
   | { type: 'deviceAdded'; device: MidiDevice }
   | { type: 'deviceRemoved'; deviceId: string }
   | { type: 'peripheralFound'; peripheral: BluetoothPeripheral }
+  | { type: 'searchFailed' }
 >;
 
 /** `ageSeconds` is the time since the message's timestamp. */

@@ -17,6 +17,7 @@ export function importIncomingFiles(
 
   /** By content, because messaging apps rename attachments. */
   async function isPackage({ path }: PickedFile): Promise<boolean> {
+    if (!(await fileSystem.exists(path))) return false;
     return (
       String.fromCharCode(...(await fileSystem.readBytes(path, 0, ZIP_SIGNATURE.length))) === ZIP_SIGNATURE
     );

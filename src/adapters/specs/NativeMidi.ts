@@ -17,6 +17,8 @@ export interface Spec extends TurboModule {
   readonly onDeviceRemoved: CodegenTypes.EventEmitter<string>;
   readonly onPacket: CodegenTypes.EventEmitter<NativePacket>;
   readonly onPeripheralFound: CodegenTypes.EventEmitter<NativePeripheral>;
+  /** Android only: a search that had started ended with an error. */
+  readonly onSearchFailed: CodegenTypes.EventEmitter<void>;
 }
 
 export default TurboModuleRegistry.getEnforcing<Spec>('NativeMidi');

@@ -81,7 +81,8 @@ export function createAudioEngine(binding: EngineBinding): AudioEngine {
           ? undefined
           : emitEvent(notification);
       case 'recordEnded':
-        return handleRecordEnd(notification);
+        handleRecordEnd(notification);
+        return emitEvent({ type: 'recordEnded' });
       case 'recordMarker':
       case 'recordProgress':
       case 'underrun':

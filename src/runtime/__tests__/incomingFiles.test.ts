@@ -32,3 +32,13 @@ test('another kind of file gets a message that names it', async () => {
   await openWithTactus(runtime, 'Notes.txt', new TextEncoder().encode('not audio at all'));
   expect(runtime.listMessageTexts()).toEqual([expect.stringContaining('Notes.txt')]);
 });
+
+test('an unreadable file is named, and the files that came with it import', async () => {
+  const runtime = await createTestRuntime();
+  writeFileWithParents(runtime.fileStore, 'temporary/tone', createSineWav());
+  const { samples, failures } = await runtime.importer.importFiles([
+    { path: 'temporary/absent', name: 'Cloud.wav' },
+    { path: 'temporary/tone', name: 'Tone.wav' },
+  ]);
+  expect([samples.length, failures]).toEqual([1, ['“Cloud.wav” could not be read.']]);
+});

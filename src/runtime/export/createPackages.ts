@@ -1,7 +1,7 @@
 // Project packages and backups: out through the share sheet, in through the picker. An import overwrites nothing.
 import { format } from 'date-fns/format';
 import { findById } from '../../core/arrays';
-import { throwIfCancelled } from '../../core/errors';
+import { throwIfCancelled, UserError } from '../../core/errors';
 import { getFileName } from '../../core/paths';
 import { createSerialQueue } from '../../core/serialQueue';
 import { formatCount } from '../../core/text';
@@ -213,6 +213,7 @@ export function createPackages(
   }
 
   async function importPickedPackage(file: PickedFile): Promise<PackageImport> {
+    if (!(await fileSystem.exists(file.path))) throw new UserError(`“${file.name}” could not be read.`);
     const result = await importPackage(file.path).finally(() => discardPath(fileSystem, file.path));
     messages.showToast(describeImport(result));
     return result;

@@ -24,6 +24,7 @@ export type BluetoothSearch = Readonly<{
   connectPeripheral(peripheral: BluetoothPeripheral): Promise<void>;
   stopSearch(): void;
   addPeripheral(peripheral: BluetoothPeripheral): void;
+  handleSearchFailure(): void;
 }>;
 
 export function createBluetoothSearch({ audioInput, messages, midiPort }: ServiceContext): BluetoothSearch {
@@ -58,6 +59,10 @@ export function createBluetoothSearch({ audioInput, messages, midiPort }: Servic
         `${name} could not be connected.`,
       );
       store.setState({ connectingId: undefined });
+    },
+    handleSearchFailure() {
+      stopSearch();
+      messages.showToast('The search stopped. Turn Bluetooth off and on, then search again.');
     },
     addPeripheral(peripheral) {
       const { peripherals } = store.getState();

@@ -68,6 +68,8 @@ export function createMidi(context: ServiceContext, { session, performance, auto
         return removeDevice(event.deviceId);
       case 'peripheralFound':
         return bluetooth.addPeripheral(event.peripheral);
+      case 'searchFailed':
+        return bluetooth.handleSearchFailure();
       default:
         return playEvent(event);
     }

@@ -54,6 +54,7 @@ export function createInput({
   const enqueue = createSerialQueue();
   let isOpenRequested = false;
   let isSuspended = false;
+  let isBackgrounded = false;
 
   async function refreshDevices(): Promise<void> {
     const [sources, route] = await Promise.all([audioInput.listSources(), audioInput.getRoute()]);
@@ -103,19 +104,24 @@ export function createInput({
       'The input could not be opened.',
     );
     if (isOpen === undefined) closeInput();
-    return isOpen ?? false;
+    suspendIdleInput();
+    return !!isOpen && !isSuspended;
   }
 
   /** An idle microphone is closed in the background. Capture of other apps stays, as the user leaves to start them. */
-  function followLifecycle(state: LifecycleState): void {
+  function suspendIdleInput(): void {
     const { status, source } = store.getState();
-    if (state === 'foreground') {
-      if (isSuspended) void openInput();
-      isSuspended = false;
-    } else if (status === 'open' && source?.kind !== 'internal' && !audioEngine.isRecording()) {
-      closeInput();
-      isSuspended = true;
-    }
+    if (!isBackgrounded || status !== 'open' || source?.kind === 'internal' || audioEngine.isRecording())
+      return;
+    closeInput();
+    isSuspended = true;
+  }
+
+  function followLifecycle(state: LifecycleState): void {
+    isBackgrounded = state !== 'foreground';
+    if (isBackgrounded) return suspendIdleInput();
+    if (isSuspended) void openInput();
+    isSuspended = false;
   }
 
   /** A recording in progress gives its own message when it ends. */
@@ -136,6 +142,7 @@ export function createInput({
 
   const subscriptions = [
     appLifecycle.subscribe(followLifecycle),
+    audioEngine.subscribe(({ type }) => type === 'recordEnded' && suspendIdleInput()),
     audioInput.subscribe((event) => {
       if (event.type === 'inputLost') handleInputLoss(event.reason);
       else void messages.reportRejection(refreshDevices(), 'The audio devices could not be listed.');

@@ -225,6 +225,23 @@ describe('background', () => {
     expect(state.openStreams).toMatchObject([{ inputId: 'microphone' }]);
   });
 
+  test('a take that ends in the background closes the microphone', async () => {
+    const { state, recorder, startTake, lockScreen, renderSeconds } = await createPhone();
+    await startTake();
+    await lockScreen();
+    recorder.stopRecording();
+    await renderSeconds(0.5);
+    expect(state.openStreams).toEqual([]);
+  });
+
+  test('a microphone that opens after the app has left the screen is closed', async () => {
+    const { state, input, lockScreen, runAction } = await createPhone();
+    const opening = input.openInput('microphone');
+    await lockScreen();
+    await runAction(() => opening);
+    expect(state.openStreams).toEqual([]);
+  });
+
   test('the screen stays on while notes are recorded', async () => {
     const { ports, performance, runAction } = await createPhone();
     await runAction(performance.startRecording);
@@ -260,6 +277,16 @@ describe('input', () => {
     state.allowsMicrophone = false;
     expect(await input.openInput('microphone')).toBe(false);
     expect(state.openStreams).toMatchObject([{ inputId: undefined }]);
+  });
+
+  test('playback works after the microphone permission is revoked', async () => {
+    const { state, input, ports, play, lockScreen, runAction, getPhase } = await createPhone();
+    await input.openInput('microphone');
+    await lockScreen();
+    state.allowsMicrophone = false;
+    await runAction(() => ports.appLifecycle.emitState('foreground'));
+    await play();
+    expect([input.store.getState().status, getPhase()]).toEqual(['denied', 'playing']);
   });
 
   test('an input that does not start leaves the output open', async () => {

@@ -131,6 +131,16 @@ describe('devices', () => {
     expect(ports.midiPort.state).toMatchObject({ isSearching: false, connectedIds: [PERIPHERAL.id] });
   });
 
+  test('a search that fails ends with a message', async () => {
+    const { midi, ports, listMessageTexts } = await createStudio();
+    await midi.bluetooth.startSearch();
+    ports.midiPort.replayEvents({ type: 'searchFailed' });
+    expect([midi.bluetooth.store.getState().isSearching, listMessageTexts()]).toEqual([
+      false,
+      [expect.stringContaining('search stopped')],
+    ]);
+  });
+
   test('a denied Bluetooth permission is explained, and USB devices still play', async () => {
     const { midi, ports, pressKey, startedNotes, listMessageTexts } = await createStudio();
     ports.midiPort.state.searchOutcome = 'permissionDenied';
