@@ -280,12 +280,13 @@ describe('input', () => {
   });
 
   test('playback works after the microphone permission is revoked', async () => {
-    const { state, input, ports, play, lockScreen, runAction, getPhase } = await createPhone();
+    const { state, input, ports, play, lockScreen, runAction, renderSeconds, getPhase } = await createPhone();
     await input.openInput('microphone');
     await lockScreen();
     state.allowsMicrophone = false;
     await runAction(() => ports.appLifecycle.emitState('foreground'));
     await play();
+    await renderSeconds(0.1);
     expect([input.store.getState().status, getPhase()]).toEqual(['denied', 'playing']);
   });
 
