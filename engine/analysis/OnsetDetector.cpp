@@ -26,11 +26,13 @@ constexpr float kMinimumOnsetStrength = 0.02f;
 constexpr int kLeadInHops = 2;
 
 // The search for the attack, around the centre of the window with the most flux.
-constexpr double kAttackSearchBeforeSeconds = 0.012;
+constexpr double kAttackSearchBeforeSeconds = 0.02;
 constexpr double kAttackSearchAfterSeconds = 0.016;
 constexpr double kAttackPastSeconds = 0.008;
 constexpr double kAttackFutureSeconds = 0.003;
 constexpr double kAttackEnergyShare = 0.01;
+// A ratio of energies that the cycles of a low tone do not reach.
+constexpr double kClearRiseRatio = 10;
 constexpr double kAttackMarginSeconds = 0.0005;
 
 }  // namespace
@@ -96,9 +98,13 @@ ErrorCode OnsetDetector::measureFlux() {
   return ErrorCode::pending;
 }
 
-void OnsetDetector::appendFlux(const float* samples) {
+void OnsetDetector::applyWindow(const float* samples) {
   for (int frame = 0; frame < fft_.getSize(); frame += kLaneCount)
     store4(windowed_.data() + frame, load4(samples + frame) * load4(window_.data() + frame));
+}
+
+void OnsetDetector::appendFlux(const float* samples) {
+  applyWindow(samples);
   fft_.transformForward(windowed_.data(), real_.data(), imaginary_.data());
 
   const float scale = 4 / (static_cast<float>(fft_.getSize()) * peak_);
@@ -169,37 +175,55 @@ ErrorCode OnsetDetector::pickOnsets() {
   return pickedHops_ < hopCount_ ? ErrorCode::pending : ErrorCode::none;
 }
 
-// The attack is where the energy just after a frame most exceeds the energy just before it. The signal is
-// differentiated first, so that a ringing bass does not hide it.
-ErrorCode OnsetDetector::locateAttack(int64_t centreFrame, int64_t& attackFrame) {
+// Finds where the filtered energy just after a frame most exceeds the energy just before it. The search
+// starts at `samples`, and the result counts from there.
+OnsetDetector::EnergyRise OnsetDetector::findEnergyRise(const float* samples,
+                                                        const PredictionErrorFilter& filter) const {
   const int pastFrames = convertToFrames(kAttackPastSeconds);
   const int futureFrames = convertToFrames(kAttackFutureSeconds);
   const int searchFrames = convertToFrames(kAttackSearchBeforeSeconds + kAttackSearchAfterSeconds);
-  const int64_t firstFrame = centreFrame - convertToFrames(kAttackSearchBeforeSeconds) - pastFrames;
   const int frameCount = pastFrames + searchFrames + futureFrames + 1;
-  TACTUS_RETURN_ON_ERROR(readMono(firstFrame, frameCount));
-
-  std::vector<double> energySums(frameCount);
-  for (int frame = 1; frame < frameCount; ++frame) {
-    const double slope = samples_[0][frame] - 0.95 * samples_[0][frame - 1];
-    energySums[frame] = energySums[frame - 1] + slope * slope;
+  std::vector<double> energySums(frameCount + kLaneCount);
+  for (int frame = 1; frame < frameCount; frame += kLaneCount) {
+    const Float4 errors = getPredictionErrors(filter, samples - pastFrames + frame);
+    for (int lane = 0; lane < kLaneCount; ++lane)
+      energySums[frame + lane] = energySums[frame + lane - 1] + errors[lane] * errors[lane];
   }
-  const double floorEnergy = 1e-3 * energySums.back() / frameCount;
+  const double floorEnergy = 1e-3 * energySums[frameCount - 1] / frameCount;
   double bestRatio = 0;
   int bestFrame = pastFrames;
   for (int frame = pastFrames; frame < pastFrames + searchFrames; ++frame) {
     const double futureEnergy = (energySums[frame + futureFrames] - energySums[frame]) / futureFrames;
-    const double ratio = futureEnergy / ((energySums[frame] - energySums[frame - pastFrames]) / pastFrames +
-                                         floorEnergy + 1e-30);
-    if (ratio <= bestRatio) continue;
-    bestRatio = ratio;
+    const double pastEnergy =
+        (energySums[frame] - energySums[frame - pastFrames]) / pastFrames + floorEnergy + 1e-30;
+    if (futureEnergy <= bestRatio * pastEnergy) continue;
+    bestRatio = futureEnergy / pastEnergy;
     bestFrame = frame;
   }
   // Out of silence, every frame up to the attack scores alike.
   const double attackEnergy =
       std::lerp(energySums[bestFrame], energySums[bestFrame + futureFrames], kAttackEnergyShare);
   while (energySums[bestFrame + 1] < attackEnergy) ++bestFrame;
-  attackFrame = std::clamp<int64_t>(firstFrame + bestFrame - convertToFrames(kAttackMarginSeconds), 0,
+  return {bestFrame - pastFrames, bestRatio};
+}
+
+// The attack is the rise of what the earlier audio does not predict, so that neither a ringing bass nor a
+// cymbal hides it. That favours treble, so a clear rise of the whole signal wins when it comes first, as a
+// kick's just before a hi-hat.
+ErrorCode OnsetDetector::locateAttack(int64_t centreFrame, int64_t& attackFrame) {
+  const int64_t firstFrame = centreFrame - convertToFrames(kAttackSearchBeforeSeconds);
+  const int laterFrames =
+      convertToFrames(kAttackSearchBeforeSeconds + kAttackSearchAfterSeconds + kAttackFutureSeconds) +
+      kLaneCount;
+  TACTUS_RETURN_ON_ERROR(readMono(firstFrame - fft_.getSize(), fft_.getSize() + laterFrames));
+  applyWindow(samples_[0].data());
+  const float* samples = samples_[0].data() + fft_.getSize();
+  const EnergyRise unpredicted =
+      findEnergyRise(samples, fitPredictionErrorFilter(windowed_.data(), fft_.getSize()));
+  const EnergyRise whole = findEnergyRise(samples, kIdentityFilter);
+  const int frame =
+      whole.ratio >= kClearRiseRatio ? std::min(whole.frame, unpredicted.frame) : unpredicted.frame;
+  attackFrame = std::clamp<int64_t>(firstFrame + frame - convertToFrames(kAttackMarginSeconds), 0,
                                     info_.frameCount - 1);
   return ErrorCode::none;
 }

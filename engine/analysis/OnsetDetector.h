@@ -1,6 +1,7 @@
 // Finds the attacks in an audio file, each with a strength, so that TypeScript can choose among them.
 #pragma once
 
+#include "analysis/LinearPrediction.h"
 #include "dsp/Fft.h"
 #include "files/AudioFileReader.h"
 
@@ -27,13 +28,21 @@ class OnsetDetector {
   const std::vector<Onset>& getOnsets() const { return onsets_; }
 
  private:
+  struct EnergyRise {
+    int frame;
+    // Energy after the frame over energy before it.
+    double ratio;
+  };
+
   ErrorCode readMono(int64_t startFrame, int frameCount);
   ErrorCode measurePeak();
   ErrorCode measureFlux();
+  void applyWindow(const float* samples);
   void appendFlux(const float* samples);
   float measureRise(int firstIndex, int count) const;
   ErrorCode pickOnsets();
   float getPeakStrength(int64_t hopIndex) const;
+  EnergyRise findEnergyRise(const float* samples, const PredictionErrorFilter& filter) const;
   ErrorCode locateAttack(int64_t centreFrame, int64_t& attackFrame);
   int convertToFrames(double seconds) const { return static_cast<int>(seconds * info_.sampleRate); }
 

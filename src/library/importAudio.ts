@@ -103,7 +103,14 @@ async function convertToWav(ports: ImportPorts, conversion: Conversion): Promise
     throw new EngineError('truncatedFile', `${inputPath} is shorter than its header declares`);
   if (probe.format !== 'WAV' && probe.format !== 'AIFF') return decodeAndConvert(ports, conversion);
   await assertFreeSpace(ports.fileSystem, await ports.fileSystem.getFileSize(inputPath));
-  return ports.audioEngine.runJob('convertAudio', { inputPath, outputPath }, controls);
+  try {
+    return await ports.audioEngine.runJob('convertAudio', { inputPath, outputPath }, controls);
+  } catch (error) {
+    // These containers also hold compressed audio, such as MP3 or Apple's ADPCM.
+    if (error instanceof EngineError && error.code === 'unsupportedFormat')
+      return decodeAndConvert(ports, conversion);
+    throw error;
+  }
 }
 
 /**

@@ -32,6 +32,32 @@ test.each([1, 0.02])(
   },
 );
 
+describe('a kick with no click has its onset within 2 ms of its start', () => {
+  const KICK_FRAME = 24000;
+
+  function createKickAndNoise(noiseFrame: number, noiseDecayFrames: number) {
+    const random = createRandomSource(1);
+    let previousNoise = 0;
+    return new Float32Array(48000).map((_, frame) => {
+      const kickFrames = Math.max(0, frame - KICK_FRAME);
+      const kick = 0.5 * Math.sin((2 * Math.PI * 80 * kickFrames) / 48000) * Math.exp(-kickFrames / 4000);
+      const noise = random() - 0.5;
+      const treble = noise - previousNoise;
+      previousNoise = noise;
+      const noiseGain = frame < noiseFrame ? 0 : 0.3 * Math.exp((noiseFrame - frame) / noiseDecayFrames);
+      return kick + noiseGain * treble;
+    });
+  }
+
+  test.each([
+    ['under a ringing cymbal', 0, 48000],
+    ['10 ms before a hi-hat', KICK_FRAME + 480, 1500],
+  ])('%s', async (_, noiseFrame, noiseDecayFrames) => {
+    const frames = await findOnsetFrames(createKickAndNoise(noiseFrame, noiseDecayFrames));
+    expect(Math.min(...frames.map((frame) => Math.abs(frame - KICK_FRAME)))).toBeLessThanOrEqual(96);
+  });
+});
+
 test('silence has no onset', async () => {
   expect(await findOnsetFrames(new Float32Array(48000))).toEqual([]);
 });

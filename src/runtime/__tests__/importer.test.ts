@@ -68,6 +68,16 @@ test('the encoder padding that a decoder reports is trimmed', async () => {
   });
 });
 
+test('a WAV file in an encoding that the engine lacks goes to the decoder', async () => {
+  const FORMAT_TAG_OFFSET = 20;
+  const MP3_FORMAT_TAG = 0x55;
+  const runtime = await createTestRuntime();
+  const bytes = createSineWav();
+  bytes[FORMAT_TAG_OFFSET] = MP3_FORMAT_TAG;
+  runtime.ports.audioDecoder.queueResult(createSineWav(440, 3000));
+  expect(await importTestFile(runtime, 'Loop.wav', bytes)).toMatchObject({ frameCount: 3000 });
+});
+
 async function importMp3(content: string) {
   const runtime = await createTestRuntime();
   runtime.ports.audioDecoder.queueResult(createSineWav());
