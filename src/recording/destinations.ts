@@ -80,8 +80,11 @@ export function sendTakeToTrack(
     requireEntity(findKitOfPad(project, padId), 'kit'),
   );
   const trackId = addTrack(project, slot, padId);
-  const startTick = Math.round(take.startTick) % getPatternTicks(getPattern(project, slot));
-  if (startTick % TICKS_PER_STEP === 0)
+  // A pad cannot start before its audio does, so a negative offset delays the trigger.
+  const delayTicks = convertSecondsToTicks(Math.max(0, -take.offsetMs) / 1000, project.tempo);
+  const startTick = Math.round(take.startTick + delayTicks) % getPatternTicks(getPattern(project, slot));
+  // Swing would move every second step, and moves no note.
+  if (startTick % (2 * TICKS_PER_STEP) === 0)
     updateStep(project, slot, trackId, startTick / TICKS_PER_STEP, { on: true });
   else
     getTrack(project, slot, trackId).notes.push({

@@ -11,10 +11,12 @@ import {
 } from '../../../test/support/signals';
 import { connectInput, runAudio } from '../../../test/support/simulatedInput';
 import { findById } from '../../core/arrays';
+import { TICKS_PER_STEP } from '../../core/ticks';
 import { clearPad } from '../../project/edits/pads';
 import { getPad } from '../../project/lookups';
 import type { Sample } from '../../project/schema';
 import { getTakeSample, setTakeOffset, switchClipTake } from '../../recording/takeEdits';
+import { listTrackEvents } from '../../sequencer/trackEvents';
 
 const PITCH = { key: 'A', scale: 'naturalMinor', strength: 1, retuneMs: 0 } as const;
 const LATE_TONE = joinSamples(new Float32Array(24000), createSine(430, 1.5));
@@ -90,6 +92,18 @@ describe('a take', () => {
     });
   });
 
+  test.each([
+    ['on a step that swing delays', { startTick: TICKS_PER_STEP, offsetMs: 0 }, TICKS_PER_STEP],
+    ['with a negative offset', { startTick: 0, offsetMs: -250 }, 2 * TICKS_PER_STEP],
+  ])('sent to a track keeps its timing %s', async (_, timing, expectedTick) => {
+    const runtime = await createTestStudio();
+    const take = await recordTake(runtime);
+    runtime.session.applyEdit((project) => void Object.assign(project.takes[0]!, timing));
+    await runtime.recorder.sendTake(take.id, { kind: 'track' });
+    const track = runtime.session.getProject().patterns[0]!.tracks.at(-1)!;
+    expect(listTrackEvents(track, 16, 0.5)).toMatchObject([{ tick: expectedTick }]);
+  });
+
   test('sent to the Library is a corrected copy, and the take stays dry', async () => {
     const runtime = await createTestStudio();
     const take = await recordTake(runtime);
@@ -113,6 +127,22 @@ describe('a take', () => {
       project,
       project,
     ]);
+  });
+
+  test('is still auditioned after its offset is corrected', async () => {
+    const runtime = await createTestStudio();
+    const take = await recordTake(runtime);
+    runtime.recorder.auditionTake(take.id, { kind: 'channel' });
+    runtime.session.applyEdit((project) => setTakeOffset(project, take.id, take.offsetMs + 30));
+    expect(measurePeak(await runAudio(runtime, 2))).toBeGreaterThan(0.2);
+  });
+
+  test('ends its audition when it is deleted', async () => {
+    const runtime = await createTestStudio();
+    const take = await recordTake(runtime);
+    runtime.recorder.auditionTake(take.id, { kind: 'channel' });
+    await runtime.recentlyDeleted.deleteTake(take.id);
+    expect(runtime.playback.store.getState().phase).toBe('stopped');
   });
 
   test('whose offset is corrected moves the audio of its clip', async () => {

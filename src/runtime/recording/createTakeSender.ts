@@ -1,4 +1,5 @@
 // Sends a take to a pad, the Library, a track or a channel, and lets it be heard in place first.
+import { findById } from '../../core/arrays';
 import { createId } from '../../core/ids';
 import { addLibrarySample } from '../../library/edits';
 import { getChannel } from '../../project/edits/channels';
@@ -100,25 +101,41 @@ export function createTakeSender(
     return result.value.text;
   }
 
+  function previewTake(takeId: string, destination: TakeDestination): void {
+    const channelId = destination.kind === 'channel' ? destination.channelId : undefined;
+    session.previewEdit((draft) => {
+      const { recordingSessionId } = getTake(draft, takeId);
+      draft.clips = draft.clips.filter((clip) => clip.recordingSessionId !== recordingSessionId);
+      sendTakeToChannel(draft, takeId, channelId, createOptionalEffect(destination));
+    });
+  }
+
+  /** Every edit ends the preview, also one of the take's own timing. */
+  function restorePreview(takeId: string, destination: TakeDestination): void {
+    const project = session.getProject();
+    if (session.audibleProject.getState().project !== project) return;
+    if (findById(project.takes, takeId)) previewTake(takeId, destination);
+    else playback.stop();
+  }
+
   return {
     sendTake,
     endAudition: (takeId) => (takeId === auditionedTakeId ? playback.stop() : undefined),
     auditionTake(takeId, destination) {
       playback.stop();
-      const channelId = destination.kind === 'channel' ? destination.channelId : undefined;
-      session.previewEdit((draft) => {
-        const { recordingSessionId } = getTake(draft, takeId);
-        draft.clips = draft.clips.filter((clip) => clip.recordingSessionId !== recordingSessionId);
-        sendTakeToChannel(draft, takeId, channelId, createOptionalEffect(destination));
-      });
+      previewTake(takeId, destination);
       const { mode, startTick } = playback.store.getState();
       playback.setMode('song');
       playback.seek(getTake(session.getProject(), takeId).startTick);
       playback.play();
       auditionedTakeId = takeId;
+      const unsubscribeFromEdits = session.audibleProject.subscribe(() =>
+        restorePreview(takeId, destination),
+      );
       const unsubscribe = playback.store.subscribe(({ phase }) => {
         if (phase !== 'stopped') return;
         unsubscribe();
+        unsubscribeFromEdits();
         auditionedTakeId = undefined;
         session.clearPreview();
         playback.setMode(mode);
