@@ -31,6 +31,7 @@ async function copyToTemporaryDirectory({ uri, name, size }: ExternalFile): Prom
   if (copy.status === 'success') await moveFile(decodeFileUri(copy.localUri), resolvePath(path));
   // On Android the library refuses an empty file, whose message should say that it is empty.
   else if (size === 0) await phoneFileSystem.writeBytes(path, new Uint8Array());
+  else console.warn(`keepLocalCopy failed: ${copy.copyError}`);
   return { path, name: name ?? 'Untitled' };
 }
 

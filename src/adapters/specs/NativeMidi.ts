@@ -17,7 +17,7 @@ export interface Spec extends TurboModule {
   readonly onDeviceRemoved: CodegenTypes.EventEmitter<string>;
   readonly onPacket: CodegenTypes.EventEmitter<NativePacket>;
   readonly onPeripheralFound: CodegenTypes.EventEmitter<NativePeripheral>;
-  /** Android only: a search that had started ended with an error. */
+  /** Android only: the scan failed to start after startBluetoothSearch had resolved. */
   readonly onSearchFailed: CodegenTypes.EventEmitter<void>;
 }
 
