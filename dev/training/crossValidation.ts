@@ -2,8 +2,9 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import type { NetworkWeights } from '../../src/transcription/network';
+import { getTestDataPath } from '../testData';
 
-const AUDIO_DIRECTORY = path.join(__dirname, '../../../shared/audio');
+const AUDIO_DIRECTORY = getTestDataPath('audio');
 const FOLD_COUNT = 5;
 const ONSET_TOLERANCE_SECONDS = 0.05;
 

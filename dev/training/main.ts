@@ -1,4 +1,4 @@
-// npm run train [-- melody|beatbox]: rewrites src/transcription/models/ from the recordings in ../shared/audio.
+// npm run train [-- melody|beatbox]: rewrites src/transcription/models/ from the recordings in the test data's audio/.
 import { withWorkspace } from '../cli/workspace';
 import { trainBeatbox } from './trainBeatbox';
 import { trainMelody } from './trainMelody';

@@ -15,3 +15,9 @@ export function wrapNumber(value: number, period: number): number {
   'worklet';
   return ((value % period) + period) % period;
 }
+
+/** Returns the highest absolute value, or 0 when `values` is empty. */
+export function getHighestPeak(values: ArrayLike<number>): number {
+  'worklet';
+  return Array.from(values).reduce((highest, value) => Math.max(highest, Math.abs(value)), 0);
+}

@@ -34,3 +34,5 @@ export const SCALES: Readonly<Record<ScaleId, Readonly<{ label: string; interval
   minorPentatonic: { label: 'Minor pentatonic', intervals: [0, 3, 5, 7, 10] },
   chromatic: { label: 'Chromatic', intervals: [0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11] },
 };
+
+export const SCALE_CHOICES = SCALE_IDS.map((value) => ({ value, label: SCALES[value].label }));

@@ -3,6 +3,7 @@ import type { AudioEngine } from '../audio/AudioEngine';
 import type { AudioFileInfo, EngineJobs } from '../audio/engineJobs';
 import { UserError } from '../core/errors';
 import { createId } from '../core/ids';
+import { getHighestPeak } from '../core/numbers';
 import type { Sample } from '../project/schema';
 import type { StorageContext } from '../storage/documentStore';
 import { assertFreeSpace } from '../storage/freeSpace';
@@ -34,7 +35,7 @@ async function measureNormalizingGain(
   range: FrameRange,
 ): Promise<EditOptions> {
   const { values } = await audioEngine.runJob('readPeaks', { path, ...range, binCount: 1 });
-  const peak = Math.max(...Array.from(values, Math.abs));
+  const peak = getHighestPeak(values);
   if (peak < SILENT_PEAK) throw new UserError('The selection is silent, so there is nothing to normalize.');
   return { startGain: NORMALIZED_PEAK / peak, endGain: NORMALIZED_PEAK / peak };
 }

@@ -4,6 +4,7 @@ import { MAXIMUM_FADER_DB, SILENCE_DB } from '../core/decibels';
 import { defineLinear, defineQuadratic } from '../core/parameterBuilders';
 import type { ParameterDefinition } from '../core/parameters';
 import { getSoundParameters } from '../instruments/soundParameters';
+import { PITCH_RANGE_SEMITONES, TRIM_RANGE_DB } from '../project/limits';
 import { findPad, isReturnStrip, listEffects } from '../project/lookups';
 import type { Effect, MixerStrip, ParameterAddress, Project } from '../project/schema';
 import { EFFECT_DEFINITIONS } from './effects/effectDefinitions';
@@ -24,9 +25,9 @@ export const STRIP_PARAMETERS = {
 
 /** The ids are fields of PadSlot. */
 export const PAD_PARAMETERS = {
-  gainDb: defineLinear('gainDb', 'Gain', 'dB', [-24, 24], 0),
+  gainDb: defineLinear('gainDb', 'Gain', 'dB', TRIM_RANGE_DB, 0),
   pan: PAN,
-  pitch: defineLinear('pitch', 'Pitch', 'semitones', [-24, 24], 0),
+  pitch: defineLinear('pitch', 'Pitch', 'semitones', PITCH_RANGE_SEMITONES, 0),
   attackMs: defineQuadratic('attackMs', 'Attack', 'ms', [0, 2000], 0),
   releaseMs: defineQuadratic('releaseMs', 'Release', 'ms', [0, 5000], 10),
 } as const;

@@ -10,8 +10,8 @@ export type TabRoutes = {
   Projects: undefined;
   Beat: { view?: BeatViewName } | undefined;
   Keys: undefined;
-  /** `automated` opens that parameter's lane, after adding one if it has none. */
-  Arrange: { automated?: ParameterAddress } | undefined;
+  /** `laneAddress` opens that parameter's lane, after adding one if it has none. */
+  Arrange: { laneAddress?: ParameterAddress } | undefined;
   Mix: undefined;
 };
 

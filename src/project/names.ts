@@ -2,6 +2,7 @@
 import { UserError } from '../core/errors';
 import { removeLoneSurrogates } from '../core/text';
 import { MAXIMUM_NAME_LENGTH } from './limits';
+import type { PadRole } from './schema';
 
 function collapseWhitespace(text: string): string {
   return text.replace(/[\s\u0000-\u001f\u007f]+/g, ' ').trim();
@@ -33,3 +34,14 @@ export function createUniqueName(name: string, usedNames: readonly string[]): st
   for (let number = 2; usedNames.includes(candidate); number += 1) candidate = fitName(name, ` ${number}`);
   return candidate;
 }
+
+export const ROLE_NAMES: Readonly<Record<PadRole, string>> = {
+  kick: 'Kick',
+  snare: 'Snare',
+  clap: 'Clap',
+  closedHat: 'Closed hat',
+  openHat: 'Open hat',
+  tom: 'Tom',
+  percussion: 'Percussion',
+  other: 'Other',
+};

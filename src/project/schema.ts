@@ -12,10 +12,14 @@ import {
   MAXIMUM_STRIP_COUNT,
   MAXIMUM_SWING,
   MAXIMUM_TEMPO_BPM,
+  MAXIMUM_VELOCITY,
   MINIMUM_PATTERN_STEPS,
   MINIMUM_TEMPO_BPM,
   PAD_COUNT,
   PATTERN_COUNT,
+  PITCH_RANGE_SEMITONES,
+  SOURCE_TEMPO_RANGE_BPM,
+  TRIM_RANGE_DB,
 } from './limits';
 
 export const PROJECT_FORMAT_VERSION = 1;
@@ -72,11 +76,12 @@ const timestamp = z.iso.datetime({ offset: true });
 const fraction = z.number().min(0).max(1);
 const pan = z.number().min(-1).max(1);
 const levelDb = z.number().min(SILENCE_DB).max(MAXIMUM_FADER_DB);
-const trimDb = z.number().min(-24).max(24);
-const semitones = z.number().min(-24).max(24);
+const trimDb = z.number().min(TRIM_RANGE_DB[0]).max(TRIM_RANGE_DB[1]);
+const semitones = z.number().min(PITCH_RANGE_SEMITONES[0]).max(PITCH_RANGE_SEMITONES[1]);
+const sourceTempoBpm = z.number().min(SOURCE_TEMPO_RANGE_BPM[0]).max(SOURCE_TEMPO_RANGE_BPM[1]);
 const tempo = z.number().min(MINIMUM_TEMPO_BPM).max(MAXIMUM_TEMPO_BPM);
 const swing = z.number().min(0).max(MAXIMUM_SWING);
-const velocity = z.int().min(1).max(127);
+const velocity = z.int().min(1).max(MAXIMUM_VELOCITY);
 const tick = z.int().min(0);
 const milliseconds = z.number().min(0);
 const params = z.record(z.string(), z.number());
@@ -99,7 +104,7 @@ export const stepSchema = z.object({
   on: z.boolean(),
   velocity,
   /** Semitones from the pad's own pitch, or from middle C on an instrument. */
-  pitch: z.int().min(-24).max(24),
+  pitch: semitones.int(),
   /** Fraction of a step. */
   nudge: z.number().min(-0.5).max(0.5),
   repeat: z.int().min(1).max(8),
@@ -153,7 +158,7 @@ export const sampleSchema = z.object({
   favorite: z.boolean(),
   /** The format that it was imported from, such as "FLAC". */
   sourceFormat: z.string().max(16).optional(),
-  sourceTempoBpm: z.number().min(20).max(600).optional(),
+  sourceTempoBpm: sourceTempoBpm.optional(),
 });
 
 const padSlotSchema = z.object({
@@ -173,7 +178,7 @@ const padSlotSchema = z.object({
   pitch: semitones,
   /** Stretches from sourceTempoBpm to the project's tempo; `pitch` then leaves the length alone. */
   warp: z.boolean(),
-  sourceTempoBpm: z.number().min(20).max(600).optional(),
+  sourceTempoBpm: sourceTempoBpm.optional(),
   role: z.enum(PAD_ROLES),
   pan,
   playMode: z.enum(PLAY_MODES),
@@ -253,7 +258,7 @@ const clipSchema = z.object({
   pitchSemis: semitones,
   gainDb: trimDb,
   /** Set while the clip follows the tempo: it is then stretched by sourceTempoBpm / tempo as well. */
-  sourceTempoBpm: z.number().min(20).max(600).optional(),
+  sourceTempoBpm: sourceTempoBpm.optional(),
   /** The recording whose takes this clip can switch between. */
   recordingSessionId: id.optional(),
 });

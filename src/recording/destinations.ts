@@ -5,7 +5,6 @@ import { createId } from '../core/ids';
 import { convertSecondsToTicks, getTicksPerBar, TICKS_PER_STEP } from '../core/ticks';
 import { DEFAULT_VELOCITY } from '../project/defaults';
 import { addClip, getChannel } from '../project/edits/channels';
-import { addKit, createEmptyKitTemplate } from '../project/edits/kits';
 import { findUnusedChokeGroup } from '../project/edits/pads';
 import { assignPadSample } from '../project/edits/samples';
 import { addNamedChannel } from '../project/edits/songPlacement';
@@ -14,16 +13,13 @@ import { addTrack } from '../project/edits/tracks';
 import { MAXIMUM_EFFECTS_PER_CHAIN } from '../project/limits';
 import {
   findKitOfPad,
-  getKit,
   getPad,
   getPattern,
   getPatternTicks,
   getTrack,
-  listPads,
-  listTracks,
   requireEntity,
 } from '../project/lookups';
-import type { Effect, PadSlot, Project, Sample } from '../project/schema';
+import type { Effect, Project, Sample } from '../project/schema';
 import { ROOT_PITCH } from '../sequencer/trackEvents';
 import { getTake, getTakeSample, setClipOffset } from './takeEdits';
 
@@ -37,17 +33,6 @@ export function putPitchEffect(effects: Effect[], effect: Effect | undefined): v
     throw new UserError(
       `A chain holds at most ${MAXIMUM_EFFECTS_PER_CHAIN} effects. Remove one to make room for pitch correction.`,
     );
-}
-
-/** The first empty pad that no track plays, of `kitId` if it has one. When there is none, adds a kit. */
-export function reserveEmptyPad(project: Project, kitId: string | undefined): string {
-  const playedIds = new Set(listTracks(project).map((track) => track.sourceId));
-  const isFree = (pad: PadSlot): boolean => pad.sampleId === undefined && !playedIds.has(pad.id);
-  const pad =
-    findById(project.kits, kitId)?.pads.find(isFree) ??
-    listPads(project).find(isFree) ??
-    getKit(project, addKit(project, { ...createEmptyKitTemplate(), name: 'Recordings' })).pads[0];
-  return requireEntity(pad, 'pad').id;
 }
 
 /** `startMs` is where the pad starts in the sample. */

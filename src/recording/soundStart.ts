@@ -1,5 +1,6 @@
 // Where the sound in a recording begins.
 import type { AudioEngine } from '../audio/AudioEngine';
+import { getHighestPeak } from '../core/numbers';
 import type { Sample } from '../project/schema';
 
 const BIN_MS = 1;
@@ -18,7 +19,7 @@ export async function findSoundStartMs(audioEngine: AudioEngine, sample: Sample)
     endFrame: sample.frameCount,
     binCount,
   });
-  const threshold = THRESHOLD_RATIO * values.reduce((peak, value) => Math.max(peak, Math.abs(value)), 0);
+  const threshold = THRESHOLD_RATIO * getHighestPeak(values);
   const bin = Math.floor(values.findIndex((value) => Math.abs(value) > threshold) / 2);
   return Math.max(0, (bin * sample.durationMs) / binCount - LEAD_MS);
 }

@@ -16,8 +16,8 @@ export function ArrangeScreen({
     <ProjectGate title="Arrange" purpose="arrange a song">
       <ArrangeView
         key={projectId}
-        automated={route.params?.automated}
-        onAutomatedShown={() => navigation.setParams({ automated: undefined })}
+        laneAddress={route.params?.laneAddress}
+        onLaneShown={() => navigation.setParams({ laneAddress: undefined })}
       />
     </ProjectGate>
   );

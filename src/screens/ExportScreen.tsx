@@ -11,7 +11,7 @@ import { ExportOptionRows } from '../features/export/ExportOptionRows';
 import { ExportProgress } from '../features/export/ExportProgress';
 import { ExportSummary } from '../features/export/ExportSummary';
 import { useExport, type ExportState } from '../features/export/useExport';
-import { formatDuration } from '../features/projects/projectText';
+import { formatMinutes } from '../features/projects/projectText';
 import { OpenProjectThumbnail } from '../features/studio/OpenProjectThumbnail';
 import { ProjectGate } from '../features/studio/ProjectGate';
 import { useOpenProject } from '../features/studio/useOpenProject';
@@ -23,7 +23,7 @@ function describeExport({ job, check }: ExportState): string {
   if (!plan) return 'Checking';
   const files = job?.state === 'done' ? job.files : plan.files;
   const size = formatByteCount(sumBy(files, (file) => file.sizeBytes));
-  return `${formatDuration(plan.durationSeconds)} · ${formatCount(files.length, 'file')} · ${size}`;
+  return `${formatMinutes(plan.durationSeconds)} · ${formatCount(files.length, 'file')} · ${size}`;
 }
 
 function ExportForm({ jobId }: Readonly<{ jobId: string | undefined }>): ReactElement {

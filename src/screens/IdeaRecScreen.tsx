@@ -8,10 +8,12 @@ import { INSTRUMENT_TEXT_SCALE, TextScaleContext } from '../features/controls/Te
 import { useLayout } from '../features/controls/useLayout';
 import { EventTools } from '../features/idea/EventTools';
 import { IdeaFooter } from '../features/idea/IdeaFooter';
+import { IdeaHeader } from '../features/idea/IdeaHeader';
+import { IdeaMessage } from '../features/idea/IdeaMessage';
 import { IdeaPanel } from '../features/idea/IdeaPanel';
-import { IdeaHeader, IdeaMessage, ListeningPanel } from '../features/idea/IdeaStatus';
+import { IdeaSourceRows } from '../features/idea/IdeaSourceRows';
+import { ListeningPanel } from '../features/idea/ListeningPanel';
 import { ResultRows, SoundRows } from '../features/idea/ResultRows';
-import { SourceRows } from '../features/idea/SourceRows';
 import { useIdeaAudition } from '../features/idea/useIdeaAudition';
 import { useIdeaDraft, useIdeaRecorder } from '../features/idea/useIdeaDraft';
 import { MicrophoneDenied } from '../features/recording/MicrophoneDenied';
@@ -95,7 +97,7 @@ function IdeaRecContent({ navigation }: StackScreenProps<'IdeaRec'>): ReactEleme
             {result && <ResultRows draft={draft} result={result} />}
             {!result && mode === 'melody' && <SoundRows draft={draft} />}
             {result && <PropertyBreak />}
-            <SourceRows draft={draft} />
+            <IdeaSourceRows draft={draft} />
           </PropertyList>
           <IdeaFooter draft={draft} />
         </View>

@@ -1,6 +1,7 @@
 // One channel's clips as the spans that the engine plays: continuations merged, overlaps crossfaded.
 import { convertTicksToSeconds, getTicksPerBar } from '../core/ticks';
 import type { Clip, Project, Sample } from '../project/schema';
+import { getSampleMs } from './clipTiming';
 
 /** Clips closer than this touch. It is far below one frame at any tempo. */
 const TICK_TOLERANCE = 1e-3;
@@ -85,7 +86,7 @@ export function layOutPatternClips(
 
 function createAudioSpan(clip: Clip, sample: Sample, grid: SongGrid): AudioSpan {
   const ratio = getClipStretchRatio(clip, grid.tempo);
-  const sourceMs = (sample.frameCount / sample.sampleRate) * 1000;
+  const sourceMs = getSampleMs(sample);
   const convertToSeconds = (milliseconds: number): number => (milliseconds * ratio) / 1000;
   return {
     ...createSpan(clip, grid),

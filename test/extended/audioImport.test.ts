@@ -1,12 +1,13 @@
-// Imports real files of every supported kind. Needs ffmpeg and ../shared/audio/import.
+// Imports real files of every supported kind. Needs ffmpeg and the test data's audio/import/.
 import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { withWorkspace } from '../../dev/cli/workspace';
+import { getTestDataPath } from '../../dev/testData';
 import { decodeEngineWav } from '../support/signals';
 
-const SOURCE_DIRECTORY = '../shared/audio/import';
+const SOURCE_DIRECTORY = getTestDataPath('audio/import');
 /** Decoders of these codecs disagree on padding. */
 const PADDED_CODECS = /^(mp3|aac|adpcm)/;
 const PADDING_TOLERANCE_FRAMES = 2300;

@@ -1,14 +1,15 @@
-// Needs ../shared/audio, ffmpeg and aubiopitch.
+// Needs the test data's audio/, ffmpeg and aubiopitch.
 import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { correctPitchCommand } from '../../dev/cli/commands/correctPitch';
 import { withWorkspace } from '../../dev/cli/workspace';
+import { getTestDataPath } from '../../dev/testData';
 import { SCALES } from '../../src/core/scales';
 import { decodeEngineWav, measureLargestDifference } from '../support/signals';
 
-const MELODY_DIRECTORY = path.join(__dirname, '../../../shared/audio/melody');
+const MELODY_DIRECTORY = getTestDataPath('audio/melody');
 const HOP_FRAMES = 128;
 
 type Clip = { file: string; notes: { onsetSeconds: number; offsetSeconds: number; midiPitch: number }[] };

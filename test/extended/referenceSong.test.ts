@@ -1,5 +1,5 @@
 // The benchmark's level check cannot detect a missing effect, so these show that every one is at work.
-// Needs ../shared/bench.
+// Needs the test data's bench/.
 import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -7,13 +7,14 @@ import path from 'node:path';
 import { createReferenceProject } from '../../dev/bench/referenceSong';
 import { createNodeAudioEngine } from '../../dev/engine/createNodeAudioEngine';
 import { createDiskFileStore } from '../../dev/storage/createDiskFileStore';
+import { getTestDataPath } from '../../dev/testData';
 import { buildRenderGraph } from '../../src/audio/graph/buildRenderGraph';
 import { SILENCE_DB } from '../../src/core/decibels';
 import { applyRecipe } from '../../src/core/drafts';
 import { MASTER_STRIP_ID, type Project } from '../../src/project/schema';
 import { decodeEngineWav, measureLargestDifference } from '../support/signals';
 
-const BENCH_DIRECTORY = path.join(__dirname, '../../../shared/bench');
+const BENCH_DIRECTORY = getTestDataPath('bench');
 const directory = fs.mkdtempSync(path.join(tmpdir(), 'tactus-song-'));
 const { audioEngine } = createNodeAudioEngine(createDiskFileStore(directory));
 let project: Project;

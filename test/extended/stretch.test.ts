@@ -1,16 +1,16 @@
-// Needs ../shared/bench and ../shared/audio, and ffmpeg.
+// Needs the test data's bench/ and audio/, and ffmpeg.
 import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { stretchAudioCommand } from '../../dev/cli/commands/stretchAudio';
 import { withWorkspace } from '../../dev/cli/workspace';
+import { getTestDataPath } from '../../dev/testData';
 
-const SHARED_DIRECTORY = path.join(__dirname, '../../../shared');
 const directory = fs.mkdtempSync(path.join(tmpdir(), 'tactus-stretch-'));
 
 const runScript = (script: string, ...args: unknown[]) =>
-  execFileSync('node', [path.join(SHARED_DIRECTORY, script), ...args.map(String)], { encoding: 'utf8' });
+  execFileSync('node', [getTestDataPath(script), ...args.map(String)], { encoding: 'utf8' });
 
 beforeAll(() => runScript('bench/generate-test-signals.mjs', directory));
 afterAll(() => fs.rmSync(directory, { recursive: true }));
@@ -61,13 +61,7 @@ describe.each([
 
 test('onsets in drum recordings score an F-measure of at least 0.97', () => {
   const command = `npx tsx ${path.join(__dirname, '../../dev/cli/main.ts')} detect-onsets {}`;
-  const headline = runScript(
-    'audio/score.mjs',
-    'onsets',
-    path.join(SHARED_DIRECTORY, 'audio'),
-    '--run',
-    command,
-  )
+  const headline = runScript('audio/score.mjs', 'onsets', getTestDataPath('audio'), '--run', command)
     .trim()
     .split('\n')
     .at(-1)!;

@@ -1,9 +1,10 @@
-// Needs ../shared/audio and ffmpeg. The networks were trained on these recordings, so these tests guard the path from
+// Needs the test data's audio/ and ffmpeg. The networks were trained on these recordings, so these tests guard the path from
 // a file to its events; `npm run train` gives the scores for unseen performers.
 import { execFileSync } from 'node:child_process';
 import path from 'node:path';
+import { getTestDataPath } from '../../dev/testData';
 
-const AUDIO_DIRECTORY = path.join(__dirname, '../../../shared/audio');
+const AUDIO_DIRECTORY = getTestDataPath('audio');
 const TIMEOUT_MS = 600_000;
 
 function scoreCommand(setName: string, commandName: string) {

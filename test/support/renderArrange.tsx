@@ -19,10 +19,10 @@ export const getPoint = (bar, channelIndex = 0) => ({
 });
 export const getRulerPoint = (bar) => ({ ...getPoint(bar), y: ROWS_TOP - 10 });
 
-export async function renderArrange(runtime, automated?) {
+export async function renderArrange(runtime, laneAddress?) {
   const view = await renderWithRuntime(
     runtime,
-    <ArrangeView automated={automated} onAutomatedShown={() => undefined} />,
+    <ArrangeView laneAddress={laneAddress} onLaneShown={() => undefined} />,
   );
   fireEvent(screen.getByLabelText('Timeline'), 'layout', { nativeEvent: { layout: LAYOUT } });
   await advanceTime();

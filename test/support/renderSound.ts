@@ -131,7 +131,7 @@ export function renderEffect(
   options: EffectOptions = {},
 ) {
   const { seconds = input.length / SAMPLE_RATE, sidechain, jump, tempoBpm = TEMPO_BPM } = options;
-  const parameters = resolveValues(EFFECT_DEFINITIONS[type]!.parameters, params);
+  const parameters = resolveValues(EFFECT_DEFINITIONS[type].parameters, params);
   const effect = {
     id: 'target',
     documentId: 'target',

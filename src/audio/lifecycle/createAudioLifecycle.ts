@@ -14,7 +14,7 @@ import type { Ports } from '../../platform/Ports';
 import type { AudioEngine } from '../AudioEngine';
 import { createStreamController } from './createStreamController';
 import {
-  createLifecycleState,
+  createAudioLifecycleState,
   getBackgroundWork,
   getRequiredStreams,
   isOutputNeeded,
@@ -42,7 +42,7 @@ export function createAudioLifecycle(
   device: AudioDevice,
   { appWindow, audioEngine, haptics }: Pick<Ports, 'appWindow' | 'audioEngine' | 'haptics'>,
 ): LifecyclePorts {
-  const state = createLifecycleState();
+  const state = createAudioLifecycleState();
   const inputEvents = createEmitter<AudioInputEvent>();
   const outputEvents = createEmitter<AudioOutputEvent>();
   const streams = createStreamController(device, {

@@ -7,7 +7,7 @@ import { addSampleToSong } from '../../project/edits/songPlacement';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { LaneSheet } from '../automation/LaneSheet';
 import { PointSheet } from '../automation/PointSheet';
-import { RenameSheet } from '../controls/TextEntrySheet';
+import { RenameSheet } from '../controls/RenameSheet';
 import { SamplePickerSheet } from '../library/SamplePickerSheet';
 import { ParameterPickerSheet } from '../mixer/ParameterPickerSheet';
 import { useOpenProject } from '../studio/useOpenProject';

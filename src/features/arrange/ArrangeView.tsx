@@ -13,7 +13,7 @@ import type { MenuAction } from '../controls/ActionList';
 import { EmptyState } from '../controls/EmptyState';
 import { useLayout } from '../controls/useLayout';
 import { useZoomMenu } from '../controls/useZoomMenu';
-import { formatDuration } from '../projects/projectText';
+import { formatMinutes } from '../projects/projectText';
 import { StudioScreen } from '../studio/StudioScreen';
 import { useOpenProject } from '../studio/useOpenProject';
 import { ArrangeSheets } from './ArrangeSheets';
@@ -27,16 +27,16 @@ function describeSong(project: Project): string {
   const songTicks = getSongTicks(project);
   if (songTicks === 0) return 'No clips yet';
   const barCount = Math.ceil(songTicks / getTicksPerBar(project.timeSig));
-  return `${formatCount(barCount, 'bar')} · ${formatDuration(convertTicksToSeconds(songTicks, project.tempo))}`;
+  return `${formatCount(barCount, 'bar')} · ${formatMinutes(convertTicksToSeconds(songTicks, project.tempo))}`;
 }
 
 type ArrangeViewProps = Readonly<{
-  /** A parameter whose lane is to be shown. `onAutomatedShown` follows. */
-  automated: ParameterAddress | undefined;
-  onAutomatedShown: () => void;
+  /** A parameter whose lane is to be shown. `onLaneShown` follows. */
+  laneAddress: ParameterAddress | undefined;
+  onLaneShown: () => void;
 }>;
 
-export function ArrangeView({ automated, onAutomatedShown }: ArrangeViewProps): ReactElement {
+export function ArrangeView({ laneAddress, onLaneShown }: ArrangeViewProps): ReactElement {
   const { playback, importer } = useRuntime();
   const navigation = useAppNavigation();
   const { isLandscape, isCompactHeight } = useLayout();
@@ -60,11 +60,11 @@ export function ArrangeView({ automated, onAutomatedShown }: ArrangeViewProps): 
     }, [playback, hasClips]),
   );
 
-  const showAutomated = useEffectEvent((address: ParameterAddress) => {
+  const showLane = useEffectEvent((address: ParameterAddress) => {
     editor.showLane(address);
-    onAutomatedShown();
+    onLaneShown();
   });
-  useEffect(() => automated && showAutomated(automated), [automated]);
+  useEffect(() => laneAddress && showLane(laneAddress), [laneAddress]);
 
   function openRecord(): void {
     const startTick = editor.getInsertionTick();

@@ -8,6 +8,7 @@ import {
 } from '../../core/parameterBuilders';
 import type { ParameterDefinition } from '../../core/parameters';
 import { setClipStretch, setClipValue, type ClipValueField } from '../../project/edits/audioClips';
+import { PITCH_RANGE_SEMITONES, TRIM_RANGE_DB } from '../../project/limits';
 import type { Clip } from '../../project/schema';
 import { getTakeSample, listClipTakes, switchClipTake } from '../../recording/takeEdits';
 import { useRuntime } from '../../runtime/RuntimeContext';
@@ -18,9 +19,9 @@ import { Slider } from '../controls/Slider';
 import { useEditHandlers } from '../studio/useEditHandlers';
 import { useOpenProject } from '../studio/useOpenProject';
 
-const GAIN = defineLinear('gainDb', 'Gain', 'dB', [-24, 24], 0);
+const GAIN = defineLinear('gainDb', 'Gain', 'dB', TRIM_RANGE_DB, 0);
 const STRETCH = { ...defineExponential('stretch', 'Stretch', 'percent', [0.25, 4], 1), step: 0.01 };
-const PITCH = defineInteger('pitchSemis', 'Pitch', 'semitones', [-24, 24], 0);
+const PITCH = defineInteger('pitchSemis', 'Pitch', 'semitones', PITCH_RANGE_SEMITONES, 0);
 
 export function AudioClipRows({ clip }: Readonly<{ clip: Clip }>): ReactElement {
   const { session } = useRuntime();

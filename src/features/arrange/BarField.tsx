@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { defineLinear } from '../../core/parameterBuilders';
 import type { ParameterDefinition } from '../../core/parameters';
 import { getStepsPerBar, getTicksPerBar } from '../../core/ticks';
-import type { Notation } from '../controls/TextEntrySheet';
+import type { Notation } from '../controls/NumberEntrySheet';
 import { ValueField } from '../controls/ValueField';
 import { formatPosition } from '../studio/TransportPosition';
 import { useOpenProject } from '../studio/useOpenProject';

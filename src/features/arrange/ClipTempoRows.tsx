@@ -1,7 +1,6 @@
 // The inspector's rows that fit an audio clip and the song's grid to each other.
 import { useState, type ReactElement } from 'react';
 import { UserError } from '../../core/errors';
-import { defineLinear } from '../../core/parameterBuilders';
 import { getTicksPerBar } from '../../core/ticks';
 import { detectOnsets, selectOnsets, type Onset } from '../../library/onsets';
 import { estimateTempo } from '../../library/tempoEstimation';
@@ -15,14 +14,10 @@ import { formatNumber } from '../controls/parameterText';
 import { PropertyBreak, PropertyRow } from '../controls/PropertyList';
 import { Switch } from '../controls/Switch';
 import { ValueField } from '../controls/ValueField';
-import { usePlayback } from '../studio/Playhead';
 import { useOpenProject } from '../studio/useOpenProject';
+import { usePlayback } from '../studio/usePlayback';
 import { useUndoToast } from '../studio/useUndoToast';
-
-const SOURCE_TEMPO = {
-  ...defineLinear('sourceTempoBpm', 'Tempo of the audio', 'BPM', [20, 600], 120),
-  step: 0.01,
-};
+import { SOURCE_TEMPO } from '../tempo/sourceTempo';
 
 type TaskName = 'follow' | 'tempo' | 'firstHit';
 

@@ -21,8 +21,9 @@ import type { Point } from '../controls/pinch';
 import { SkiaPanel } from '../controls/SkiaPanel';
 import { useLayout } from '../controls/useLayout';
 import { useMeasuredSize, type Size } from '../controls/useMeasuredSize';
-import { usePlayback, usePlayhead } from '../studio/Playhead';
+import { usePlayhead } from '../studio/Playhead';
 import { useOpenProject } from '../studio/useOpenProject';
+import { usePlayback } from '../studio/usePlayback';
 import { getSourceLevel } from './clipDrawing';
 import type { AudioContent, ShownClip } from './timelineRows';
 

@@ -13,8 +13,9 @@ import { SkiaPanel, useSkiaFont } from '../controls/SkiaPanel';
 import { useLayout } from '../controls/useLayout';
 import { useMeasuredSize } from '../controls/useMeasuredSize';
 import type { ZoomHandle } from '../controls/useZoomMenu';
-import { usePlayback, usePlayhead } from '../studio/Playhead';
+import { usePlayhead } from '../studio/Playhead';
 import { useDerivedProjectData, useOpenProject } from '../studio/useOpenProject';
+import { usePlayback } from '../studio/usePlayback';
 import type { ClipSketches } from './clipSketches';
 import { RowHeaders } from './RowHeaders';
 import { getTimelineAccessibilityProps } from './timelineAccessibility';
@@ -37,7 +38,7 @@ const OVERVIEW_AREA_HEIGHT = 41;
 type TimelineProps = Readonly<{ editor: ArrangeEditor; sketches: ClipSketches; ref: Ref<ZoomHandle> }>;
 
 export function Timeline({ editor, sketches, ref }: TimelineProps): ReactElement {
-  const { selectedIds, selectedPoint, isSnapOn, revealed, dragCount } = editor;
+  const { selectedIds, selectedPoint, isSnapOn, scrollTarget, dragCount } = editor;
   const colors = useColors();
   const labelFont = useSkiaFont('monoMedium', 10);
   const paint = useMemo(() => Skia.Paint(), []);
@@ -74,18 +75,18 @@ export function Timeline({ editor, sketches, ref }: TimelineProps): ReactElement
     if (!isTouched.get()) drag.set(undefined);
   }, [editor.rows, dragCount, rows, drag, isTouched]);
 
-  const scrollToRevealed = useEffectEvent(() => {
-    const row = findById(editor.rows, revealed?.rowId);
+  const scrollToTarget = useEffectEvent(() => {
+    const row = findById(editor.rows, scrollTarget?.rowId);
     if (!row || frame.width === 0) return;
     const { top, height } = row;
-    const bar = revealed?.bar;
+    const bar = scrollTarget?.bar;
     scheduleOnUI(() => {
       const lowestScrollY = top + height - (frame.height - frame.rowsTop);
       setViewport({ ...viewport.get(), scrollY: clampNumber(viewport.get().scrollY, lowestScrollY, top) });
       if (bar !== undefined) revealBar(bar);
     });
   });
-  useEffect(() => scrollToRevealed(), [revealed, size]);
+  useEffect(() => scrollToTarget(), [scrollTarget, size]);
 
   const zoomBy = (scale: number): void =>
     scheduleOnUI(() =>

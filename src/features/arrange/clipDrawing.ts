@@ -21,7 +21,7 @@ const HATCH_SPACING = 8;
 const HANDLE_HEIGHT = 20;
 
 /** The visible part of a clip's body. */
-type ClipBox = Readonly<{ left: number; right: number; top: number; ink: string }>;
+type ClipBox = Readonly<{ left: number; right: number; top: number; color: string }>;
 
 function drawNotes(
   context: DrawingContext,
@@ -55,8 +55,8 @@ function drawNotes(
         );
     }
   }
-  strokeLines(context, box.ink, hits, passWidth < 40 ? 1 : 1.5);
-  strokeLines(context, box.ink, heldNotes, 2);
+  strokeLines(context, box.color, hits, passWidth < 40 ? 1 : 1.5);
+  strokeLines(context, box.color, heldNotes, 2);
 }
 
 /** The highest level in `spanMs` of the source from `sourceMs` on, in playing order. */
@@ -102,7 +102,7 @@ function drawWaveform(
     const halfHeight = 0.4 + (Math.min(1, level * content.gain * fadeIn * fadeOut) * BODY_HEIGHT) / 2;
     columns.push({ x, y: middleY - halfHeight }, { x, y: middleY + halfHeight });
   }
-  strokeLines(context, box.ink, columns, 1);
+  strokeLines(context, box.color, columns, 1);
 }
 
 function drawMissingHatch(context: DrawingContext, { left, right, top }: ClipBox): void {
@@ -143,12 +143,12 @@ export function drawClip(
   if (isPattern && !isSelected) fillRect(context, colors.border, left, top, right - left, TITLE_HEIGHT);
   if (right - left < NARROWEST_DETAIL) return;
 
-  const titleInk = isSelected ? colors.background : colors.text;
+  const titleColor = isSelected ? colors.background : colors.text;
   const box = {
     left,
     right,
     top: top + TITLE_HEIGHT + BODY_PADDING,
-    ink: isMuted ? colors.textDisabled : titleInk,
+    color: isMuted ? colors.textDisabled : titleColor,
   };
   const levels = sketches.levels[clip.refId];
   clipCanvas(context, left, top, right, top + CLIP_HEIGHT);
@@ -158,7 +158,7 @@ export function drawClip(
   const name = levels === 'missing' ? `MISSING: ${clip.name}` : clip.name;
   fillText(
     context,
-    titleInk,
+    titleColor,
     fitTitle(name, endX - left, isPattern),
     left + TITLE_PADDING,
     top + TITLE_HEIGHT / 2 + 0.5,

@@ -3,6 +3,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { memoizeByKey } from '../../core/memoize';
 import { clampNumber } from '../../core/numbers';
 import type { PeakReader } from '../../library/peaks';
+import { MAXIMUM_VELOCITY } from '../../project/limits';
 import { getPatternTicks } from '../../project/lookups';
 import type { Pattern, Sample } from '../../project/schema';
 import { useRuntime } from '../../runtime/RuntimeContext';
@@ -50,7 +51,7 @@ export const sketchPattern = memoizeByKey((pattern: Pattern): readonly SketchNot
         start: startTick / patternTicks,
         length: 0,
         y,
-        strength: (Math.min(rowHeight, 0.4) * velocity) / 127,
+        strength: (Math.min(rowHeight, 0.4) * velocity) / MAXIMUM_VELOCITY,
       }));
     }),
   ];

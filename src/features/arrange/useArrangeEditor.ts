@@ -45,7 +45,7 @@ export type ArrangeEditor = Readonly<{
   isSnapOn: boolean;
   sheet: ArrangeSheet | undefined;
   /** What the timeline last had to scroll to; a new object for each request. */
-  revealed: Readonly<{ rowId: string; bar?: number }> | undefined;
+  scrollTarget: Readonly<{ rowId: string; bar?: number }> | undefined;
   /** Changes after every drag, also one that was refused or changed nothing. */
   dragCount: number;
   setSheet(sheet: ArrangeSheet | undefined): void;
@@ -106,7 +106,7 @@ export function useArrangeEditor(): ArrangeEditor {
   const [isSelectingSeveral, setIsSelectingSeveral] = useState(false);
   const [isSnapOn, setIsSnapOn] = useState(true);
   const [sheet, setSheet] = useState<ArrangeSheet>();
-  const [revealed, setRevealed] = useState<ArrangeEditor['revealed']>();
+  const [scrollTarget, setScrollTarget] = useState<ArrangeEditor['scrollTarget']>();
   const [dragCount, countDrag] = useReducer((count: number) => count + 1, 0);
   const lastPointTapMs = useRef(0);
 
@@ -128,7 +128,7 @@ export function useArrangeEditor(): ArrangeEditor {
 
   function revealClip(clipId: string | undefined): void {
     const clip = findById(session.getProject().clips, clipId);
-    if (clip) setRevealed({ rowId: clip.channelId, bar: clip.startBar });
+    if (clip) setScrollTarget({ rowId: clip.channelId, bar: clip.startBar });
   }
 
   function createClips(recipe: EditRecipe<readonly string[]>): void {
@@ -153,7 +153,7 @@ export function useArrangeEditor(): ArrangeEditor {
     isSelectingSeveral,
     isSnapOn,
     sheet,
-    revealed,
+    scrollTarget,
     dragCount,
     setSheet,
     setIsSelectingSeveral,
@@ -200,7 +200,7 @@ export function useArrangeEditor(): ArrangeEditor {
         : undefined;
       if (!lane) return;
       setExpandedIds((ids) => [...new Set([...ids, getLaneOwnerId(session.getProject(), lane)])]);
-      setRevealed({ rowId: lane.id });
+      setScrollTarget({ rowId: lane.id });
     },
   };
 }

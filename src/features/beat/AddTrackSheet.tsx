@@ -5,9 +5,9 @@ import { getPadName, getPattern } from '../../project/lookups';
 import type { Project } from '../../project/schema';
 import { useRuntime, useSelection } from '../../runtime/RuntimeContext';
 import { ChoiceSheet } from '../controls/ChoiceSheet';
+import { useAudition } from '../studio/useAudition';
 import { useDerivedProjectData } from '../studio/useOpenProject';
-import { useAudition } from './useAudition';
-import { usePatternSlot } from './useBeatData';
+import { usePatternSlot } from '../studio/useSelectedPattern';
 
 type SourceChoice = Readonly<{ value: string; label: string; note: string }>;
 

@@ -7,8 +7,8 @@ import { LAUNCH_QUANTIZE_MODES } from '../../project/schema';
 import { ValueField } from '../controls/ValueField';
 import { useEditHandlers } from '../studio/useEditHandlers';
 import { useOpenProject } from '../studio/useOpenProject';
+import { usePatternSlot, useSelectedPattern } from '../studio/useSelectedPattern';
 import { formatStepCount, LAUNCH, PATTERN_LENGTH, SWING } from './beatParameters';
-import { usePatternSlot, useSelectedPattern } from './useBeatData';
 
 const LISTED_SWINGS = [0, 0.1, 0.2, 0.33, 0.5, 0.66, 0.75];
 

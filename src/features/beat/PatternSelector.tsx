@@ -20,8 +20,9 @@ import { Icon } from '../controls/Icon';
 import { Text } from '../controls/Text';
 import { Touchable } from '../controls/Touchable';
 import { useLayout } from '../controls/useLayout';
-import { usePlayback, usePlayhead } from '../studio/Playhead';
+import { usePlayhead } from '../studio/Playhead';
 import { useDerivedProjectData } from '../studio/useOpenProject';
+import { usePlayback } from '../studio/usePlayback';
 
 const SLOTS = Array.from({ length: PATTERN_COUNT }, (_, index) => index + 1);
 const SLOT_SIZE = TOUCH_TARGET;

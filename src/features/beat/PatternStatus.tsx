@@ -4,9 +4,9 @@ import { AccessibilityInfo } from 'react-native';
 import { findById } from '../../core/arrays';
 import { isPatternEmpty } from '../../project/lookups';
 import { Text } from '../controls/Text';
-import { usePlayback } from '../studio/Playhead';
 import { useOpenProject } from '../studio/useOpenProject';
-import { useSelectedPattern } from './useBeatData';
+import { usePlayback } from '../studio/usePlayback';
+import { useSelectedPattern } from '../studio/useSelectedPattern';
 
 export function PatternStatus(): ReactElement {
   const queuedPatternId = usePlayback((state) => state.queuedPatternId);

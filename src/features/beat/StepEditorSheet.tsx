@@ -15,12 +15,12 @@ import { Slider } from '../controls/Slider';
 import { Switch } from '../controls/Switch';
 import { useMeasuredSize } from '../controls/useMeasuredSize';
 import { useOpenProject } from '../studio/useOpenProject';
+import { usePlayingStep, useSelectedPattern, useTrack } from '../studio/useSelectedPattern';
 import { getColumnX, layOutColumns, type Bar } from './barLayout';
 import { formatStepCount, NUDGE, PITCH, PROBABILITY, STEP_LENGTH, SWING, VELOCITY } from './beatParameters';
 import { RepeatPicker } from './RepeatPicker';
 import { StepFace } from './StepFace';
 import { TrackStrip } from './TrackStrip';
-import { usePlayingStep, useSelectedPattern, useTrack } from './useBeatData';
 import { useStepEdits } from './useStepEdits';
 
 const STRIP_HEIGHT = 32;

@@ -12,10 +12,10 @@ import type { ReadableValue } from '../controls/ReadableValue';
 import { SharedText } from '../controls/SharedText';
 import { useLayout } from '../controls/useLayout';
 import { useMeasuredSize } from '../controls/useMeasuredSize';
+import { usePlayingStep, useTrack } from '../studio/useSelectedPattern';
 import { getColumnX, getPortraitColumnCount, layOutColumns, type Bar } from './barLayout';
 import { VELOCITY } from './beatParameters';
 import { describeStep, getStepFillHeight, StepFace } from './StepFace';
-import { usePlayingStep, useTrack } from './useBeatData';
 import { useStepEdits } from './useStepEdits';
 import { useStepGestures, type GridLayout } from './useStepGestures';
 

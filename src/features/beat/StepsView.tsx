@@ -14,6 +14,7 @@ import { AddInstrumentSheet } from '../keys/AddInstrumentSheet';
 import { StudioScreen } from '../studio/StudioScreen';
 import { useNoteRecording } from '../studio/useNoteRecording';
 import { useOpenProject } from '../studio/useOpenProject';
+import { usePatternSlot, useSelectedPattern, useTrack } from '../studio/useSelectedPattern';
 import { useSelectStripOnFocus } from '../studio/useSelectStripOnFocus';
 import { AddTrackSheet } from './AddTrackSheet';
 import { getBar } from './barLayout';
@@ -28,7 +29,6 @@ import { StepGrid } from './StepGrid';
 import { TrackBar } from './TrackBar';
 import { TrackListSheet } from './TrackListSheet';
 import { TrackOverview } from './TrackOverview';
-import { usePatternSlot, useSelectedPattern, useTrack } from './useBeatData';
 
 type OpenSheet = Readonly<
   | { kind: 'step'; index: number }

@@ -11,9 +11,9 @@ import { Text } from '../controls/Text';
 import { ToolButton, ToolRow } from '../controls/ToolButton';
 import { Touchable } from '../controls/Touchable';
 import { useLayout } from '../controls/useLayout';
+import { useAudition } from '../studio/useAudition';
+import { usePatternSlot, useTrack } from '../studio/useSelectedPattern';
 import { SourceWaveform } from './SourceWaveform';
-import { useAudition } from './useAudition';
-import { usePatternSlot, useTrack } from './useBeatData';
 
 type TrackBarProps = Readonly<{ trackId: string; onShowTracks: () => void; onAddTrack: () => void }>;
 

@@ -13,11 +13,11 @@ import { IconButton } from '../controls/IconButton';
 import { PropertyBreak, PropertyRow } from '../controls/PropertyList';
 import { ToolButton, ToolRow } from '../controls/ToolButton';
 import { useLayout } from '../controls/useLayout';
+import { useAudition } from '../studio/useAudition';
 import { useOpenProject } from '../studio/useOpenProject';
+import { useSelectedPattern } from '../studio/useSelectedPattern';
 import { useUndoToast } from '../studio/useUndoToast';
 import { SourceWaveform } from './SourceWaveform';
-import { useAudition } from './useAudition';
-import { useSelectedPattern } from './useBeatData';
 
 type TrackProps = Readonly<{ slot: number; track: Track }>;
 

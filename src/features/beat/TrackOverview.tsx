@@ -17,13 +17,18 @@ import type { ReadableValue } from '../controls/ReadableValue';
 import { DENSE_TEXT_SCALE, Text } from '../controls/Text';
 import { Touchable } from '../controls/Touchable';
 import { useMeasuredSize } from '../controls/useMeasuredSize';
+import { useAudition } from '../studio/useAudition';
 import { useOpenProject } from '../studio/useOpenProject';
+import {
+  usePlayingStep,
+  useSelectedPattern,
+  useSelectedPatternPlayhead,
+  useTrack,
+} from '../studio/useSelectedPattern';
 import { layOutColumns, type Bar, type Columns } from './barLayout';
 import { BarRuler } from './BarRuler';
 import { getPositionX } from './overviewPaths';
 import { TrackStrip } from './TrackStrip';
-import { useAudition } from './useAudition';
-import { usePlayingStep, useSelectedPattern, useSelectedPatternPlayhead, useTrack } from './useBeatData';
 import { useStepEdits } from './useStepEdits';
 
 const NAME_WIDTH = 58;

@@ -1,7 +1,13 @@
 // The parameters of a step and of a pattern, as their controls show them.
 import { defineChoice, type ParameterDefinition } from '../../core/parameters';
 import { DEFAULT_VELOCITY } from '../../project/defaults';
-import { MAXIMUM_PATTERN_STEPS, MAXIMUM_SWING, MINIMUM_PATTERN_STEPS } from '../../project/limits';
+import {
+  MAXIMUM_PATTERN_STEPS,
+  MAXIMUM_SWING,
+  MAXIMUM_VELOCITY,
+  MINIMUM_PATTERN_STEPS,
+  PITCH_RANGE_SEMITONES,
+} from '../../project/limits';
 
 const WHOLE_NUMBER = { curve: 'linear', step: 1, unit: 'none' } as const;
 const WHOLE_PERCENT = { curve: 'linear', step: 0.01, unit: 'percent' } as const;
@@ -11,7 +17,7 @@ export const VELOCITY: ParameterDefinition = {
   id: 'velocity',
   label: 'Velocity',
   minimum: 1,
-  maximum: 127,
+  maximum: MAXIMUM_VELOCITY,
   defaultValue: DEFAULT_VELOCITY,
 };
 export const PITCH: ParameterDefinition = {
@@ -19,8 +25,8 @@ export const PITCH: ParameterDefinition = {
   id: 'pitch',
   label: 'Pitch',
   unit: 'semitones',
-  minimum: -24,
-  maximum: 24,
+  minimum: PITCH_RANGE_SEMITONES[0],
+  maximum: PITCH_RANGE_SEMITONES[1],
   defaultValue: 0,
 };
 export const NUDGE: ParameterDefinition = {

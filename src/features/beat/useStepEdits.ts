@@ -4,8 +4,8 @@ import { getStep, updateStep, type StepChanges } from '../../project/edits/steps
 import { getTrack } from '../../project/lookups';
 import type { Step } from '../../project/schema';
 import { useRuntime } from '../../runtime/RuntimeContext';
-import { useAudition } from './useAudition';
-import { usePatternSlot } from './useBeatData';
+import { useAudition } from '../studio/useAudition';
+import { usePatternSlot } from '../studio/useSelectedPattern';
 
 type StepEdits = Readonly<{
   readStep: (index: number) => Step;

@@ -11,12 +11,12 @@ import type { Pattern, Project, Track } from '../../project/schema';
 import { CELL_GAP, SPACING } from '../../theme/metrics';
 import { getBar, layOutColumns } from '../beat/barLayout';
 import { TrackStrip } from '../beat/TrackStrip';
-import { usePlayingStep } from '../beat/useBeatData';
 import { AxisRow } from '../controls/PropertyList';
 import { INSTRUMENT_TEXT_SCALE, Text } from '../controls/Text';
 import { ToolButton, ToolRow } from '../controls/ToolButton';
 import { useLayout } from '../controls/useLayout';
 import { useMeasuredSize } from '../controls/useMeasuredSize';
+import { usePlayingStep } from '../studio/useSelectedPattern';
 import type { BeatDna } from './useBeatDna';
 
 const ROW_HEIGHT = 18;

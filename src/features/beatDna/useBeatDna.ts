@@ -8,8 +8,8 @@ import { describeMissingRoles } from '../../project/edits/rolePads';
 import { getPattern } from '../../project/lookups';
 import type { KitTemplate } from '../../project/schema';
 import { useRuntime } from '../../runtime/RuntimeContext';
-import { usePatternSlot } from '../beat/useBeatData';
 import { useOpenProject } from '../studio/useOpenProject';
+import { usePatternSlot } from '../studio/useSelectedPattern';
 
 export const DEFAULT_DENSITY = 50;
 

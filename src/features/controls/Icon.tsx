@@ -12,12 +12,19 @@ const STROKE_WIDTH = 1.25;
 type IconProps = Readonly<{ name: IconName; size?: number; color?: ColorName }>;
 
 export const Icon = memo(function Icon({ name, size = 20, color = 'text' }: IconProps): ReactElement {
-  const ink = useColors()[color];
+  const foregroundColor = useColors()[color];
   const { stroke, fill }: Readonly<{ stroke?: string; fill?: string }> = ICONS[name];
   return (
     <Svg width={size} height={size} viewBox={`0 0 ${GRID_SIZE} ${GRID_SIZE}`} style={styles.icon} aria-hidden>
-      {stroke && <Path d={stroke} fill="none" stroke={ink} strokeWidth={(STROKE_WIDTH * GRID_SIZE) / size} />}
-      {fill && <Path d={fill} fill={ink} />}
+      {stroke && (
+        <Path
+          d={stroke}
+          fill="none"
+          stroke={foregroundColor}
+          strokeWidth={(STROKE_WIDTH * GRID_SIZE) / size}
+        />
+      )}
+      {fill && <Path d={fill} fill={foregroundColor} />}
     </Svg>
   );
 });

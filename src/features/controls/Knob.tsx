@@ -17,7 +17,7 @@ const TICK_COUNT = 21;
 /** Distances from the body's edge. */
 const ARC_OFFSET = 4;
 const TICK_OFFSET = 7.5;
-const DIAL_OFFSET = 11;
+const BODY_INSET = 11;
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
@@ -25,7 +25,7 @@ type KnobProps = ParameterControlProps &
   Readonly<{
     size?: keyof typeof BODY_DIAMETERS;
     isLabelHidden?: boolean;
-    /** Puts the label and value beside the dial, which then has no ticks. */
+    /** Puts the label and value beside the knob, which then has no ticks. */
     isInline?: boolean;
     style?: StyleProp<ViewStyle>;
   }>;
@@ -36,7 +36,7 @@ function convertPositionToDegrees(position: number): number {
   return (position - 0.5) * SWEEP_DEGREES;
 }
 
-function formatDialPoint(center: number, radius: number, position: number): string {
+function formatArcPoint(center: number, radius: number, position: number): string {
   'worklet';
   const angle = (convertPositionToDegrees(position) * Math.PI) / 180;
   return `${(center + radius * Math.sin(angle)).toFixed(2)} ${(center - radius * Math.cos(angle)).toFixed(2)}`;
@@ -44,8 +44,8 @@ function formatDialPoint(center: number, radius: number, position: number): stri
 
 function buildArcPath(center: number, radius: number, from: number, to: number): string {
   'worklet';
-  const start = formatDialPoint(center, radius, Math.min(from, to));
-  const end = formatDialPoint(center, radius, Math.max(from, to));
+  const start = formatArcPoint(center, radius, Math.min(from, to));
+  const end = formatArcPoint(center, radius, Math.max(from, to));
   const largeArcFlag = Math.abs(to - from) * SWEEP_DEGREES > 180 ? 1 : 0;
   return `M${start}A${radius} ${radius} 0 ${largeArcFlag} 1 ${end}`;
 }
@@ -54,7 +54,7 @@ function buildTickPath(center: number, radius: number): string {
   return Array.from({ length: TICK_COUNT }, (_, index) => {
     const position = index / (TICK_COUNT - 1);
     const length = index % 5 === 0 ? 3.5 : 1.75;
-    return `M${formatDialPoint(center, radius, position)}L${formatDialPoint(center, radius + length, position)}`;
+    return `M${formatArcPoint(center, radius, position)}L${formatArcPoint(center, radius + length, position)}`;
   }).join('');
 }
 
@@ -72,9 +72,9 @@ export function Knob({
     travel: DRAG_TRAVEL,
   });
   const radius = BODY_DIAMETERS[size] / 2;
-  const center = radius + DIAL_OFFSET;
+  const center = radius + BODY_INSET;
   const color = isDisabled ? 'textDisabled' : 'text';
-  const ink = colors[color];
+  const foregroundColor = colors[color];
   const bodyColor = isDisabled ? colors.surface : colors.surfaceActive;
 
   const arcProps = useAnimatedProps(() => ({
@@ -83,12 +83,12 @@ export function Knob({
   const bodyStyle = useAnimatedStyle(() => {
     const pointerPosition = isHeld.get() ? position.get() : (automatedPosition?.get() ?? position.get());
     return {
-      backgroundColor: isHeld.get() ? ink : bodyColor,
+      backgroundColor: isHeld.get() ? foregroundColor : bodyColor,
       transform: [{ rotate: `${convertPositionToDegrees(pointerPosition)}deg` }],
     };
   });
   const pointerStyle = useAnimatedStyle(() => {
-    const restingColor = automatedPosition?.get() === undefined ? ink : colors.accent;
+    const restingColor = automatedPosition?.get() === undefined ? foregroundColor : colors.accent;
     return { backgroundColor: isHeld.get() ? colors.background : restingColor };
   });
 
@@ -105,7 +105,7 @@ export function Knob({
               />
             )}
             <Path d={buildArcPath(center, radius + ARC_OFFSET, 0, 1)} fill="none" stroke={colors.border} />
-            <AnimatedPath animatedProps={arcProps} fill="none" stroke={ink} strokeWidth={2} />
+            <AnimatedPath animatedProps={arcProps} fill="none" stroke={foregroundColor} strokeWidth={2} />
           </Svg>
           <Animated.View style={[styles.body, { borderRadius: radius }, bodyStyle]}>
             <Animated.View style={[styles.pointer, pointerStyle]} />
@@ -136,7 +136,7 @@ const styles = StyleSheet.create({
   inlineDial: { marginLeft: -6, marginRight: -2 },
   words: { maxWidth: '100%', alignItems: 'center' },
   inlineWords: { flex: 1 },
-  body: { position: 'absolute', inset: DIAL_OFFSET, alignItems: 'center' },
+  body: { position: 'absolute', inset: BODY_INSET, alignItems: 'center' },
   pointer: { width: 2, height: '34%', marginTop: 2 },
   value: { width: 80, maxWidth: '100%' },
 });

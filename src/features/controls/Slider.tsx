@@ -6,9 +6,9 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { RULE_WIDTH, SPACING, TOUCH_TARGET } from '../../theme/metrics';
 import { createThemedStyles, useColors } from '../../theme/useColors';
+import { NumberEntrySheet } from './NumberEntrySheet';
 import { SharedText } from './SharedText';
 import { HEADING_TEXT_SCALE, Text, TextScaleContext, useTextScale } from './Text';
-import { NumberEntrySheet } from './TextEntrySheet';
 import { Touchable } from './Touchable';
 import { useMeasuredSize } from './useMeasuredSize';
 import { useParameterControl, type ParameterControlProps } from './useParameterControl';
@@ -50,7 +50,7 @@ export function Slider({ valuePlacement = 'right', caption, style, ...props }: S
     travel: width,
   });
   const color = isDisabled ? 'textDisabled' : 'text';
-  const ink = { backgroundColor: colors[color] };
+  const colorStyle = { backgroundColor: colors[color] };
 
   const fillStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: originPosition * width }, { scaleX: position.get() - originPosition }],
@@ -88,8 +88,8 @@ export function Slider({ valuePlacement = 'right', caption, style, ...props }: S
             <Path d={`M0 ${RAIL_Y}h${width}`} stroke={colors.border} />
             <Path d={buildTickPath(width)} stroke={colors.textDisabled} strokeWidth={0.75} />
           </Svg>
-          <Animated.View style={[styles.fill, ink, fillStyle]} />
-          <Animated.View style={[styles.thumb, ink, thumbStyle]}>
+          <Animated.View style={[styles.fill, colorStyle, fillStyle]} />
+          <Animated.View style={[styles.thumb, colorStyle, thumbStyle]}>
             <View style={styles.thumbLine} />
           </Animated.View>
           {automatedPosition && <Animated.View style={[styles.dot, dotStyle]} />}

@@ -32,7 +32,7 @@ export function Switch({
   isDisabled,
 }: SwitchProps): ReactElement {
   const colors = useColors();
-  const ink = value && !isDisabled ? colors.text : colors.textDisabled;
+  const foregroundColor = value && !isDisabled ? colors.text : colors.textDisabled;
   const slide = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, TIMINGS.release) }],
   }));
@@ -58,8 +58,16 @@ export function Switch({
           )}
         </View>
       )}
-      <View style={[styles.track, { borderColor: ink }, value && { backgroundColor: ink }]}>
-        <Animated.View style={[styles.thumb, { backgroundColor: value ? colors.background : ink }, slide]} />
+      <View
+        style={[
+          styles.track,
+          { borderColor: foregroundColor },
+          value && { backgroundColor: foregroundColor },
+        ]}
+      >
+        <Animated.View
+          style={[styles.thumb, { backgroundColor: value ? colors.background : foregroundColor }, slide]}
+        />
       </View>
     </Touchable>
   );

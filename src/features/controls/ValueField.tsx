@@ -8,10 +8,10 @@ import { RULE_WIDTH, SPACING } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/useColors';
 import { ChoiceSheet } from './ChoiceSheet';
 import { Icon } from './Icon';
+import { NumberEntrySheet, type Notation } from './NumberEntrySheet';
 import { formatParameterValue } from './parameterText';
 import { SharedText } from './SharedText';
 import { INSTRUMENT_TEXT_SCALE, Text } from './Text';
-import { NumberEntrySheet, type Notation } from './TextEntrySheet';
 import { useParameterControl, type ParameterControlProps } from './useParameterControl';
 
 const FIELD_HEIGHT = 46;

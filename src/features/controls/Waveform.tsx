@@ -2,6 +2,7 @@
 import { memo, type ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { getHighestPeak } from '../../core/numbers';
 import type { ColorName } from '../../theme/colors';
 import { useColors } from '../../theme/useColors';
 import { useMeasuredSize } from './useMeasuredSize';
@@ -31,7 +32,7 @@ export function buildWaveformPath(peaks: Peaks, width: number, height: number, g
 }
 
 function getNormalizingGain(peaks: Peaks): number {
-  const highestPeak = Array.from(peaks).reduce((highest, peak) => Math.max(highest, Math.abs(peak)), 0);
+  const highestPeak = getHighestPeak(peaks);
   return highestPeak > 0 ? 1 / highestPeak : 1;
 }
 

@@ -193,7 +193,7 @@ export function useParameterControl(
   });
 
   return {
-    // In a browser, attaching a disabled gesture lets the page scroll, which cancels the drag.
+    // Without a handler no long press competes, so a finger may rest before it drags.
     gesture: useCompetingGestures(drag, tap, ...(onLongPress ? [longPress] : [])),
     heardValue,
     position: useDerivedValue(() => convertValueToPosition(definition, shownValue.get())),

@@ -23,10 +23,7 @@ type EffectChoice = Readonly<{
 
 /** Every effect, then the presets that set up a sidechain, which are jobs of their own. */
 function listChoices(): EffectChoice[] {
-  const entries = EFFECT_TYPES.flatMap((type) => {
-    const definition = EFFECT_DEFINITIONS[type];
-    return definition ? [{ type, ...definition }] : [];
-  });
+  const entries = EFFECT_TYPES.map((type) => ({ type, ...EFFECT_DEFINITIONS[type] }));
   return [
     ...entries.map(({ type, label, presets }) => ({ type, label, figureParams: presets[2]?.params ?? {} })),
     ...entries.flatMap(({ type, label, presets }) =>

@@ -42,7 +42,7 @@ function EffectSlot({ effect, onPress, onLongPress }: EffectSlotProps): ReactEle
       style={[styles.slot, bypass && styles.outlined]}
     >
       <Text variant="button" color="textSecondary" numberOfLines={1}>
-        {`${EFFECT_DEFINITIONS[type]?.shortLabel}${bypass ? ' off' : ''}`}
+        {`${EFFECT_DEFINITIONS[type].shortLabel}${bypass ? ' off' : ''}`}
       </Text>
       <EffectFigure
         type={type}

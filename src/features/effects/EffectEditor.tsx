@@ -55,7 +55,6 @@ export function EffectEditor({
 }: Readonly<{ effect: Effect; ownerId: string }>): ReactElement {
   const { isLandscape, margin } = useLayout();
   const [selectedIndex, setSelectedIndex] = useState(0);
-  const drawing = EFFECT_DRAWINGS[effect.type];
   const equalizer =
     effect.type === 'eq'
       ? {
@@ -67,15 +66,13 @@ export function EffectEditor({
       : undefined;
   return (
     <View style={[styles.fill, isLandscape && styles.landscapeEditor]}>
-      {drawing && (
-        <EffectGraph
-          effect={effect}
-          drawing={drawing}
-          renderOverlay={
-            equalizer && ((frame, values) => <EqualizerNodes {...equalizer} frame={frame} values={values} />)
-          }
-        />
-      )}
+      <EffectGraph
+        effect={effect}
+        drawing={EFFECT_DRAWINGS[effect.type]}
+        renderOverlay={
+          equalizer && ((frame, values) => <EqualizerNodes {...equalizer} frame={frame} values={values} />)
+        }
+      />
       <ScrollView
         style={[styles.controls, isLandscape && styles.sidePanel]}
         contentContainerStyle={[styles.content, { paddingHorizontal: margin }]}

@@ -27,14 +27,14 @@ export const EffectFigure = memo(function EffectFigure({
 }: EffectFigureProps): ReactElement {
   const colors = useColors();
   const values = resolveEffectValues({ type, params });
-  const paths = EFFECT_DRAWINGS[type]?.buildPaths(values, {
+  const paths = EFFECT_DRAWINGS[type].buildPaths(values, {
     width,
     height: height - 2,
     sampleRate: SAMPLE_RATE,
   });
   return (
     <Svg width={width} height={height} viewBox={`0 -1 ${width} ${height}`} aria-hidden>
-      <Path d={paths?.curve} fill="none" stroke={colors[color]} strokeWidth={1.25} />
+      <Path d={paths.curve} fill="none" stroke={colors[color]} strokeWidth={1.25} />
     </Svg>
   );
 });

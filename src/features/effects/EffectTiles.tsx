@@ -58,7 +58,7 @@ function SidechainSheet({ effect, onClose }: EffectProps & Readonly<{ onClose: (
 export function EffectTiles({ effect, ownerId }: EffectProps & Readonly<{ ownerId: string }>): ReactElement {
   const { session } = useRuntime();
   const { type, sidechainStripId } = effect;
-  const { presets = [], hasSidechain } = EFFECT_DEFINITIONS[type] ?? {};
+  const { presets, hasSidechain } = EFFECT_DEFINITIONS[type];
   const sidechainName = useOpenProject(
     (project) => sidechainStripId && getOwnerName(project, sidechainStripId),
   );

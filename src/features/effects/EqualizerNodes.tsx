@@ -16,7 +16,7 @@ import { formatDecibels, formatNumber, formatParameterValue } from '../controls/
 import type { ReadableValue } from '../controls/ReadableValue';
 import { SharedText } from '../controls/SharedText';
 import { Text } from '../controls/Text';
-import { useParameterWriter } from '../mixer/useParameter';
+import { useParameterWriter } from '../studio/useParameter';
 import type { DrawingFrame } from './drawings/effectDrawing';
 import {
   convertGainToRatio,

@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react';
 import type { ParameterAddress } from '../../project/schema';
 import { ChoiceControl } from '../controls/ChoiceControl';
-import { useParameter } from '../mixer/useParameter';
+import { useParameter } from '../studio/useParameter';
 
 export function ParameterChoices(address: ParameterAddress): ReactElement {
   return <ChoiceControl {...useParameter(address)} />;

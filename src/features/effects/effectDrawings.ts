@@ -12,7 +12,7 @@ import {
 } from './drawings/transferDrawings';
 import { PITCH_CORRECTION_DRAWING, VOCAL_DRAWING } from './drawings/vocalDrawings';
 
-export const EFFECT_DRAWINGS: Readonly<Partial<Record<EffectType, EffectDrawing>>> = {
+export const EFFECT_DRAWINGS: Readonly<Record<EffectType, EffectDrawing>> = {
   eq: EQUALIZER_DRAWING,
   comp: COMPRESSOR_DRAWING,
   limiter: LIMITER_DRAWING,

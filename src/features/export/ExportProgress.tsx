@@ -1,5 +1,5 @@
 // A running or finished export: the percentage, the waveforms, the levels and playback of the result.
-import { useEffect, useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import { convertGainToDb } from '../../core/decibels';
@@ -11,7 +11,8 @@ import { formatDecibels } from '../controls/parameterText';
 import { PropertyRow } from '../controls/PropertyList';
 import { INSTRUMENT_TEXT_SCALE, Text } from '../controls/Text';
 import { TextButton } from '../controls/TextButton';
-import { formatDuration } from '../projects/projectText';
+import { useAudioPreview } from '../library/useAudioPreview';
+import { formatMinutes } from '../projects/projectText';
 import { useEngineStatus } from '../studio/useEngineStatus';
 import { ExportNotice } from './ExportNotice';
 import { ExportFileList } from './ExportSummary';
@@ -21,7 +22,7 @@ import { useExportWaveforms } from './useExportWaveforms';
 type ExportProgressProps = Readonly<{ job: ExportJob; onShareZip: () => void; isSending: boolean }>;
 
 function formatSeconds(seconds: number): string {
-  return seconds < 90 ? `${Math.max(1, Math.round(seconds))} s` : formatDuration(seconds);
+  return seconds < 90 ? `${Math.max(1, Math.round(seconds))} s` : formatMinutes(seconds);
 }
 
 export function getProgress(job: ExportJob): number {
@@ -48,26 +49,19 @@ function describeJob(job: ExportJob): readonly [string, string] {
 }
 
 function PlayButton({ path }: Readonly<{ path: string }>): ReactElement {
-  const { playback, ports } = useRuntime();
-  const { audioEngine } = ports;
-  const [isPlaying, setIsPlaying] = useState(false);
-  useEffect(() => {
-    if (!isPlaying) return;
+  const { playback } = useRuntime();
+  const { playing, playPreview, stopPreview } = useAudioPreview();
+
+  function playExport(): void {
     playback.stop();
-    audioEngine.playPreview({ path });
-    const unsubscribe = audioEngine.subscribe(({ type }) => {
-      if (type === 'previewEnded' || type === 'reset') setIsPlaying(false);
-    });
-    return () => {
-      unsubscribe();
-      audioEngine.stopPreview();
-    };
-  }, [audioEngine, playback, path, isPlaying]);
+    playPreview({ path });
+  }
+
   return (
     <TextButton
-      icon={isPlaying ? 'stop' : 'play'}
-      label={isPlaying ? 'Stop playing' : 'Play export'}
-      onPress={() => setIsPlaying(!isPlaying)}
+      icon={playing ? 'stop' : 'play'}
+      label={playing ? 'Stop playing' : 'Play export'}
+      onPress={playing ? stopPreview : playExport}
     />
   );
 }

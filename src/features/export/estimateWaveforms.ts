@@ -3,12 +3,12 @@ import type { ResolvedNote } from '../../audio/engineJobs';
 import { findById } from '../../core/arrays';
 import { convertSecondsToTicks, getTicksPerBar } from '../../core/ticks';
 import type { ExportPlan } from '../../export/exportPlan';
+import { MAXIMUM_VELOCITY } from '../../project/limits';
 import { findPad, findSourceStripId } from '../../project/lookups';
 import { MASTER_STRIP_ID, type Project } from '../../project/schema';
 import type { Peaks } from '../controls/Waveform';
 
 export const WAVEFORM_BIN_COUNT = 240;
-const MAXIMUM_VELOCITY = 127;
 /** Stands in for an instrument's note, which has no peaks until it is rendered. */
 const NOTE_PEAKS: Peaks = [-0.5, 0.5, -0.4, 0.4, -0.35, 0.35, -0.25, 0.25];
 

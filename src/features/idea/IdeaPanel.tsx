@@ -9,7 +9,7 @@ import {
 } from 'react-native-gesture-handler';
 import { useAnimatedReaction, useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { clampNumber, wrapNumber } from '../../core/numbers';
+import { clampNumber, getHighestPeak, wrapNumber } from '../../core/numbers';
 import { SPACING } from '../../theme/metrics';
 import { createThemedStyles, useColors } from '../../theme/useColors';
 import { Icon } from '../controls/Icon';
@@ -51,10 +51,7 @@ function useWaveformPath(
   const peaks = useSamplePeaks(sample, Math.max(2, Math.ceil(shownSeconds * PEAK_BINS_PER_SECOND)), range);
   return useMemo(() => {
     if (!peaks) return 'M0 0';
-    const highestPeak = Array.from(peaks).reduce(
-      (highest, peak) => Math.max(highest, Math.abs(peak)),
-      Number.EPSILON,
-    );
+    const highestPeak = Math.max(Number.EPSILON, getHighestPeak(peaks));
     return buildWaveformPath(
       peaks,
       shownSeconds * pointsPerSecond,

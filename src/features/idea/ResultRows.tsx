@@ -5,13 +5,13 @@ import { TICKS_BY_NOTE_RATE } from '../../core/ticks';
 import { getPerformedTempo } from '../../idea/quantizeIdea';
 import { listIdeaRoles } from '../../idea/writeIdea';
 import { describeMissingRoles } from '../../project/edits/rolePads';
-import { usePatternSlot } from '../beat/useBeatData';
 import { ChoiceSheet } from '../controls/ChoiceSheet';
 import { PropertyLink, PropertyRow } from '../controls/PropertyList';
 import { SegmentedControl } from '../controls/SegmentedControl';
 import { Switch } from '../controls/Switch';
 import { Text } from '../controls/Text';
 import { useOpenProject } from '../studio/useOpenProject';
+import { usePatternSlot } from '../studio/useSelectedPattern';
 import type { IdeaDraft, IdeaResult } from './useIdeaDraft';
 
 const PART_CHOICES = [

@@ -2,6 +2,7 @@
 import { formatPitch, isBlackKey } from '../../core/pitches';
 import { convertTicksToSeconds, getTicksPerBeat, type TimeSignature } from '../../core/ticks';
 import type { IdeaMode } from '../../idea/idea';
+import { MAXIMUM_VELOCITY } from '../../project/limits';
 import { MAXIMUM_IDEA_SECONDS } from '../../transcription/detectMelody';
 import { FRAME_SECONDS } from '../../transcription/voiceFrames';
 import type { Size } from '../controls/useMeasuredSize';
@@ -107,7 +108,7 @@ export function layOutIdea(
 
   const eventBoxes = (result?.shownEvents ?? []).map(({ id, startTick, lengthTicks, row, velocity }) => {
     const fullWidth = Math.max(MINIMUM_EVENT_WIDTH, convertTicksToPoints(lengthTicks) - 1);
-    const boxHeight = (rowHeight - 1) * (mode === 'drums' ? 0.2 + (0.8 * velocity) / 127 : 1);
+    const boxHeight = (rowHeight - 1) * (mode === 'drums' ? 0.2 + (0.8 * velocity) / MAXIMUM_VELOCITY : 1);
     return {
       id,
       x: convertTicksToPoints(startTick),

@@ -4,11 +4,12 @@ import { useDerivedValue } from 'react-native-reanimated';
 import { convertTicksToSeconds, getTicksPerBar } from '../../core/ticks';
 import { writeAudition } from '../../idea/writeIdea';
 import { useRuntime } from '../../runtime/RuntimeContext';
-import { usePatternSlot } from '../beat/useBeatData';
 import type { ReadableValue } from '../controls/ReadableValue';
-import { usePlayback, usePlayhead } from '../studio/Playhead';
+import { usePlayhead } from '../studio/Playhead';
 import { useEngineStatus } from '../studio/useEngineStatus';
 import { useOpenProject } from '../studio/useOpenProject';
+import { usePlayback } from '../studio/usePlayback';
+import { usePatternSlot } from '../studio/useSelectedPattern';
 import type { IdeaDraft } from './useIdeaDraft';
 
 /** Returns the time in the recording that is heard, or undefined while stopped. */

@@ -16,8 +16,8 @@ import { getFirstPreset, listPresets } from '../../instruments/presets/presetCat
 import type { Project, SynthEngine } from '../../project/schema';
 import type { IdeaRecorderState } from '../../runtime/idea/createIdeaRecorder';
 import { useRuntime } from '../../runtime/RuntimeContext';
-import { usePatternSlot } from '../beat/useBeatData';
 import { useOpenProject } from '../studio/useOpenProject';
+import { usePatternSlot } from '../studio/useSelectedPattern';
 
 const MELODY_ENGINES: readonly SynthEngine[] = ['modelled', 'fm', 'va', 'wavetable', 'pluck'];
 

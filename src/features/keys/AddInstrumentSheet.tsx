@@ -5,9 +5,9 @@ import { getFirstPreset } from '../../instruments/presets/presetCatalog';
 import { addInstrumentTrack } from '../../project/edits/instruments';
 import { INSTRUMENT_ENGINES, type InstrumentEngine } from '../../project/schema';
 import { useRuntime } from '../../runtime/RuntimeContext';
-import { usePatternSlot } from '../beat/useBeatData';
 import { ChoiceSheet } from '../controls/ChoiceSheet';
 import { Icon } from '../controls/Icon';
+import { usePatternSlot } from '../studio/useSelectedPattern';
 
 const ENGINE_CHOICES = INSTRUMENT_ENGINES.map((value) => ({
   value,

@@ -7,8 +7,8 @@ import { removeInstrument, renameInstrument } from '../../project/edits/instrume
 import { INSTRUMENT_ENGINES, type Instrument } from '../../project/schema';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import type { MenuAction } from '../controls/ActionList';
+import { RenameSheet } from '../controls/RenameSheet';
 import { SegmentedControl } from '../controls/SegmentedControl';
-import { RenameSheet } from '../controls/TextEntrySheet';
 import { StudioScreen } from '../studio/StudioScreen';
 import { useNoteRecording } from '../studio/useNoteRecording';
 import { useSelectStripOnFocus } from '../studio/useSelectStripOnFocus';

@@ -154,7 +154,7 @@ export function Keyboard({ sourceId, lowestPitch, octaveCount, height }: Keyboar
   );
 }
 
-// Keys have the same colours in both themes, so their ink does too.
+// Keys have the same colours in both themes, so their labels do too.
 const useStyles = createThemedStyles((colors) => ({
   key: {
     position: 'absolute',

@@ -1,22 +1,13 @@
 // A sound's main knobs: rows of four, or one scrolling row on a short screen.
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import type { ParameterAddress } from '../../project/schema';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/metrics';
-import { Knob } from '../controls/Knob';
 import { useLayout } from '../controls/useLayout';
-import { useParameter } from '../mixer/useParameter';
+import { ParameterKnob } from '../mixer/ParameterKnob';
 
 const COLUMN_COUNT = 4;
 /** Leaves part of the next knob in view, which shows that the row scrolls. */
 const SCROLLING_KNOB_WIDTH = 72;
-
-function ParameterKnob({
-  style,
-  ...address
-}: ParameterAddress & Readonly<{ style: StyleProp<ViewStyle> }>): ReactElement {
-  return <Knob {...useParameter(address)} style={style} />;
-}
 
 type KnobGridProps = Readonly<{ targetId: string; parameterIds: readonly string[] }>;
 

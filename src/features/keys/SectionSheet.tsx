@@ -6,11 +6,11 @@ import { ENGINE_DEFINITIONS, isParameterActive } from '../../instruments/engines
 import { getSynthPart, type HybridSide } from '../../instruments/synthParts';
 import type { Instrument, Sound } from '../../project/schema';
 import { createThemedStyles } from '../../theme/useColors';
-import { useAudition } from '../beat/useAudition';
 import { BottomSheet } from '../controls/BottomSheet';
 import { PropertyBreak, PropertyRow } from '../controls/PropertyList';
 import { SegmentedControl } from '../controls/SegmentedControl';
 import { ParameterRow } from '../mixer/ParameterRow';
+import { useAudition } from '../studio/useAudition';
 import { SoundThumbnail } from './SoundCanvas';
 import { drawSection } from './soundDrawings';
 

@@ -14,7 +14,7 @@ import { Slider } from '../controls/Slider';
 import { Text } from '../controls/Text';
 import { Touchable } from '../controls/Touchable';
 import type { Size } from '../controls/useMeasuredSize';
-import { useParameter } from '../mixer/useParameter';
+import { useParameter } from '../studio/useParameter';
 import { SoundCanvas } from './SoundCanvas';
 import { drawMorph, drawSection, type Drawing } from './soundDrawings';
 import { usePresets } from './usePresets';

@@ -1,13 +1,14 @@
 // Where a keyboard's keys are, and which one a touch plays.
 import { clampNumber, interpolateLinear } from '../../core/numbers';
 import { isBlackKey, SEMITONES_PER_OCTAVE } from '../../core/pitches';
+import { MAXIMUM_VELOCITY } from '../../project/limits';
 
 const WHITE_KEYS_PER_OCTAVE = 7;
 /** Of a white key's width and height. */
 const BLACK_KEY_WIDTH_RATIO = 0.7;
 const BLACK_KEY_HEIGHT_RATIO = 0.58;
 /** At the top and at the bottom of a key. */
-const VELOCITY_RANGE = [40, 127] as const;
+const VELOCITY_RANGE = [40, MAXIMUM_VELOCITY] as const;
 
 /** Positions are fractions of the keyboard's size. */
 export type KeyFrame = Readonly<{ pitch: number; left: number; width: number; height: number }>;

@@ -1,5 +1,5 @@
 // The drawings of a sound's sections and of a hybrid's morph, as SVG paths.
-import { clampNumber, interpolateLinear } from '../../core/numbers';
+import { clampNumber, getHighestPeak, interpolateLinear } from '../../core/numbers';
 import type { ParameterValues } from '../../core/parameters';
 import type { EngineSection } from '../../instruments/engines/engineDefinition';
 import type { SynthPart } from '../../instruments/synthParts';
@@ -56,7 +56,7 @@ function buildHandles(frame: Frame, points: readonly Point[]): string {
 function sampleWave({ engine, values }: SynthPart, cycleCount: number): number[] {
   const sketch = WAVE_SKETCHES[engine](values);
   const samples = listRatios(POINT_COUNT).map((ratio) => sketch(ratio * cycleCount));
-  const peak = Math.max(0.001, ...samples.map(Math.abs));
+  const peak = Math.max(0.001, getHighestPeak(samples));
   return samples.map((sample) => sample / peak);
 }
 

@@ -6,7 +6,7 @@ import { RETENTION_DAYS } from '../../runtime/storage/createRecentlyDeleted';
 import { ActionList, ActionRow } from '../controls/ActionList';
 import { BottomSheet } from '../controls/BottomSheet';
 import { useOverlay } from '../controls/Overlay';
-import { RenameSheet } from '../controls/TextEntrySheet';
+import { RenameSheet } from '../controls/RenameSheet';
 import { FolderChooserSheet } from './FolderChooserSheet';
 
 /** `folderId` is the folder that holds the item. */

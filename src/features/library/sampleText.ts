@@ -1,10 +1,10 @@
 // A sample's length and format as text.
 import type { Sample } from '../../project/schema';
-import { formatDuration } from '../projects/projectText';
+import { formatMinutes } from '../projects/projectText';
 
 /** Returns text such as "0.48 s" or "12:05". */
 export function formatSampleDuration(seconds: number): string {
-  return seconds < 60 ? `${seconds.toFixed(2)} s` : formatDuration(seconds);
+  return seconds < 60 ? `${seconds.toFixed(2)} s` : formatMinutes(seconds);
 }
 
 export function formatChannels({ channels }: Sample): string {

@@ -2,7 +2,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import type { ParameterAddress } from '../../project/schema';
 import { Knob } from '../controls/Knob';
-import { useParameter } from './useParameter';
+import { useParameter } from '../studio/useParameter';
 
 type ParameterKnobProps = ParameterAddress & Partial<ComponentProps<typeof Knob>>;
 

@@ -4,7 +4,7 @@ import type { ParameterAddress } from '../../project/schema';
 import { ChoiceControl } from '../controls/ChoiceControl';
 import { PropertyRow } from '../controls/PropertyList';
 import { Slider } from '../controls/Slider';
-import { useParameter } from './useParameter';
+import { useParameter } from '../studio/useParameter';
 
 type ParameterRowProps = ParameterAddress &
   Readonly<{

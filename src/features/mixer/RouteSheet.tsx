@@ -19,7 +19,7 @@ import { useColors } from '../../theme/useColors';
 import { ActionList, ActionRow } from '../controls/ActionList';
 import { BottomSheet } from '../controls/BottomSheet';
 import { PropertyBreak } from '../controls/PropertyList';
-import { RenameSheet } from '../controls/TextEntrySheet';
+import { RenameSheet } from '../controls/RenameSheet';
 import { useOpenProject } from '../studio/useOpenProject';
 import { useUndoToast } from '../studio/useUndoToast';
 

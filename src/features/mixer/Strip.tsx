@@ -10,11 +10,11 @@ import { CELL_GAP, RULE_WIDTH, TOUCH_TARGET } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/useColors';
 import { ToolButton } from '../controls/ToolButton';
 import { useOpenProject } from '../studio/useOpenProject';
+import { useParameter } from '../studio/useParameter';
 import { Fader } from './Fader';
 import { MasterReadout } from './MasterReadout';
 import { BOTTOM_GAP, BRACKET_HEIGHT, STRIP_WIDTH } from './mixerMetrics';
 import { StripName } from './StripName';
-import { useParameter } from './useParameter';
 
 const BRACKET_PITCH = 3;
 const SHOWN_BRACKET_COUNT = 3;

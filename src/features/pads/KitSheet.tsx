@@ -18,7 +18,7 @@ import { BottomSheet } from '../controls/BottomSheet';
 import { Icon } from '../controls/Icon';
 import { useOverlay } from '../controls/Overlay';
 import { PropertyBreak } from '../controls/PropertyList';
-import { RenameSheet } from '../controls/TextEntrySheet';
+import { RenameSheet } from '../controls/RenameSheet';
 import { useOpenProject } from '../studio/useOpenProject';
 import { useUndoToast } from '../studio/useUndoToast';
 

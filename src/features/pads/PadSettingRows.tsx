@@ -4,28 +4,19 @@ import { PAD_PARAMETERS } from '../../mixer/parameterTargets';
 import { renamePad, updatePad } from '../../project/edits/pads';
 import { PAD_COUNT } from '../../project/limits';
 import { getSourceName } from '../../project/lookups';
-import { PAD_ROLES, PLAY_MODES, type PadRole, type PadSlot } from '../../project/schema';
+import { ROLE_NAMES } from '../../project/names';
+import { PAD_ROLES, PLAY_MODES, type PadSlot } from '../../project/schema';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { ChoiceSheet } from '../controls/ChoiceSheet';
 import { PropertyBreak, PropertyLink, PropertyRow } from '../controls/PropertyList';
+import { RenameSheet } from '../controls/RenameSheet';
 import { SegmentedControl } from '../controls/SegmentedControl';
 import { Slider } from '../controls/Slider';
-import { RenameSheet } from '../controls/TextEntrySheet';
 import { ParameterRow } from '../mixer/ParameterRow';
 import { useOpenProject } from '../studio/useOpenProject';
 import { useDragAudition } from './useDragAudition';
 
 const PLAY_MODE_NAMES = { oneShot: 'One-shot', gate: 'Gate', loop: 'Loop' } as const;
-const ROLE_NAMES: Readonly<Record<PadRole, string>> = {
-  kick: 'Kick',
-  snare: 'Snare',
-  clap: 'Clap',
-  closedHat: 'Closed hat',
-  openHat: 'Open hat',
-  tom: 'Tom',
-  percussion: 'Percussion',
-  other: 'Other',
-};
 const PLAY_MODE_CHOICES = PLAY_MODES.map((value) => ({ value, label: PLAY_MODE_NAMES[value] }));
 const ROLE_CHOICES = PAD_ROLES.map((value) => ({ value, label: ROLE_NAMES[value] }));
 const CHOKE_CHOICES = Array.from({ length: PAD_COUNT + 1 }, (_, value) => ({

@@ -3,6 +3,7 @@ import { clampNumber } from '../../core/numbers';
 import { HIGHEST_PITCH } from '../../core/pitches';
 import { TICKS_BY_NOTE_RATE } from '../../core/ticks';
 import type { NoteValues } from '../../project/edits/notes';
+import { MAXIMUM_VELOCITY } from '../../project/limits';
 
 const SHORTEST_NOTE_TICKS = 15;
 
@@ -42,6 +43,6 @@ export function applyNoteChange<Changed extends NoteValues>(
     startTick: note.startTick + (change.startTick ?? 0),
     lengthTicks: Math.max(shortestTicks, note.lengthTicks + (change.lengthTicks ?? 0)),
     pitch: note.pitch + (change.pitch ?? 0),
-    velocity: clampNumber(note.velocity + (change.velocity ?? 0), 1, 127),
+    velocity: clampNumber(note.velocity + (change.velocity ?? 0), 1, MAXIMUM_VELOCITY),
   };
 }

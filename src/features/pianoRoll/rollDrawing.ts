@@ -2,6 +2,7 @@
 import type { SkFont } from '@shopify/react-native-skia';
 import { formatPitch, getPitchClassName, isBlackKey, SEMITONES_PER_OCTAVE } from '../../core/pitches';
 import { getTicksPerBar, getTicksPerBeat, type TimeSignature } from '../../core/ticks';
+import { MAXIMUM_VELOCITY } from '../../project/limits';
 import type { ChordLabel } from '../../sequencer/chordNames';
 import type { Colors } from '../../theme/colors';
 import { clipCanvas, fillRect, fillText, type DrawingContext } from '../controls/canvasDrawing';
@@ -26,7 +27,7 @@ const VELOCITY_LABEL_WIDTH = 28;
 const LOUD_VELOCITY = 88;
 const MEDIUM_VELOCITY = 68;
 
-type Pen = DrawingContext & Readonly<{ chordFont: SkFont | null }>;
+type RollDrawingContext = DrawingContext & Readonly<{ chordFont: SkFont | null }>;
 /** `view.notes` holds only the visible notes. */
 export type RollScene = RollView &
   Readonly<{ timeSig: TimeSignature; pitchClasses: readonly number[]; chords: readonly ChordLabel[] }>;
@@ -38,33 +39,33 @@ function getNoteColor(colors: Colors, { velocity, isSelected }: ShownNote): stri
 }
 
 /** The key column, and a shade on the rows outside the scale. */
-function drawRows(pen: Pen, { frame, viewport, pitchClasses }: RollScene): void {
+function drawRows(context: RollDrawingContext, { frame, viewport, pitchClasses }: RollScene): void {
   'worklet';
-  const { colors } = pen;
+  const { colors } = context;
   const { rowHeight } = viewport;
   const isChromatic = pitchClasses.length === SEMITONES_PER_OCTAVE;
-  clipCanvas(pen, 0, RULER_HEIGHT, frame.width, frame.gridBottom);
-  fillRect(pen, colors.whiteKey, 0, 0, KEY_COLUMN_WIDTH, frame.height);
+  clipCanvas(context, 0, RULER_HEIGHT, frame.width, frame.gridBottom);
+  fillRect(context, colors.whiteKey, 0, 0, KEY_COLUMN_WIDTH, frame.height);
   for (let pitch = convertYToPitch(viewport, frame.gridBottom); pitch <= viewport.topPitch; pitch += 1) {
     const y = convertPitchToY(viewport, pitch);
     const pitchClass = pitch % SEMITONES_PER_OCTAVE;
     const isShaded = isChromatic ? isBlackKey(pitch) : !pitchClasses.includes(pitchClass);
-    if (isShaded) fillRect(pen, colors.surface, KEY_COLUMN_WIDTH, y, frame.width, rowHeight);
+    if (isShaded) fillRect(context, colors.surface, KEY_COLUMN_WIDTH, y, frame.width, rowHeight);
     if (isBlackKey(pitch)) {
-      fillRect(pen, colors.heldKey, 0, y + rowHeight / 2, KEY_COLUMN_WIDTH, 0.75);
-      fillRect(pen, colors.blackKey, 0, y + 1, BLACK_KEY_WIDTH, rowHeight - 2);
+      fillRect(context, colors.heldKey, 0, y + rowHeight / 2, KEY_COLUMN_WIDTH, 0.75);
+      fillRect(context, colors.blackKey, 0, y + 1, BLACK_KEY_WIDTH, rowHeight - 2);
     } else if (pitch > 0 && !isBlackKey(pitch - 1)) {
-      fillRect(pen, colors.heldKey, 0, y + rowHeight, KEY_COLUMN_WIDTH, 0.75);
-      fillRect(pen, colors.divider, KEY_COLUMN_WIDTH, y + rowHeight, frame.width, 0.75);
+      fillRect(context, colors.heldKey, 0, y + rowHeight, KEY_COLUMN_WIDTH, 0.75);
+      fillRect(context, colors.divider, KEY_COLUMN_WIDTH, y + rowHeight, frame.width, 0.75);
     }
     if (pitchClass === 0)
-      fillText(pen, colors.blackKey, formatPitch(pitch), BLACK_KEY_WIDTH, y + rowHeight / 2);
+      fillText(context, colors.blackKey, formatPitch(pitch), BLACK_KEY_WIDTH, y + rowHeight / 2);
   }
-  pen.canvas.restore();
+  context.canvas.restore();
 }
 
 function drawLines(
-  pen: Pen,
+  context: RollDrawingContext,
   scene: RollScene,
   spacingTicks: number,
   color: string,
@@ -80,17 +81,17 @@ function drawLines(
     tick <= endTick;
     tick += spacingTicks
   ) {
-    fillRect(pen, color, convertTickToX(viewport, tick), top, width, frame.height - top);
+    fillRect(context, color, convertTickToX(viewport, tick), top, width, frame.height - top);
   }
 }
 
-function drawRuler(pen: Pen, { frame, viewport, timeSig, chords }: RollScene): void {
+function drawRuler(context: RollDrawingContext, { frame, viewport, timeSig, chords }: RollScene): void {
   'worklet';
   const ticksPerBar = getTicksPerBar(timeSig);
   for (let barIndex = 0; barIndex * ticksPerBar < frame.patternTicks; barIndex += 1) {
     fillText(
-      pen,
-      pen.colors.textSecondary,
+      context,
+      context.colors.textSecondary,
       String(barIndex + 1),
       convertTickToX(viewport, barIndex * ticksPerBar) + 5,
       RULER_HEIGHT / 2,
@@ -100,96 +101,116 @@ function drawRuler(pen: Pen, { frame, viewport, timeSig, chords }: RollScene): v
   for (const { tick, name } of chords) {
     const x = convertTickToX(viewport, tick) + (tick % ticksPerBar === 0 ? 17 : 3);
     if (x < freeX) continue;
-    fillText(pen, pen.colors.text, name, x, RULER_HEIGHT / 2 + 1, pen.chordFont);
+    fillText(context, context.colors.text, name, x, RULER_HEIGHT / 2 + 1, context.chordFont);
     freeX = x + name.length * CHORD_CHARACTER_WIDTH;
   }
 }
 
 /** A selected note has an outline and a resize handle. */
-function drawNote(pen: Pen, { viewport }: RollView, note: ShownNote, color: string, inkColor: string): void {
+function drawNote(
+  context: RollDrawingContext,
+  { viewport }: RollView,
+  note: ShownNote,
+  color: string,
+  labelColor: string,
+): void {
   'worklet';
   const x = convertTickToX(viewport, note.startTick) + 1;
   const y = convertPitchToY(viewport, note.pitch) + 1;
   const width = Math.max(2, note.lengthTicks * viewport.pointsPerTick - 2);
   const height = viewport.rowHeight - 2;
   if (note.isSelected) {
-    fillRect(pen, color, x - 2, y - 2, width + 4, height + 4);
-    fillRect(pen, pen.colors.background, x - 0.75, y - 0.75, width + 1.5, height + 1.5);
-    fillRect(pen, color, x + 1, y + 1, width - 2, height - 2);
-    if (width > NARROWEST_LABELLED_NOTE / 2) fillRect(pen, inkColor, x + width - 5, y + 4, 1, height - 8);
-  } else fillRect(pen, color, x, y, width, height);
+    fillRect(context, color, x - 2, y - 2, width + 4, height + 4);
+    fillRect(context, context.colors.background, x - 0.75, y - 0.75, width + 1.5, height + 1.5);
+    fillRect(context, color, x + 1, y + 1, width - 2, height - 2);
+    if (width > NARROWEST_LABELLED_NOTE / 2)
+      fillRect(context, labelColor, x + width - 5, y + 4, 1, height - 8);
+  } else fillRect(context, color, x, y, width, height);
   if (width >= NARROWEST_LABELLED_NOTE && viewport.rowHeight >= SMALLEST_LABELLED_ROW) {
-    fillText(pen, inkColor, getPitchClassName(note.pitch), x + 3, y + height / 2);
+    fillText(context, labelColor, getPitchClassName(note.pitch), x + 3, y + height / 2);
   }
 }
 
-function drawStem(pen: Pen, { frame, viewport }: RollView, note: ShownNote, color: string): void {
+function drawStem(
+  context: RollDrawingContext,
+  { frame, viewport }: RollView,
+  note: ShownNote,
+  color: string,
+): void {
   'worklet';
   const x = convertTickToX(viewport, note.startTick) + 1;
   const y = convertVelocityToY(frame, note.velocity);
   if (x < KEY_COLUMN_WIDTH) return;
-  fillRect(pen, color, x - 0.75, y, 1.5, frame.height - y);
-  pen.canvas.drawCircle(x, y, note.isSelected ? 4.5 : 3, pen.paint);
+  fillRect(context, color, x - 0.75, y, 1.5, frame.height - y);
+  context.canvas.drawCircle(x, y, note.isSelected ? 4.5 : 3, context.paint);
 }
 
-function drawVelocityLane(pen: Pen, scene: RollScene): void {
+function drawVelocityLane(context: RollDrawingContext, scene: RollScene): void {
   'worklet';
-  const { colors } = pen;
+  const { colors } = context;
   const { frame, viewport, notes } = scene;
-  fillRect(pen, colors.background, 0, frame.gridBottom, frame.width, 5);
-  fillRect(pen, colors.border, 0, frame.gridBottom + 2, frame.width, 1);
-  fillRect(pen, colors.border, KEY_COLUMN_WIDTH, frame.height - 1, frame.width, 1);
-  fillText(pen, colors.textSecondary, '127', 13, convertVelocityToY(frame, 127) + 2);
-  fillText(pen, colors.textSecondary, 'VEL', 13, convertVelocityToY(frame, 64) + 2);
-  for (const note of notes) drawStem(pen, scene, note, note.isSelected ? colors.text : colors.textDisabled);
+  fillRect(context, colors.background, 0, frame.gridBottom, frame.width, 5);
+  fillRect(context, colors.border, 0, frame.gridBottom + 2, frame.width, 1);
+  fillRect(context, colors.border, KEY_COLUMN_WIDTH, frame.height - 1, frame.width, 1);
+  fillText(
+    context,
+    colors.textSecondary,
+    `${MAXIMUM_VELOCITY}`,
+    13,
+    convertVelocityToY(frame, MAXIMUM_VELOCITY) + 2,
+  );
+  fillText(context, colors.textSecondary, 'VEL', 13, convertVelocityToY(frame, 64) + 2);
+  for (const note of notes)
+    drawStem(context, scene, note, note.isSelected ? colors.text : colors.textDisabled);
   const selected = notes.find((note) => note.isSelected);
   if (!selected) return;
   const stemX = Math.max(KEY_COLUMN_WIDTH, convertTickToX(viewport, selected.startTick));
   const x = stemX + VELOCITY_LABEL_WIDTH > frame.width ? stemX - VELOCITY_LABEL_WIDTH : stemX + 9;
-  fillText(pen, colors.text, String(selected.velocity), x, convertVelocityToY(frame, selected.velocity));
+  fillText(context, colors.text, String(selected.velocity), x, convertVelocityToY(frame, selected.velocity));
 }
 
-export function drawRoll(pen: Pen, scene: RollScene): void {
+export function drawRoll(context: RollDrawingContext, scene: RollScene): void {
   'worklet';
-  const { colors } = pen;
+  const { colors } = context;
   const { frame, timeSig } = scene;
-  drawRows(pen, scene);
-  clipCanvas(pen, KEY_COLUMN_WIDTH, 0, frame.width, frame.height);
-  drawLines(pen, scene, scene.snapTicks, colors.divider, RULER_HEIGHT, 0.5);
-  drawLines(pen, scene, getTicksPerBeat(timeSig), colors.surfaceActive, RULER_HEIGHT, 0.75);
-  drawLines(pen, scene, getTicksPerBar(timeSig), colors.border, 0, 1);
-  drawRuler(pen, scene);
-  clipCanvas(pen, KEY_COLUMN_WIDTH, RULER_HEIGHT, frame.width, frame.gridBottom);
-  for (const note of scene.notes) drawNote(pen, scene, note, getNoteColor(colors, note), colors.background);
-  pen.canvas.restore();
-  pen.canvas.restore();
-  drawVelocityLane(pen, scene);
+  drawRows(context, scene);
+  clipCanvas(context, KEY_COLUMN_WIDTH, 0, frame.width, frame.height);
+  drawLines(context, scene, scene.snapTicks, colors.divider, RULER_HEIGHT, 0.5);
+  drawLines(context, scene, getTicksPerBeat(timeSig), colors.surfaceActive, RULER_HEIGHT, 0.75);
+  drawLines(context, scene, getTicksPerBar(timeSig), colors.border, 0, 1);
+  drawRuler(context, scene);
+  clipCanvas(context, KEY_COLUMN_WIDTH, RULER_HEIGHT, frame.width, frame.gridBottom);
+  for (const note of scene.notes)
+    drawNote(context, scene, note, getNoteColor(colors, note), colors.background);
+  context.canvas.restore();
+  context.canvas.restore();
+  drawVelocityLane(context, scene);
 }
 
 /** What changes every frame during playback: sounding keys and notes, and the playhead. */
 export function drawPlayback(
-  pen: Pen,
+  context: RollDrawingContext,
   view: RollView,
   soundingPitches: readonly number[],
   playheadTick: number | undefined,
 ): void {
   'worklet';
-  const { accent, onAccent } = pen.colors;
+  const { accent, onAccent } = context.colors;
   const { frame, viewport } = view;
-  clipCanvas(pen, 0, RULER_HEIGHT, KEY_COLUMN_WIDTH, frame.gridBottom);
+  clipCanvas(context, 0, RULER_HEIGHT, KEY_COLUMN_WIDTH, frame.gridBottom);
   for (const pitch of soundingPitches) {
     const y = convertPitchToY(viewport, pitch);
-    fillRect(pen, accent, 0, y, KEY_COLUMN_WIDTH, viewport.rowHeight);
-    fillText(pen, onAccent, formatPitch(pitch), 16, y + viewport.rowHeight / 2);
+    fillRect(context, accent, 0, y, KEY_COLUMN_WIDTH, viewport.rowHeight);
+    fillText(context, onAccent, formatPitch(pitch), 16, y + viewport.rowHeight / 2);
   }
-  pen.canvas.restore();
+  context.canvas.restore();
   if (playheadTick === undefined) return;
-  clipCanvas(pen, KEY_COLUMN_WIDTH, RULER_HEIGHT, frame.width, frame.gridBottom);
+  clipCanvas(context, KEY_COLUMN_WIDTH, RULER_HEIGHT, frame.width, frame.gridBottom);
   for (const note of view.notes) {
     const isSounding = playheadTick >= note.startTick && playheadTick < note.startTick + note.lengthTicks;
-    if (isSounding) drawNote(pen, view, note, accent, onAccent);
+    if (isSounding) drawNote(context, view, note, accent, onAccent);
   }
-  pen.canvas.restore();
+  context.canvas.restore();
   const x = convertTickToX(viewport, playheadTick);
-  if (x >= KEY_COLUMN_WIDTH) fillRect(pen, accent, x, RULER_HEIGHT - 5, 1.5, frame.height);
+  if (x >= KEY_COLUMN_WIDTH) fillRect(context, accent, x, RULER_HEIGHT - 5, 1.5, frame.height);
 }

@@ -2,6 +2,7 @@
 import { clampNumber } from '../../core/numbers';
 import { HIGHEST_PITCH } from '../../core/pitches';
 import type { NoteValues } from '../../project/edits/notes';
+import { MAXIMUM_VELOCITY } from '../../project/limits';
 import { getPinchScale, type FingerPair, type Point } from '../controls/pinch';
 
 export const KEY_COLUMN_WIDTH = 38;
@@ -55,7 +56,7 @@ export function convertYToPitch(viewport: Viewport, y: number): number {
 
 export function convertVelocityToY(frame: RollFrame, velocity: number): number {
   'worklet';
-  return frame.height - (velocity / 127) * (frame.height - frame.gridBottom - LANE_PADDING);
+  return frame.height - (velocity / MAXIMUM_VELOCITY) * (frame.height - frame.gridBottom - LANE_PADDING);
 }
 
 /** Keeps the zoom in range and the view on the pattern. Fully zoomed out, the pattern fills the width. */

@@ -10,7 +10,7 @@ import type { Pattern, Project, Track } from '../../project/schema';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { ROOT_PITCH } from '../../sequencer/trackEvents';
 import { listTrackNotes, type TrackNote } from '../../sequencer/trackNotes';
-import { useAudition } from '../beat/useAudition';
+import { useAudition } from '../studio/useAudition';
 import { applyNoteChange, limitMove, snapTick, type NoteChange } from './noteChanges';
 import type { ShownNote } from './rollGeometry';
 

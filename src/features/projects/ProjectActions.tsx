@@ -6,7 +6,7 @@ import { useRuntime } from '../../runtime/RuntimeContext';
 import { RETENTION_DAYS } from '../../runtime/storage/createRecentlyDeleted';
 import { MenuSheet, type MenuAction } from '../controls/ActionList';
 import { ConfirmDialog } from '../controls/ConfirmDialog';
-import { RenameSheet } from '../controls/TextEntrySheet';
+import { RenameSheet } from '../controls/RenameSheet';
 import { ProjectThumbnail } from '../studio/ProjectThumbnail';
 import { formatTimeSignature } from '../tempo/TimeSignaturePicker';
 import { formatModifiedDate } from './projectText';

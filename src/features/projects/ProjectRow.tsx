@@ -13,9 +13,10 @@ import { AxisRow } from '../controls/PropertyList';
 import { HEADING_TEXT_SCALE, Text } from '../controls/Text';
 import { Touchable } from '../controls/Touchable';
 import { useLayout } from '../controls/useLayout';
-import { useBarRatio, usePlayback, usePlayhead } from '../studio/Playhead';
+import { useBarRatio, usePlayhead } from '../studio/Playhead';
 import { ProjectThumbnail } from '../studio/ProjectThumbnail';
-import { formatDuration, formatModifiedDate } from './projectText';
+import { usePlayback } from '../studio/usePlayback';
+import { formatMinutes, formatModifiedDate } from './projectText';
 
 const ROW_HEIGHT = 102;
 const MAXIMUM_THUMBNAIL_SIZE = 80;
@@ -117,7 +118,7 @@ export function ProjectRow({ summary, isBusy, onOpen, onShowActions }: ProjectRo
                 <View style={styles.outline}>
                   <Outline activity={activity} isOpen={isOpen} />
                   <Text variant="scale" color="textSecondary">
-                    {formatDuration(durationSeconds)}
+                    {formatMinutes(durationSeconds)}
                   </Text>
                 </View>
               </>

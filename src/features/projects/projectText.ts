@@ -9,7 +9,7 @@ export function formatModifiedDate(timestamp: string, now = new Date()): string 
 }
 
 /** Returns minutes and seconds, such as "2:47". */
-export function formatDuration(seconds: number): string {
+export function formatMinutes(seconds: number): string {
   const wholeSeconds = Math.round(seconds);
   return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, '0')}`;
 }

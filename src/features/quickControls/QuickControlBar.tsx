@@ -10,9 +10,9 @@ import { Text, TextScaleContext } from '../controls/Text';
 import { TextButton } from '../controls/TextButton';
 import { ToolButton } from '../controls/ToolButton';
 import { useLayout } from '../controls/useLayout';
-import { useParameter } from '../mixer/useParameter';
 import { GestureExclusionArea } from '../studio/GestureExclusionArea';
 import { useOpenProject } from '../studio/useOpenProject';
+import { useParameter } from '../studio/useParameter';
 import { QuickControlEditor } from './QuickControlEditor';
 
 const SLOTS_PER_PAGE = 3;

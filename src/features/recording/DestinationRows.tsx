@@ -1,7 +1,7 @@
 // Where a take goes, and the pitch correction that it gets there.
 import { useState, type ReactElement } from 'react';
 import { findById } from '../../core/arrays';
-import { KEY_NAMES, SCALE_IDS, SCALES } from '../../core/scales';
+import { KEY_NAMES, SCALE_CHOICES, SCALES } from '../../core/scales';
 import { RETUNE, STRENGTH } from '../../mixer/effects/vocalEffects';
 import type { PitchSettings } from '../../recording/renderCorrectedCopy';
 import type { TakeDestination } from '../../runtime/recording/createTakeSender';
@@ -19,7 +19,6 @@ const KIND_CHOICES = [
   { value: 'channel', label: 'Channel' },
 ] as const;
 const KEY_CHOICES = KEY_NAMES.map((value) => ({ value, label: value }));
-const SCALE_CHOICES = SCALE_IDS.map((value) => ({ value, label: SCALES[value].label }));
 const NEW_CHANNEL = { value: '', label: 'New channel' };
 /** Tight, but a slide into a note still gets through. */
 const DEFAULT_RETUNE_MS = 25;

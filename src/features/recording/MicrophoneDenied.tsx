@@ -9,6 +9,7 @@ import { useColors } from '../../theme/useColors';
 import { ActionFooter } from '../controls/ActionFooter';
 import { PropertyList, PropertyRow } from '../controls/PropertyList';
 import { HEADING_TEXT_SCALE, Text } from '../controls/Text';
+import { buildTickRingPath } from '../controls/tickRing';
 import { useLayout } from '../controls/useLayout';
 
 const FIGURE_SIZE = 210;
@@ -17,12 +18,7 @@ const TICK_COUNT = 60;
 const STEPS = ['Open your phone’s settings', 'Allow the microphone', 'Come back and record'];
 
 /** In a box from -105 to 105. Every fifth tick is longer. */
-const TICK_PATH = Array.from({ length: TICK_COUNT }, (_, index) => {
-  const angle = (2 * Math.PI * index) / TICK_COUNT;
-  const getPoint = (radius: number): string =>
-    `${(radius * Math.cos(angle)).toFixed(1)} ${(radius * Math.sin(angle)).toFixed(1)}`;
-  return `M${getPoint(92)}L${getPoint(index % 5 === 0 ? 104 : 97)}`;
-}).join('');
+const TICK_PATH = buildTickRingPath(TICK_COUNT, 92, (index) => (index % 5 === 0 ? 12 : 5));
 
 function Figure(): ReactElement {
   const colors = useColors();

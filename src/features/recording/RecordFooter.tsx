@@ -5,8 +5,8 @@ import { formatCount } from '../../core/text';
 import { getNextTakeNumber } from '../../recording/takeEdits';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { ActionFooter } from '../controls/ActionFooter';
-import { usePlayback } from '../studio/Playhead';
 import { useOpenProject } from '../studio/useOpenProject';
+import { usePlayback } from '../studio/usePlayback';
 import { useInput } from './useInput';
 
 export function RecordFooter(): ReactElement {

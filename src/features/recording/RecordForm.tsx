@@ -22,7 +22,9 @@ const DESTINATION_TEXTS = {
 } as const;
 
 /** The take that plays in place, until the transport stops. */
-function useAudition(destination: TakeDestination): readonly [string | undefined, (takeId: string) => void] {
+function useTakeAudition(
+  destination: TakeDestination,
+): readonly [string | undefined, (takeId: string) => void] {
   const { playback, recorder } = useRuntime();
   const [takeId, setTakeId] = useState<string>();
   useEffect(
@@ -47,7 +49,7 @@ export function RecordForm({ channelId }: Readonly<{ channelId: string | undefin
   // A choice lasts until the next take arrives.
   const [choice, setChoice] = useState<Readonly<{ takeId: string; takeCount: number }>>();
   const [isSending, setIsSending] = useState(false);
-  const [playingTakeId, toggleAudition] = useAudition(destination);
+  const [playingTakeId, toggleAudition] = useTakeAudition(destination);
   const selectedTake =
     (choice?.takeCount === takes.length ? findById(takes, choice.takeId) : undefined) ??
     takes[takes.length - 1];

@@ -13,8 +13,9 @@ import { ScreenHeader } from '../controls/ScreenHeader';
 import { SharedText } from '../controls/SharedText';
 import { Text, TextScaleContext } from '../controls/Text';
 import { useLayout } from '../controls/useLayout';
-import { usePlayback, usePlayhead } from '../studio/Playhead';
+import { usePlayhead } from '../studio/Playhead';
 import { useOpenProject } from '../studio/useOpenProject';
+import { usePlayback } from '../studio/usePlayback';
 import { useInput } from './useInput';
 
 const CLOCK_WIDTH = 118;

@@ -27,7 +27,7 @@ export function RecordingOffsetSettings(): ReactElement {
     playback.stop();
     setIsCalibrating(true);
     if (await input.openMicrophone()) {
-      const seconds = await messages.reportRejection(input.calibrate(), 'The calibration failed.');
+      const seconds = await messages.reportRejection(input.calibrateLatency(), 'The calibration failed.');
       if (seconds !== undefined)
         messages.showToast(`The round trip is ${Math.round(seconds * 1000)} ms. Takes now allow for it.`);
     } else if (input.store.getState().status === 'denied') {

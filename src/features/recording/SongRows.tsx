@@ -1,6 +1,5 @@
 // What the performer records over: the transport, the start position and the count-in.
 import { useMemo, type ReactElement } from 'react';
-import { useStore } from 'zustand';
 import { defineInteger } from '../../core/parameterBuilders';
 import { getTicksPerBar } from '../../core/ticks';
 import { disableLoop, setLoopRange } from '../../project/edits/bars';
@@ -13,14 +12,10 @@ import { PropertyRow } from '../controls/PropertyList';
 import { SegmentedControl } from '../controls/SegmentedControl';
 import { Slider } from '../controls/Slider';
 import { ToolButton, ToolRow } from '../controls/ToolButton';
-import { usePlayback } from '../studio/Playhead';
+import { CountInRow } from '../studio/CountInRow';
 import { useOpenProject } from '../studio/useOpenProject';
+import { usePlayback } from '../studio/usePlayback';
 
-const COUNT_IN_CHOICES = [
-  { value: 0, label: 'Off' },
-  { value: 1, label: '1 bar' },
-  { value: 2, label: '2 bars' },
-] as const;
 const MODE_CHOICES = [
   { value: 'pattern', label: 'Pattern' },
   { value: 'song', label: 'Song' },
@@ -80,8 +75,7 @@ function PositionRows({ isDisabled }: Readonly<{ isDisabled: boolean }>): ReactE
 }
 
 export function SongRows({ isDisabled }: Readonly<{ isDisabled: boolean }>): ReactElement {
-  const { playback, session, settings } = useRuntime();
-  const countInBars = useStore(settings.store, (values) => values.countInBars);
+  const { playback, session } = useRuntime();
   const { mode, phase, isMetronomeOn } = usePlayback((state) => state);
   const isLooping = useOpenProject((project) => project.loopEnabled);
   const isRunning = phase !== 'stopped';
@@ -94,15 +88,7 @@ export function SongRows({ isDisabled }: Readonly<{ isDisabled: boolean }>): Rea
 
   return (
     <>
-      <PropertyRow label="Count-in">
-        <SegmentedControl
-          label="Count-in"
-          choices={COUNT_IN_CHOICES}
-          value={countInBars}
-          isDisabled={isDisabled}
-          onChange={(bars) => settings.update({ countInBars: bars })}
-        />
-      </PropertyRow>
+      <CountInRow isDisabled={isDisabled} />
       <PropertyRow label="Over">
         <SegmentedControl
           label="Record over"

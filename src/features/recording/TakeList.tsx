@@ -13,7 +13,7 @@ import { TextButton } from '../controls/TextButton';
 import { Touchable } from '../controls/Touchable';
 import { useLayout } from '../controls/useLayout';
 import { Waveform } from '../controls/Waveform';
-import { formatDuration } from '../projects/projectText';
+import { formatMinutes } from '../projects/projectText';
 import { useOpenProject } from '../studio/useOpenProject';
 import { useSamplePeaks } from '../studio/useSamplePeaks';
 import { TakeSheet } from './TakeSheet';
@@ -41,7 +41,7 @@ function TakeRow({
   const peaks = useSamplePeaks(sample, PEAK_COUNT);
   const isSelected = take.id === list.selectedTakeId;
   const isPlaying = take.id === list.playingTakeId;
-  const duration = formatDuration(Math.max(0, sample.durationMs - take.offsetMs) / 1000);
+  const duration = formatMinutes(Math.max(0, sample.durationMs - take.offsetMs) / 1000);
   const name = (
     <Text variant="label" color="textSecondary" numberOfLines={2} style={!hasLargeText && styles.name}>
       {sample.name}

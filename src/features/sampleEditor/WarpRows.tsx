@@ -20,8 +20,8 @@ import { TextButton } from '../controls/TextButton';
 import { ToolButton, ToolRow } from '../controls/ToolButton';
 import { ValueField } from '../controls/ValueField';
 import { useUndoToast } from '../studio/useUndoToast';
+import { SOURCE_TEMPO } from '../tempo/sourceTempo';
 
-const SOURCE_TEMPO = defineExponential('sourceTempo', 'Source tempo', 'BPM', [20, 600], DEFAULT_TEMPO_BPM);
 const BAR_COUNT = defineExponential('barCount', 'Bars', 'none', [0.25, 999], 4);
 const LISTED_BAR_COUNTS = [0.5, 1, 2, 3, 4, 6, 8, 12, 16, 32];
 

@@ -1,7 +1,7 @@
 // The geometry of the waveform editor. A view is the range of frames that fills its width.
 import { clampNumber } from '../../core/numbers';
 import type { FrameRange } from '../../library/slicing';
-import { formatDuration } from '../projects/projectText';
+import { formatMinutes } from '../projects/projectText';
 
 export const OVERVIEW_HEIGHT = 30;
 export const FLAG_TOP = OVERVIEW_HEIGHT + 10;
@@ -96,7 +96,7 @@ export function findSliceIndex(edges: readonly number[], frame: number): number 
 
 /** Minutes need the room of the decimals, so they are shown only between whole seconds. */
 function formatRulerTime(seconds: number, stepSeconds: number): string {
-  return seconds >= 60 && stepSeconds >= 1 ? formatDuration(seconds) : `${Number(seconds.toFixed(4))}s`;
+  return seconds >= 60 && stepSeconds >= 1 ? formatMinutes(seconds) : `${Number(seconds.toFixed(4))}s`;
 }
 
 export function listRulerMarks(view: FrameRange, sampleRate: number): RulerMark[] {

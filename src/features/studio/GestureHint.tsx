@@ -58,7 +58,7 @@ function VisibleHint({ id }: Readonly<{ id: GestureHintId }>): ReactElement {
           {GESTURE_HINTS[id]}
         </Text>
         <Icon name="close" size={16} color="background" />
-      </Touchable>{' '}
+      </Touchable>
     </Animated.View>
   );
 }

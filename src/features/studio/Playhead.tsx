@@ -2,15 +2,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { createContext, useContext, useEffect, type ReactElement, type ReactNode } from 'react';
 import { useDerivedValue, useFrameCallback, useSharedValue } from 'react-native-reanimated';
-import { useStore } from 'zustand';
 import type { EngineStatus } from '../../audio/AudioEngine';
 import { findById } from '../../core/arrays';
 import { convertSecondsToTicks, getTicksPerBar, type TimeSignature } from '../../core/ticks';
 import { getPatternTicks } from '../../project/lookups';
 import type { Runtime } from '../../runtime/createRuntime';
-import type { PlaybackState } from '../../runtime/playback/createPlayback';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import type { ReadableValue } from '../controls/ReadableValue';
+import { usePlayback } from './usePlayback';
 
 /** The polling interval while nothing sounds. */
 const IDLE_POLL_MS = 50;
@@ -39,10 +38,6 @@ function readPosition({ playback, session }: Runtime): Reading | undefined {
 
 function isSounding({ phase, meters, previewSeconds }: EngineStatus): boolean {
   return phase !== 'stopped' || meters.size > 0 || previewSeconds !== undefined;
-}
-
-export function usePlayback<Value>(selector: (state: PlaybackState) => Value): Value {
-  return useStore(useRuntime().playback.store, selector);
 }
 
 export function PlayheadProvider({ children }: Readonly<{ children: ReactNode }>): ReactElement {

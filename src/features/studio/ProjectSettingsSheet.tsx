@@ -1,7 +1,7 @@
 // The open project's tempo, key and scale.
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KEY_NAMES, SCALE_IDS, SCALES } from '../../core/scales';
+import { KEY_NAMES, SCALE_CHOICES, SCALES } from '../../core/scales';
 import { setKey, setScale, setTempo } from '../../project/edits/settings';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { CELL_GAP, SPACING } from '../../theme/metrics';
@@ -16,7 +16,6 @@ import { useEditHandlers } from './useEditHandlers';
 import { useOpenProject } from './useOpenProject';
 
 const KEY_ROWS = [KEY_NAMES.slice(0, 4), KEY_NAMES.slice(4, 8), KEY_NAMES.slice(8)];
-const SCALE_CHOICES = SCALE_IDS.map((value) => ({ value, label: SCALES[value].label }));
 
 export function ProjectSettingsSheet({ onClose }: Readonly<{ onClose: () => void }>): ReactElement {
   const { session } = useRuntime();

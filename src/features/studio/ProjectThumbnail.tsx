@@ -1,4 +1,4 @@
-// A project's generated mark, with a hand that turns once a bar while it plays.
+// A project's generated mark, with a position indicator that turns once a bar while it plays.
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
@@ -19,7 +19,10 @@ type ProjectThumbnailProps = Readonly<{
   barRatio?: ReadableValue<number | undefined>;
 }>;
 
-function Hand({ barRatio, size }: Required<Omit<ProjectThumbnailProps, 'voices'>>): ReactElement {
+function PositionIndicator({
+  barRatio,
+  size,
+}: Required<Omit<ProjectThumbnailProps, 'voices'>>): ReactElement {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
   const rotation = useAnimatedStyle(() => {
@@ -32,7 +35,7 @@ function Hand({ barRatio, size }: Required<Omit<ProjectThumbnailProps, 'voices'>
   const hubSize = size * HUB_RATIO + 1;
   return (
     <Animated.View style={[styles.layer, rotation]}>
-      <View style={styles.hand} />
+      <View style={styles.indicator} />
       <View style={[styles.hub, { width: hubSize, height: hubSize, borderRadius: hubSize / 2 }]} />
     </Animated.View>
   );
@@ -54,7 +57,7 @@ export function ProjectThumbnail({ voices, size, barRatio }: ProjectThumbnailPro
         <Path d={path} fill={text} fillRule="evenodd" />
         <Circle r={(size * HUB_RATIO) / 2} fill={text} />
       </Svg>
-      {barRatio && <Hand barRatio={barRatio} size={size} />}
+      {barRatio && <PositionIndicator barRatio={barRatio} size={size} />}
     </View>
   );
 }
@@ -63,7 +66,7 @@ const useStyles = createThemedStyles((colors) => ({
   thumbnail: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
   rings: { position: 'absolute' },
   layer: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
-  hand: {
+  indicator: {
     position: 'absolute',
     top: 0,
     height: '50%',

@@ -5,18 +5,12 @@ import { useRuntime } from '../../runtime/RuntimeContext';
 import { BottomSheet } from '../controls/BottomSheet';
 import { Icon } from '../controls/Icon';
 import { PropertyRow } from '../controls/PropertyList';
-import { SegmentedControl } from '../controls/SegmentedControl';
 import { Switch } from '../controls/Switch';
-
-const COUNT_IN_CHOICES = [
-  { value: 0, label: 'Off' },
-  { value: 1, label: '1 bar' },
-  { value: 2, label: '2 bars' },
-] as const;
+import { CountInRow } from './CountInRow';
 
 export function RecordOptionsSheet({ onClose }: Readonly<{ onClose: () => void }>): ReactElement {
   const { settings } = useRuntime();
-  const { countInBars, isRecordQuantized } = useStore(settings.store);
+  const { isRecordQuantized } = useStore(settings.store);
   return (
     <BottomSheet
       overline="Notes and pad hits"
@@ -26,14 +20,7 @@ export function RecordOptionsSheet({ onClose }: Readonly<{ onClose: () => void }
       footer={{ label: 'Done', note: 'For every project', icon: 'check' }}
       onClose={onClose}
     >
-      <PropertyRow label="Count-in">
-        <SegmentedControl
-          label="Count-in"
-          choices={COUNT_IN_CHOICES}
-          value={countInBars}
-          onChange={(value) => settings.update({ countInBars: value })}
-        />
-      </PropertyRow>
+      <CountInRow />
       <PropertyRow label="Timing">
         <Switch
           label="Quantize"

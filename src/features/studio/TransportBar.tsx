@@ -16,10 +16,10 @@ import { Touchable } from '../controls/Touchable';
 import { useLayout } from '../controls/useLayout';
 import { useParameterControl } from '../controls/useParameterControl';
 import { TEMPO } from '../tempo/tempo';
-import { usePlayback } from './Playhead';
 import { TransportPosition } from './TransportPosition';
 import { useEditHandlers } from './useEditHandlers';
 import { useOpenProject } from './useOpenProject';
+import { usePlayback } from './usePlayback';
 
 /** Four points of drag for each BPM. */
 const TEMPO_DRAG_TRAVEL = 4 * (TEMPO.maximum - TEMPO.minimum);

@@ -6,8 +6,9 @@ import { getTicksPerBar, getTicksPerBeat, TICKS_PER_STEP, type TimeSignature } f
 import { CELL_GAP, SPACING } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/useColors';
 import { SharedText } from '../controls/SharedText';
-import { usePlayback, usePlayhead } from './Playhead';
+import { usePlayhead } from './Playhead';
 import { useOpenProject } from './useOpenProject';
+import { usePlayback } from './usePlayback';
 
 const MARKS_WIDTH = 52;
 /** Fits "999.4.4". */

@@ -1,8 +1,8 @@
 // The rings of a project's mark: one bar, clockwise from twelve o'clock, bulging where the drums hit.
 import { getStepsPerBar, type TimeSignature } from '../../core/ticks';
+import { MAXIMUM_VELOCITY } from '../../project/limits';
 import type { ThumbnailVoices } from '../../project/summary';
 
-const MAXIMUM_VELOCITY = 127;
 const MINIMUM_STROKE = 0.55;
 /** Widths of a hit's bulge, in steps. */
 const KICK_WIDTH = 1;

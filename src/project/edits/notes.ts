@@ -2,6 +2,7 @@
 import { createId } from '../../core/ids';
 import { clampNumber } from '../../core/numbers';
 import { HIGHEST_PITCH } from '../../core/pitches';
+import { MAXIMUM_VELOCITY } from '../limits';
 import { getTrack } from '../lookups';
 import type { Note, Project } from '../schema';
 
@@ -16,7 +17,7 @@ export function createNote(values: NoteValues, id = createId()): Note {
     startTick: Math.max(0, Math.round(values.startTick)),
     lengthTicks: Math.max(1, Math.round(values.lengthTicks)),
     pitch: clampNumber(Math.round(values.pitch), 0, HIGHEST_PITCH),
-    velocity: clampNumber(Math.round(values.velocity), 1, 127),
+    velocity: clampNumber(Math.round(values.velocity), 1, MAXIMUM_VELOCITY),
   };
 }
 

@@ -1,12 +1,13 @@
 // Edits of single pads, and the spreading of slices over empty ones.
+import { findById } from '../../core/arrays';
 import { cloneData } from '../../core/drafts';
 import { UserError } from '../../core/errors';
 import { createEmptyPad } from '../defaults';
 import { PAD_COUNT } from '../limits';
-import { findKitOfPad, getKit, getPad, requireEntity } from '../lookups';
+import { findKitOfPad, getKit, getPad, listPads, listTracks, requireEntity } from '../lookups';
 import { fitName, parseName } from '../names';
 import type { Kit, PadSlot, Project, Sample } from '../schema';
-import { copyEffects } from './kits';
+import { addKit, copyEffects, createEmptyKitTemplate } from './kits';
 import { removeDanglingReferences } from './removal';
 import { addSample, assertPadAudioFits } from './samples';
 
@@ -95,4 +96,15 @@ export function chopToPads(
     setPadSound(project, pad.id, { ...sound, start: fractions[index] ?? 0, end: fractions[index + 1] ?? 1 });
     return pad.id;
   });
+}
+
+/** The first empty pad that no track plays, of `kitId` if it has one. When there is none, adds a kit. */
+export function reserveEmptyPad(project: Project, kitId: string | undefined): string {
+  const playedIds = new Set(listTracks(project).map((track) => track.sourceId));
+  const isFree = (pad: PadSlot): boolean => pad.sampleId === undefined && !playedIds.has(pad.id);
+  const pad =
+    findById(project.kits, kitId)?.pads.find(isFree) ??
+    listPads(project).find(isFree) ??
+    getKit(project, addKit(project, { ...createEmptyKitTemplate(), name: 'Recordings' })).pads[0];
+  return requireEntity(pad, 'pad').id;
 }

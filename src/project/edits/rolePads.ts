@@ -1,21 +1,11 @@
 // Finds the pad that plays a role, and adds a factory sound when no pad does.
 import { findById } from '../../core/arrays';
-import { reserveEmptyPad } from '../../recording/destinations';
 import { findPad, getPad, getPattern, listPads, requireEntity } from '../lookups';
+import { ROLE_NAMES } from '../names';
 import type { KitTemplate, PadRole, PadSlot, Project, Track } from '../schema';
+import { reserveEmptyPad } from './pads';
 import { assignPadSample } from './samples';
 import { addTrack } from './tracks';
-
-const ROLE_NAMES: Readonly<Record<PadRole, string>> = {
-  kick: 'kick',
-  snare: 'snare',
-  clap: 'clap',
-  closedHat: 'closed hat',
-  openHat: 'open hat',
-  tom: 'tom',
-  percussion: 'percussion',
-  other: 'sound',
-};
 
 /** A pad with a track in the pattern at `slot` comes first. */
 function findRolePad(project: Project, slot: number, role: PadRole): PadSlot | undefined {
@@ -59,7 +49,9 @@ export function describeMissingRoles(
   slot: number,
   roles: readonly PadRole[],
 ): string | undefined {
-  const names = roles.filter((role) => !findRolePad(project, slot, role)).map((role) => ROLE_NAMES[role]);
+  const names = roles
+    .filter((role) => !findRolePad(project, slot, role))
+    .map((role) => ROLE_NAMES[role].toLowerCase());
   const lastName = names.pop();
   if (lastName === undefined) return undefined;
   return names.length === 0

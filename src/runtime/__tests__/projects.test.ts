@@ -18,10 +18,7 @@ const getOpenId = (runtime: TestRuntime) => runtime.session.getProject().id;
 
 test('a fresh install has no projects and no messages', async () => {
   const runtime = await createTestRuntime();
-  expect([runtime.projects.store.getState(), runtime.listMessageTexts()]).toEqual([
-    { isLoading: false, summaries: [] },
-    [],
-  ]);
+  expect([runtime.projects.store.getState(), runtime.listMessageTexts()]).toEqual([{ summaries: [] }, []]);
 });
 
 test('the last project reopens at the next start', async () => {

@@ -147,7 +147,7 @@ describe('alignment', () => {
     const runtime = await createClickStudio();
     connectLoopback(runtime, 300 * 48, 0.05);
     await runAudio(runtime, 0.1);
-    await Promise.all([runtime.input.calibrate(), runAudio(runtime, 5.5)]);
+    await Promise.all([runtime.input.calibrateLatency(), runAudio(runtime, 5.5)]);
     await recordFor(runtime, () => runAudio(runtime, 1));
     expect(Math.abs(readTake(runtime).onsetsMs[0]!)).toBeLessThan(1);
   });
@@ -156,7 +156,7 @@ describe('alignment', () => {
     const runtime = await createStudio();
     connectInput(runtime, [createSine(50, 1, 0.01)]);
     await Promise.all([
-      expect(runtime.input.calibrate()).rejects.toThrow('not heard'),
+      expect(runtime.input.calibrateLatency()).rejects.toThrow('not heard'),
       runAudio(runtime, 5.5),
     ]);
     expect(runtime.settings.store.getState().recordingOffsets).toEqual({});

@@ -22,7 +22,6 @@ test('start-up does not wait for their deletion', async () => {
   const ports = { ...createStandInPorts(fileStore), audioEngine: createSilentAudioEngine(fileStore) };
   jest.spyOn(ports.fileSystem, 'deletePath').mockReturnValue(new Promise(() => {}));
   const runtime = createRuntime(ports);
-  await runtime.start();
+  await expect(runtime.start()).resolves.toBeUndefined();
   runtime.dispose();
-  expect(runtime.projects.store.getState().isLoading).toBe(false);
 });

@@ -31,8 +31,8 @@ export type Projects = Readonly<{
   autosave: Autosave<Project>;
   /** Loads the list and reopens the last project. */
   load(): Promise<void>;
-  /** Opens the new project and returns its id. `factoryKitId` defaults to the first factory kit. */
-  createProject(options: ProjectOptions & Readonly<{ factoryKitId?: string }>): Promise<string>;
+  /** Opens the new project and returns its id. */
+  createProject(options: ProjectOptions): Promise<string>;
   /** Adds a new copy of the demo song, opens it and returns its id. */
   openDemoProject(): Promise<string>;
   openProject(projectId: string): Promise<void>;
@@ -210,7 +210,7 @@ export function createProjects(
       }),
     createProject: (options) =>
       runExclusively(async () => {
-        const project = createProject(options, await factorySounds.loadKit(options.factoryKitId));
+        const project = createProject(options, await factorySounds.loadKit());
         setOpenProject(project);
         autosave.scheduleSave(project.id, project);
         await autosave.flush();

@@ -27,7 +27,7 @@ const cacheSchema = z.object({
 type CacheEntry = z.infer<typeof cacheSchema>['entries'][number];
 
 /** `summaries` has the most recently changed project first. */
-export type ProjectListState = Readonly<{ isLoading: boolean; summaries: readonly ProjectSummary[] }>;
+export type ProjectListState = Readonly<{ summaries: readonly ProjectSummary[] }>;
 
 export type ProjectIndex = Readonly<{
   store: StoreApi<ProjectListState>;
@@ -63,14 +63,14 @@ export function createProjectIndex(
   keyValueStore: KeyValueStore,
   documents: DocumentStore<Project>,
 ): ProjectIndex {
-  const store = createStore<ProjectListState>(() => ({ isLoading: true, summaries: [] }));
+  const store = createStore<ProjectListState>(() => ({ summaries: [] }));
   const entries = new Map<string, CacheEntry>();
   const enqueue = createSerialQueue();
 
   function publishEntries(): void {
     const summaries = [...entries.values()].map((entry) => entry.summary);
     summaries.sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt));
-    store.setState({ isLoading: false, summaries });
+    store.setState({ summaries });
   }
 
   async function readCache(): Promise<CacheEntry[]> {

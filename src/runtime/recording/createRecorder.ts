@@ -110,7 +110,7 @@ export function createRecorder(
       files.push(file);
       if (isStopRequested) file.capture.stopCapture();
       else if (store.getState().phase === 'starting') startTransport(firstTick !== undefined);
-      if ((await file.capture.ended).wasCutShort) stopRecording();
+      if ((await file.capture.ended).wasAborted) stopRecording();
     } finally {
       await takeStore.finishRecording(file.journal);
       await nextFile;

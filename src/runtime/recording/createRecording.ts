@@ -12,7 +12,7 @@ import { createTakeSender, type TakeSender } from './createTakeSender';
 import { createTakeStore } from './createTakeStore';
 
 export type Recording = Readonly<{
-  input: Input & Readonly<{ calibrate(): Promise<number> }>;
+  input: Input & Readonly<{ calibrateLatency(): Promise<number> }>;
   recorder: Recorder & TakeSender & Readonly<{ recoverRecordings(): Promise<void> }>;
   padRecorder: PadRecorder;
 }>;
@@ -28,7 +28,7 @@ export function createRecording(context: ServiceContext, services: Services): Re
   const input = createInput(context);
   const takeStore = createTakeStore(context, services.projects, services.library);
   return {
-    input: { ...input, calibrate: () => calibrateInput(context, services.session, input) },
+    input: { ...input, calibrateLatency: () => calibrateInput(context, services.session, input) },
     recorder: {
       ...createRecorder(context, { ...services, input, takeStore }),
       ...createTakeSender(context, services),

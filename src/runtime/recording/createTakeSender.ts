@@ -3,14 +3,10 @@ import { findById } from '../../core/arrays';
 import { createId } from '../../core/ids';
 import { addLibrarySample } from '../../library/edits';
 import { getChannel } from '../../project/edits/channels';
+import { reserveEmptyPad } from '../../project/edits/pads';
 import { getPad } from '../../project/lookups';
 import type { Effect, Project } from '../../project/schema';
-import {
-  putRecordingOnPad,
-  reserveEmptyPad,
-  sendTakeToChannel,
-  sendTakeToTrack,
-} from '../../recording/destinations';
+import { putRecordingOnPad, sendTakeToChannel, sendTakeToTrack } from '../../recording/destinations';
 import {
   createPitchEffect,
   renderCorrectedCopy,

@@ -33,10 +33,10 @@ export type CaptureOptions = Readonly<{
   onEvent?: (event: Extract<EngineEvent, { type: 'recordMarker' | 'recordProgress' }>) => void;
 }>;
 
-/** `wasCutShort` is true when something other than stopCapture or `maximumSeconds` ended it; the user has been told. */
+/** `wasAborted` is true when something other than stopCapture or `maximumSeconds` ended it; the user has been told. */
 export type Capture = Readonly<{
   stopCapture(): void;
-  ended: Promise<RecordedAudio & Readonly<{ wasCutShort: boolean }>>;
+  ended: Promise<RecordedAudio & Readonly<{ wasAborted: boolean }>>;
 }>;
 
 /** Rejects with a UserError when there is no room. */
@@ -61,21 +61,21 @@ export async function startCapture(
     audioEngine.stopRecord(path);
   }
 
-  function cutShort(reason: EndReason): void {
+  function abortCapture(reason: EndReason): void {
     endReason ??= reason;
     stopCapture();
   }
 
   /** Another route has another latency, which would misalign the rest of the recording. */
   async function checkRoute(): Promise<void> {
-    if ((await audioInput.getRoute()).id !== routeId) cutShort('deviceChanged');
+    if ((await audioInput.getRoute()).id !== routeId) abortCapture('deviceChanged');
   }
 
   const subscriptions = [
     audioInput.subscribe((event) => {
       if (nodeId !== undefined) return;
-      if (event.type === 'inputLost') cutShort(event.reason);
-      else checkRoute().catch(() => cutShort('deviceChanged'));
+      if (event.type === 'inputLost') abortCapture(event.reason);
+      else checkRoute().catch(() => abortCapture('deviceChanged'));
     }),
     audioEngine.subscribe((event) => {
       if (event.type === 'reset') endReason = 'deviceChanged';
@@ -108,7 +108,7 @@ export async function startCapture(
         'recording',
         `Recording stopped because ${END_TEXTS[reason]}. What was recorded is kept.`,
       );
-    return { ...audio, wasCutShort: reason !== undefined };
+    return { ...audio, wasAborted: reason !== undefined };
   });
   return { stopCapture, ended };
 }

@@ -1,16 +1,16 @@
-// A sampled beat of 20 bars, made by touch from a fresh install. Needs ../shared/audio/onsets.
-import path from 'node:path';
+// A sampled beat of 20 bars, made by touch from a fresh install. Needs the test data's audio/onsets/.
 import { waitForSheetToClose } from '../../../dev/browser/arrangeFlows';
 import { createProject, toggleSteps } from '../../../dev/browser/flows';
 import type { Phone } from '../../../dev/browser/openPhone';
 import { addEmptyKit, importFiles } from '../../../dev/browser/sampler';
+import { getTestDataPath } from '../../../dev/testData';
 import { exportAudio } from '../../e2e/exportAudio';
 import { setUpPhones } from '../../e2e/setUpPhones';
 import { measureBrightnessHz } from '../../support/signalMeasurements';
 import { measurePeak, measureRmsDb } from '../../support/signals';
 import { appendSections, copyPattern, createBarReader, tapSteps } from './songSteps';
 
-const LOOP_PATH = path.join(__dirname, '../../../../shared/audio/onsets/loop_breakbeat.flac');
+const LOOP_PATH = getTestDataPath('audio/onsets/loop_breakbeat.flac');
 const TEMPO_BPM = 90;
 const BEAT_MS = 60_000 / TEMPO_BPM;
 const BAR_COUNT = 20;

@@ -1,4 +1,4 @@
-// A song of 16 bars that starts from Idea Rec, made by touch from a fresh install. Needs ffmpeg and ../shared/audio/melody.
+// A song of 16 bars that starts from Idea Rec, made by touch from a fresh install. Needs ffmpeg and the test data's audio/melody/.
 import { execFileSync } from 'node:child_process';
 import { mkdtempSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -6,12 +6,13 @@ import path from 'node:path';
 import { getRowPoint, waitForSheetToClose } from '../../../dev/browser/arrangeFlows';
 import { addEffect, createProject } from '../../../dev/browser/flows';
 import type { Phone } from '../../../dev/browser/openPhone';
+import { getTestDataPath } from '../../../dev/testData';
 import { exportAudio } from '../../e2e/exportAudio';
 import { setUpPhones } from '../../e2e/setUpPhones';
 import { measurePeak, measureRmsDb } from '../../support/signals';
 import { appendSections, copyPattern, createBarReader, typeValue } from './songSteps';
 
-const SINGING_PATH = path.join(__dirname, '../../../../shared/audio/melody/vocadito_1.flac');
+const SINGING_PATH = getTestDataPath('audio/melody/vocadito_1.flac');
 const TEMPO_BPM = 120;
 const BAR_MS = 2000;
 /** The idea may run on into pattern 2. */

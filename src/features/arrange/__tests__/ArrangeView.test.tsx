@@ -49,10 +49,10 @@ function addLargeSong(project) {
   }));
 }
 
-async function renderSong(buildSong, automated?) {
+async function renderSong(buildSong, laneAddress?) {
   const runtime = await createTestStudio({ engine: 'silent' });
   runtime.session.applyEdit((project) => void buildSong(project));
-  return renderArrange(runtime, automated);
+  return renderArrange(runtime, laneAddress);
 }
 
 /** Returns a function that lists the texts of the last picture that had any. */

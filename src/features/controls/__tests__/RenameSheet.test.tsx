@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { createTestStudio } from '../../../../test/support/createTestRuntime';
 import { press, renderWithRuntime } from '../../../../test/support/renderApp';
-import { RenameSheet } from '../TextEntrySheet';
+import { RenameSheet } from '../RenameSheet';
 
 function SheetOwner({ onSubmit, onClose }) {
   const [isOpen, setIsOpen] = useState(true);

@@ -13,8 +13,8 @@ import {
 import { addQuickControl, getQuickControlSlots } from '../../../project/edits/quickControls';
 import { getStrip } from '../../../project/lookups';
 import { MixScreen } from '../../../screens/MixScreen';
+import { useParameter } from '../../studio/useParameter';
 import { Fader } from '../Fader';
-import { useParameter } from '../useParameter';
 
 const MASTER_VOLUME = { targetId: 'master', param: 'volumeDb' };
 

@@ -1,4 +1,4 @@
-import { formatDuration, formatModifiedDate } from '../projectText';
+import { formatMinutes, formatModifiedDate } from '../projectText';
 
 const NOW = new Date(2027, 0, 10, 21, 16);
 
@@ -12,5 +12,5 @@ test.each([
 });
 
 test('a duration that rounds up to a minute carries over', () => {
-  expect(formatDuration(119.7)).toBe('2:00');
+  expect(formatMinutes(119.7)).toBe('2:00');
 });

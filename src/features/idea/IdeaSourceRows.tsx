@@ -93,7 +93,7 @@ function TeachRow({ isDisabled }: RowProps): ReactElement {
   );
 }
 
-export function SourceRows({
+export function IdeaSourceRows({
   draft: { options, changeOptions },
 }: Readonly<{ draft: IdeaDraft }>): ReactElement {
   const mode = useIdeaRecorder((state) => state.mode);

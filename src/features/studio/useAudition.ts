@@ -2,8 +2,8 @@
 import { DEFAULT_VELOCITY } from '../../project/defaults';
 import type { Step } from '../../project/schema';
 import { useRuntime } from '../../runtime/RuntimeContext';
+import { ROOT_PITCH } from '../../sequencer/trackEvents';
 
-const MIDDLE_C = 60;
 const AUDITION_MS = 200;
 
 type AuditionedStep = Pick<Step, 'pitch' | 'velocity'>;
@@ -16,7 +16,7 @@ export function useAudition(): Readonly<{ playSound: Audition; playSoundIfStoppe
     sourceId: string,
     step: AuditionedStep = { pitch: 0, velocity: DEFAULT_VELOCITY },
   ): void {
-    const pitch = MIDDLE_C + step.pitch;
+    const pitch = ROOT_PITCH + step.pitch;
     ports.audioEngine.noteOn(sourceId, pitch, step.velocity);
     setTimeout(() => ports.audioEngine.noteOff(sourceId, pitch), AUDITION_MS);
   }

@@ -11,8 +11,9 @@ import type { Automation } from '../../runtime/automation/createAutomation';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { getLanePosition } from '../../sequencer/automationCurves';
 import type { ParameterControlProps } from '../controls/useParameterControl';
-import { usePlayback, usePlayhead } from '../studio/Playhead';
-import { useOpenProject } from '../studio/useOpenProject';
+import { usePlayhead } from './Playhead';
+import { useOpenProject } from './useOpenProject';
+import { usePlayback } from './usePlayback';
 
 /** For a gesture that moves several parameters at once, such as an equalizer node. */
 export function useParameterWriter(): Pick<Automation, 'previewChanges' | 'commitChanges'> {
@@ -48,7 +49,7 @@ export function useParameter({ targetId, param }: ParameterAddress): ParameterCo
     messages.showToast(`${getOwnerName(project, targetId)} · ${getParameterName(project, address)}`, {
       label: findLane(project, address) ? 'Show lane' : 'Automate',
       run: () =>
-        navigation.navigate('Tabs', { screen: 'Arrange', params: { automated: address } }, { pop: true }),
+        navigation.navigate('Tabs', { screen: 'Arrange', params: { laneAddress: address } }, { pop: true }),
     });
   }
 

@@ -1,13 +1,13 @@
-// What Beat's components read from the project. Each selects only what it shows, so an edit renders little.
+// The selected pattern, its tracks and its playhead. Each hook selects only what it shows, so an edit renders little.
 import { useDerivedValue } from 'react-native-reanimated';
 import { findById } from '../../core/arrays';
 import { TICKS_PER_STEP } from '../../core/ticks';
 import { getPattern } from '../../project/lookups';
-import type { Pattern, Project, Track } from '../../project/schema';
+import { type Pattern, type Project, type Track } from '../../project/schema';
 import { useSelection } from '../../runtime/RuntimeContext';
 import type { ReadableValue } from '../controls/ReadableValue';
-import { usePatternPlayhead, type Playhead } from '../studio/Playhead';
-import { useOpenProject } from '../studio/useOpenProject';
+import { usePatternPlayhead, type Playhead } from './Playhead';
+import { useOpenProject } from './useOpenProject';
 
 export function usePatternSlot(): number {
   return useSelection((selection) => selection.patternSlot);
