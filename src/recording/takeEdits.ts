@@ -29,6 +29,13 @@ export function addTake(project: Project, take: NewTake, sample: Sample): void {
   project.takes.push({ ...take, sampleId, index: number - 1, createdAt: new Date().toISOString() });
 }
 
+/** Puts a deleted take back in recording order. Does nothing when the project has it. */
+export function reinsertTake(project: Project, take: Take, sample: Sample): void {
+  if (findById(project.takes, take.id)) return;
+  project.takes.push({ ...take, sampleId: addSample(project, sample) });
+  project.takes.sort((first, second) => first.index - second.index);
+}
+
 export function renameTake(project: Project, takeId: string, name: string): void {
   getTakeSample(project, getTake(project, takeId)).name = parseName(name);
 }

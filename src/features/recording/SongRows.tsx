@@ -46,12 +46,12 @@ function PositionRows({ isDisabled }: Readonly<{ isDisabled: boolean }>): ReactE
   const rows = isLooping
     ? [
         {
-          label: 'Loop from bar',
+          label: 'Loop from',
           value: loopStartBar,
           onCommit: (bar: number) => setLoopBars(bar, Math.max(bar, loopEndBar)),
         },
         {
-          label: 'Loop to bar',
+          label: 'Loop to',
           value: loopEndBar,
           onCommit: (bar: number) => setLoopBars(Math.min(bar, loopStartBar), bar),
         },

@@ -145,6 +145,21 @@ describe('a take', () => {
     expect(runtime.playback.store.getState().phase).toBe('stopped');
   });
 
+  test('that is restored returns to its position among the takes', async () => {
+    const runtime = await createTestStudio();
+    const takeIds = [(await recordTake(runtime)).id, (await recordTake(runtime)).id];
+    await runtime.recentlyDeleted.restoreItem(await runtime.recentlyDeleted.deleteTake(takeIds[0]!));
+    expect(runtime.session.getProject().takes.map(({ id }) => id)).toEqual(takeIds);
+  });
+
+  test('that is restored is not removed by undo', async () => {
+    const runtime = await createTestStudio();
+    const take = await recordTake(runtime);
+    await runtime.recentlyDeleted.restoreItem(await runtime.recentlyDeleted.deleteTake(take.id));
+    runtime.session.undo();
+    expect(runtime.session.getProject().takes).toHaveLength(1);
+  });
+
   test('whose offset is corrected moves the audio of its clip', async () => {
     const runtime = await createTestStudio();
     const take = await recordTake(runtime);

@@ -8,9 +8,9 @@ import { parseWithSchema } from '../../core/slicedSchema';
 import { addLibrarySample, mergeItems } from '../../library/edits';
 import { librarySchema } from '../../library/schema';
 import { removeDanglingReferences } from '../../project/edits/removal';
-import { addSample } from '../../project/edits/samples';
 import { requireEntity } from '../../project/lookups';
 import { sampleSchema, takeSchema } from '../../project/schema';
+import { reinsertTake } from '../../recording/takeEdits';
 import {
   getDeletedItemDirectory,
   getDeletedProjectDirectory,
@@ -77,9 +77,8 @@ export function createRecentlyDeleted(
     const { take, sample } = deletedTakeSchema.parse(content);
     const summary = findById(projects.store.getState().summaries, projectId);
     if (summary && summary.problem === undefined) {
-      await projects.editProject(summary.id, (project) => {
-        if (!findById(project.takes, take.id))
-          project.takes.push({ ...take, sampleId: addSample(project, sample) });
+      await projects.editProject(summary.id, (project) => reinsertTake(project, take, sample), {
+        isUndoable: false,
       });
       return projects.autosave.flush();
     }
