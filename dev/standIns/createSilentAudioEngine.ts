@@ -101,6 +101,7 @@ export function createSilentAudioEngine(fileStore: FileStore): SilentAudioEngine
       setPhase(phase);
     },
     retryDerivedAudio: ignoreCall,
+    setDerivedAudioSpaceCheck: ignoreCall,
     setMetronome: ignoreCall,
     triggerPad: ignoreCall,
     releasePad: ignoreCall,

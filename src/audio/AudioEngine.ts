@@ -104,11 +104,15 @@ export type EngineEvent = Readonly<
 
 export type PreviewOptions = Readonly<{ path: string; startSeconds?: number; endSeconds?: number }>;
 
+export type SpaceCheck = (byteCount: number) => Promise<boolean>;
+
 export type AudioEngine = Readonly<{
   /** Sends only what differs from the previous graph. `undefined` unloads it. */
   setGraph(graph: RenderGraph | undefined): void;
   /** Writes the graph's stretched audio that found no room earlier. */
   retryDerivedAudio(): void;
+  /** A stretch whose size `hasSpace` refuses fails with `storageFull`. */
+  setDerivedAudioSpaceCheck(hasSpace: SpaceCheck): void;
 
   /** While playing, moves to `options.startTick`. */
   play(options: PlayOptions): void;

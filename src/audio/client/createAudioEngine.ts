@@ -103,6 +103,7 @@ export function createAudioEngine(binding: EngineBinding): AudioEngine {
     ...recordCalls,
     setGraph,
     retryDerivedAudio: derivedAudio.retryFiles,
+    setDerivedAudioSpaceCheck: derivedAudio.setSpaceCheck,
     play({ mode, startTick, countInBars = 0, runsPastEnd = false }) {
       transportEventCount += 1;
       binding.sendEvent(

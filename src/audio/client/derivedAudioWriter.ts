@@ -1,9 +1,13 @@
 // Writes the stretched and transposed files that a graph needs, one at a time and each once.
 import { createSerialQueue } from '../../core/serialQueue';
-import type { EngineError } from '../EngineError';
-import type { JobControls } from '../engineJobs';
+import type { SpaceCheck } from '../AudioEngine';
+import { EngineError } from '../EngineError';
+import type { AudioFileInfo, JobControls } from '../engineJobs';
 import type { DerivedAudio } from '../RenderGraph';
 import type { StartJob } from './jobClient';
+
+/** A stretch is written as 32-bit float. */
+const BYTES_PER_SAMPLE = 4;
 
 export type DerivedAudioWriter = Readonly<{
   /** Resolves once the file exists. */
@@ -12,6 +16,7 @@ export type DerivedAudioWriter = Readonly<{
   followGraph(required: readonly DerivedAudio[]): void;
   /** Writes the files of the current graph again that failed with `storageFull`. */
   retryFiles(): void;
+  setSpaceCheck(hasSpace: SpaceCheck): void;
 }>;
 
 type Callbacks = Readonly<{ onWritten(): void; onFailed(audio: DerivedAudio, error: EngineError): void }>;
@@ -23,6 +28,7 @@ export function createDerivedAudioWriter(
   const enqueue = createSerialQueue();
   const liveFiles = new Map<string, AbortController>();
   const retryableFiles = new Map<string, DerivedAudio>();
+  let hasSpace: SpaceCheck = async () => true;
 
   function ensureFile(
     { path, sourcePath, ratio, semitones }: DerivedAudio,
@@ -32,6 +38,14 @@ export function createDerivedAudioWriter(
       try {
         await startJob('readAudioInfo', { path }, { signal: controls?.signal });
       } catch {
+        const { frameCount, channelCount } = await startJob<AudioFileInfo>(
+          'readAudioInfo',
+          { path: sourcePath },
+          { signal: controls?.signal },
+        );
+        const byteCount = Math.ceil(frameCount * ratio) * channelCount * BYTES_PER_SAMPLE;
+        if (!(await hasSpace(byteCount)))
+          throw new EngineError('storageFull', `No space for the ${byteCount} bytes of ${path}`);
         await startJob(
           'stretchAudio',
           { inputPath: sourcePath, outputPath: path, ratio, semitones },
@@ -62,5 +76,12 @@ export function createDerivedAudioWriter(
     required.filter(({ path }) => !liveFiles.has(path)).forEach(startLiveFile);
   }
 
-  return { ensureFile, followGraph, retryFiles: () => [...retryableFiles.values()].forEach(startLiveFile) };
+  return {
+    ensureFile,
+    followGraph,
+    retryFiles: () => [...retryableFiles.values()].forEach(startLiveFile),
+    setSpaceCheck(check) {
+      hasSpace = check;
+    },
+  };
 }

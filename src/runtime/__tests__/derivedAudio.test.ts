@@ -45,7 +45,14 @@ test('the stretch of an earlier tempo is kept while there is room', async () => 
 test('the stretch of an earlier tempo is deleted when free space is low', async () => {
   const { changeTempo, fileStore, listDerivedPaths } = await createWarpedStudio();
   await changeTempo(60);
-  fileStore.setFreeBytes(RESERVE_BYTES);
+  fileStore.setFreeBytes(1.5 * RESERVE_BYTES);
   await changeTempo(80);
   expect(listDerivedPaths()).toEqual([expect.stringContaining('/1.5_')]);
+});
+
+test('a stretch does not use the space that is reserved for saves', async () => {
+  const { changeTempo, fileStore, listDerivedPaths } = await createWarpedStudio();
+  fileStore.setFreeBytes(RESERVE_BYTES + 50_000);
+  await changeTempo(60);
+  expect(listDerivedPaths()).toEqual([]);
 });

@@ -1,4 +1,4 @@
-// Bounds the cache of stretched audio, and retries a stretch that found no room.
+// Bounds the cache of stretched audio, keeps it out of the space reserved for saves, and retries a stretch that found no room.
 import { buildRenderGraph } from '../../audio/graph/buildRenderGraph';
 import { BYTES_PER_MEGABYTE } from '../../core/byteSizes';
 import { createSerialQueue } from '../../core/serialQueue';
@@ -42,6 +42,11 @@ export function manageDerivedAudio(
     await Promise.all(unusedFiles.map(({ path }) => discardPath(fileSystem, path)));
     audioEngine.retryDerivedAudio();
   }
+
+  // Queued, so that it sees the space that a deletion in progress frees.
+  audioEngine.setDerivedAudioSpaceCheck((byteCount) =>
+    enqueue(async () => byteCount + RESERVE_BYTES <= (await fileSystem.getFreeBytes())),
+  );
 
   const subscriptions = [
     session.store.subscribe(() => {
