@@ -26,7 +26,17 @@ export default typescript.config(
   {
     files: ['App.tsx', 'src/**'],
     ignores: TEST_FILES,
-    rules: { 'no-restricted-globals': ['error', ...BROWSER_AND_NODE_GLOBALS, ...NETWORK_GLOBALS] },
+    rules: {
+      'no-restricted-globals': ['error', ...BROWSER_AND_NODE_GLOBALS, ...NETWORK_GLOBALS],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXElement[openingElement.name.name!="Text"] > JSXExpressionContainer > Literal[value=" "]',
+          message: 'On a phone, a string outside Text is an error.',
+        },
+      ],
+    },
   },
   { files: TEST_FILES, rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
   { files: ['**/*.{js,cjs}'], rules: { '@typescript-eslint/no-require-imports': 'off' } },

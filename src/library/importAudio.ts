@@ -18,7 +18,7 @@ const MAXIMUM_AUDIO_MINUTES = 30;
 const LOSSY_EXPANSION_RATIO = 22;
 const FLAC_EXPANSION_RATIO = 4;
 /** The part of a compressed file's progress that decoding takes. Conversion takes the rest. */
-const DECODING_SHARE = 0.8;
+const DECODING_PROGRESS_RATIO = 0.8;
 
 const CAUSES: Readonly<Partial<Record<EngineErrorCode, string>>> = {
   emptyFile: 'has no sound in it',
@@ -76,7 +76,7 @@ async function decodeAndConvert(ports: ImportPorts, conversion: Conversion): Pro
   const { leadingPaddingFrames, trailingPaddingFrames } = await decodeFile(ports, {
     ...conversion,
     outputPath: decodedPath,
-    controls: scaleProgress(controls, 0, DECODING_SHARE),
+    controls: scaleProgress(controls, 0, DECODING_PROGRESS_RATIO),
   });
   const decoded = await audioEngine.runJob('readAudioInfo', { path: decodedPath });
   const maximumFrameCount = decoded.frameCount - leadingPaddingFrames - trailingPaddingFrames;
@@ -87,7 +87,11 @@ async function decodeAndConvert(ports: ImportPorts, conversion: Conversion): Pro
     skipFrameCount: leadingPaddingFrames,
     maximumFrameCount,
   };
-  const info = await audioEngine.runJob('convertAudio', request, scaleProgress(controls, DECODING_SHARE, 1));
+  const info = await audioEngine.runJob(
+    'convertAudio',
+    request,
+    scaleProgress(controls, DECODING_PROGRESS_RATIO, 1),
+  );
   if (info.frameCount < probe.declaredFrameCount) {
     throw new EngineError(
       'truncatedFile',

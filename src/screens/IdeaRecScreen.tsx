@@ -61,7 +61,6 @@ function IdeaRecContent({ navigation }: StackScreenProps<'IdeaRec'>): ReactEleme
       <View style={[styles.fill, isLandscape && styles.sideBySide]}>
         <View style={isLandscape ? styles.fill : styles.upperPane}>
           <TextScaleContext value={INSTRUMENT_TEXT_SCALE}>
-            {' '}
             {header}
             <View style={{ paddingHorizontal: margin }}>
               <SegmentedControl
@@ -89,7 +88,7 @@ function IdeaRecContent({ navigation }: StackScreenProps<'IdeaRec'>): ReactEleme
                 </IdeaPanel>
               </View>
             )}
-          </TextScaleContext>{' '}
+          </TextScaleContext>
         </View>
         <View style={styles.fill}>
           <PropertyList>

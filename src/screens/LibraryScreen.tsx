@@ -137,7 +137,6 @@ export function LibraryScreen({ navigation }: StackScreenProps<'Library'>): Reac
           {hasSidePane && hasFolderTiles && <View>{folderTiles}</View>}
         </View>
         <View style={styles.fill}>
-          {' '}
           {isEmpty ? (
             <EmptyState
               figure={<EmptyLibraryFigure />}
@@ -152,7 +151,7 @@ export function LibraryScreen({ navigation }: StackScreenProps<'Library'>): Reac
             </>
           )}
         </View>
-      </View>{' '}
+      </View>
       {menuItem && <ItemActions item={menuItem} onClose={() => setMenuItem(undefined)} />}
       {isAddingFolder && (
         <RenameSheet

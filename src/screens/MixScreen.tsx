@@ -1,8 +1,9 @@
 // The Mix tab: the strips, the selected strip's inspector and the Quick Controls.
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../core/text';
 import { useAutomationRecording } from '../features/automation/useAutomationRecording';
+import type { IconAction } from '../features/controls/IconButton';
 import { RenameSheet } from '../features/controls/RenameSheet';
 import { SegmentedControl } from '../features/controls/SegmentedControl';
 import { useLayout } from '../features/controls/useLayout';
@@ -16,6 +17,7 @@ import { StudioScreen } from '../features/studio/StudioScreen';
 import { useOpenProject } from '../features/studio/useOpenProject';
 import { useAppNavigation } from '../navigation/routes';
 import { addBus, suggestBusName } from '../project/edits/mixer';
+import { getQuickControlSlots } from '../project/edits/quickControls';
 import { isReturnStrip } from '../project/lookups';
 import type { Project } from '../project/schema';
 import { useRuntime } from '../runtime/RuntimeContext';
@@ -38,12 +40,26 @@ function describeMixer({ strips }: Project): string {
 function Mixer(): ReactElement {
   const { session } = useRuntime();
   const navigation = useAppNavigation();
-  const { isLandscape } = useLayout();
+  const { isLandscape, isCompactHeight } = useLayout();
   const record = useAutomationRecording();
   const status = useOpenProject(describeMixer);
   const [landscapeView, setLandscapeView] = useState<'strips' | 'details'>('strips');
   const [routedStripId, setRoutedStripId] = useState<string>();
   const [suggestedBusName, setSuggestedBusName] = useState<string>();
+  const arePanelsHidden = isLandscape && landscapeView === 'strips';
+  // On a short screen the inspector and the Quick Controls together leave the faders little travel.
+  const canCollapseInspector = isCompactHeight && !isLandscape;
+  const [isInspectorOpen, setIsInspectorOpen] = useState(
+    () => getQuickControlSlots(session.getProject()).length === 0,
+  );
+  const openInspector = useCallback(() => setIsInspectorOpen(true), []);
+  const isInspectorHidden = canCollapseInspector && !isInspectorOpen;
+  const inspectorAction: IconAction = {
+    icon: 'settings',
+    label: isInspectorOpen ? 'Hide strip details' : 'Show strip details',
+    isFilled: isInspectorOpen,
+    onPress: () => setIsInspectorOpen(!isInspectorOpen),
+  };
 
   function createBus(name: string): void {
     const result = session.applyEdit((project) => addBus(project, name));
@@ -67,6 +83,7 @@ function Mixer(): ReactElement {
         )
       }
       actions={[
+        ...(canCollapseInspector ? [inspectorAction] : []),
         {
           icon: 'add',
           label: 'New bus',
@@ -76,13 +93,17 @@ function Mixer(): ReactElement {
       ]}
     >
       <View style={[styles.mixer, isLandscape && styles.landscapeMixer]}>
-        <StripList onShowRoute={setRoutedStripId} />
-        {(!isLandscape || landscapeView === 'details') && (
-          <View style={isLandscape && styles.sidePanel}>
+        <StripList onNamePress={openInspector} onShowRoute={setRoutedStripId} />
+        {/* Hidden panels stay mounted, so that a sheet opened from them survives a rotation. */}
+        <View
+          aria-hidden={arePanelsHidden}
+          style={[isLandscape && styles.sidePanel, arePanelsHidden && styles.hiddenPanel]}
+        >
+          <View aria-hidden={isInspectorHidden} style={isInspectorHidden && styles.hiddenInspector}>
             <StripInspector onShowRoute={setRoutedStripId} />
-            <QuickControlBar />
           </View>
-        )}
+          <QuickControlBar />
+        </View>
       </View>
       {routedStripId !== undefined && (
         <RouteSheet stripId={routedStripId} onClose={() => setRoutedStripId(undefined)} />
@@ -114,4 +135,6 @@ const styles = StyleSheet.create({
   mixer: { flex: 1 },
   landscapeMixer: { flexDirection: 'row' },
   sidePanel: { width: SIDE_PANEL_WIDTH, maxWidth: '58%', paddingTop: BRACKET_HEIGHT },
+  hiddenInspector: { height: 0, overflow: 'hidden' },
+  hiddenPanel: { width: 0, overflow: 'hidden' },
 });

@@ -130,6 +130,22 @@ export const SCENES: Scene[] = [
       await capture('arrange-recorded');
     },
   },
+  {
+    names: ['arrange-scripts', 'arrange-toast'],
+    async run(phone, capture) {
+      await createProject(phone, 'Night Ferry');
+      await phone.tap('Arrange', 'tab');
+      for (const name of ['Ночной паром и длинное имя', 'Café 밤의 페리', 'रात की नौका'])
+        await addAudioFile(
+          phone,
+          writeTemporaryWav(`${name}.wav`, synthesizeSinging([57, 60, 62, 64], 2)),
+          name,
+        );
+      await capture('arrange-scripts');
+      await phone.tap('Delete');
+      await capture('arrange-toast');
+    },
+  },
   ...(['small', 'landscape'] as const).map((viewport): Scene => ({
     names: [`arrange-${viewport}`],
     options: { viewport },

@@ -126,6 +126,9 @@ export const SCENES: Scene[] = [
       await addQuickControls(phone);
       await phone.tap('Done');
       await capture(`mix-${viewport}`);
+      if (viewport !== 'small') return;
+      await phone.tap('Hide strip details');
+      await capture('mix-small-collapsed');
     },
   })),
 ];

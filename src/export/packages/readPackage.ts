@@ -20,9 +20,9 @@ import {
 import type { PackageContext } from './writePackage';
 
 const MAXIMUM_ENTRY_COUNT = 100_000;
-/** The shares of the progress that unpacking and checking the audio take. The caller's import takes the rest. */
-const UNPACKING_SHARE = 0.4;
-const VERIFYING_SHARE = 0.5;
+/** The fractions of the progress that unpacking and checking the audio take. The caller's import takes the rest. */
+const UNPACKING_PROGRESS_RATIO = 0.4;
+const VERIFYING_PROGRESS_RATIO = 0.5;
 const UNSAFE_PATH = /^\/|^[a-z]:|(^|\/)\.\.(\/|$)|\0/i;
 
 const MANIFEST_FORMAT: DocumentFormat<Manifest> = {
@@ -91,7 +91,7 @@ async function verifyAudio(
   manifest: Manifest,
 ): Promise<void> {
   for (const [index, { path, sizeBytes, sha256 }] of manifest.audio.entries()) {
-    reportProgress(UNPACKING_SHARE + (VERIFYING_SHARE * index) / manifest.audio.length);
+    reportProgress(UNPACKING_PROGRESS_RATIO + (VERIFYING_PROGRESS_RATIO * index) / manifest.audio.length);
     const unpackedPath = `${directory}/${path}`;
     if (!(await fileSystem.exists(unpackedPath))) throw createDamageError(`${path} is missing`);
     if ((await fileSystem.getFileSize(unpackedPath)) !== sizeBytes)
@@ -109,7 +109,7 @@ async function inspectContent(context: PackageContext, directory: string): Promi
   }
   const { document: manifest } = await context.taskRunner.runTask(decodeDocument(MANIFEST_FORMAT, value));
   await verifyAudio(context, directory, manifest);
-  context.reportProgress(UNPACKING_SHARE + VERIFYING_SHARE);
+  context.reportProgress(UNPACKING_PROGRESS_RATIO + VERIFYING_PROGRESS_RATIO);
   const listedPaths = new Set([...manifest.audio.map(({ path }) => path), ...manifest.missingAudio]);
   return {
     directory,

@@ -21,9 +21,9 @@ import {
   type Manifest,
 } from './manifest';
 
-/** The shares of the progress that writing the documents and staging the audio take. Zipping takes the rest. */
-const DOCUMENTS_SHARE = 0.1;
-const AUDIO_SHARE = 0.6;
+/** The fractions of the progress that writing the documents and staging the audio take. Zipping takes the rest. */
+const DOCUMENTS_PROGRESS_RATIO = 0.1;
+const AUDIO_PROGRESS_RATIO = 0.6;
 
 export type PackageContext = StorageContext &
   Readonly<{
@@ -71,7 +71,7 @@ async function stageAudio(
     audio.push({ ...file, sha256: await fileSystem.hashFile(`${directory}/${file.path}`) });
     usedPaths.delete(file.path);
     stagedBytes += file.sizeBytes;
-    reportProgress(DOCUMENTS_SHARE + (AUDIO_SHARE * stagedBytes) / Math.max(1, totalBytes));
+    reportProgress(DOCUMENTS_PROGRESS_RATIO + (AUDIO_PROGRESS_RATIO * stagedBytes) / Math.max(1, totalBytes));
   }
   return { audio, missingAudio: [...usedPaths] };
 }
@@ -126,7 +126,7 @@ export function writeBackupPackage(context: PackageContext, source: BackupSource
       await writeJson(context, `${directory}/${path}`, project);
       projectPaths.push(path);
       samples.push(...project.samples);
-      context.reportProgress((DOCUMENTS_SHARE * projectPaths.length) / source.projectIds.length);
+      context.reportProgress((DOCUMENTS_PROGRESS_RATIO * projectPaths.length) / source.projectIds.length);
     }
     return { fields: { kind: 'backup', projectPaths }, samples };
   });

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { disableLoop, setLoopRange } from '../../project/edits/bars';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { SPACING } from '../../theme/metrics';
+import { useToastClearance } from '../controls/Toast';
 import { ToolButton, ToolRow } from '../controls/ToolButton';
 import { useLayout } from '../controls/useLayout';
 import { useOpenProject } from '../studio/useOpenProject';
@@ -23,6 +24,7 @@ export function ArrangeTools({ editor }: Readonly<{ editor: ArrangeEditor }>): R
   const isLooping = useOpenProject((project) => project.loopEnabled);
   const isImporting = useStore(importer.store, ({ progress }) => progress !== undefined);
   const [clipId] = selectedIds;
+  useToastClearance(isLandscape ? 0 : ROW_HEIGHT);
 
   function toggleLoop(): void {
     const range = getNextLoopRange(session.getProject(), selectedIds, editor.getPlayheadTick());

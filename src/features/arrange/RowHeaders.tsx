@@ -98,7 +98,6 @@ export function RowHeaders({ editor, frame, control, shownTick }: RowHeadersProp
     <GestureDetector gesture={scroll}>
       <View collapsable={false} style={[styles.column, { top: frame.rowsTop }]}>
         <TextScaleContext value={DENSE_TEXT_SCALE}>
-          {' '}
           <Animated.View style={scrollStyle}>
             {editor.rows.map((row) => (
               <View key={row.id} style={{ height: row.height }}>

@@ -17,6 +17,7 @@ import { usePlayhead } from '../studio/Playhead';
 import { useDerivedProjectData, useOpenProject } from '../studio/useOpenProject';
 import { usePlayback } from '../studio/usePlayback';
 import type { ClipSketches } from './clipSketches';
+import { useTitleParagraphs } from './clipTitles';
 import { RowHeaders } from './RowHeaders';
 import { getTimelineAccessibilityProps } from './timelineAccessibility';
 import { previewRow, type TimelineDrag } from './timelineDrag';
@@ -41,6 +42,7 @@ export function Timeline({ editor, sketches, ref }: TimelineProps): ReactElement
   const { selectedIds, selectedPoint, isSnapOn, scrollTarget, dragCount } = editor;
   const colors = useColors();
   const labelFont = useSkiaFont('monoMedium', 10);
+  const titleParagraphs = useTitleParagraphs(editor.rows, sketches);
   const paint = useMemo(() => Skia.Paint(), []);
   const { margin, isLandscape } = useLayout();
   const [size, handleLayout] = useMeasuredSize();
@@ -109,6 +111,7 @@ export function Timeline({ editor, sketches, ref }: TimelineProps): ReactElement
       viewport: viewport.get(),
       rows: visibleRows.get(),
       sketches: sharedSketches.get(),
+      titleParagraphs,
       selectedIds: current?.kind === 'move' ? current.clipIds : selectedIds,
       selectedPoint: current?.kind === 'point' ? current : selectedPoint,
       loop: current?.kind === 'loop' ? current : loop,

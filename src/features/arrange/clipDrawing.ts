@@ -2,8 +2,16 @@
 import type { SkPoint } from '@shopify/react-native-skia';
 import { wrapNumber } from '../../core/numbers';
 import { getEndBar, wrapSourceMs } from '../../sequencer/clipTiming';
-import { clipCanvas, fillRect, fillText, strokeLines, type DrawingContext } from '../controls/canvasDrawing';
+import {
+  clipCanvas,
+  drawParagraph,
+  fillRect,
+  fillText,
+  strokeLines,
+  type DrawingContext,
+} from '../controls/canvasDrawing';
 import type { ClipSketches, SketchNote } from './clipSketches';
+import { getClipTitle, type TitleParagraphs } from './clipTitles';
 import { convertBarToX, convertXToBar, HEADER_WIDTH, type TimelineView } from './timelineGeometry';
 import { CHANNEL_HEIGHT, type AudioContent, type PatternContent, type ShownClip } from './timelineRows';
 
@@ -123,13 +131,13 @@ function fitTitle(name: string, width: number, isPattern: boolean): string {
 
 export function drawClip(
   context: DrawingContext,
-  view: TimelineView,
-  sketches: ClipSketches,
+  view: TimelineView & Readonly<{ sketches: ClipSketches; titleParagraphs: TitleParagraphs }>,
   clip: ShownClip,
   { rowY, isSelected, isMuted }: Readonly<{ rowY: number; isSelected: boolean; isMuted: boolean }>,
 ): void {
   'worklet';
   const { colors } = context;
+  const { sketches, titleParagraphs } = view;
   const { content } = clip;
   const isPattern = content.kind === 'pattern';
   const startX = convertBarToX(view.viewport, clip.startBar);
@@ -155,14 +163,12 @@ export function drawClip(
   if (isPattern) drawNotes(context, view, clip, content, sketches.notes[clip.refId] ?? [], box);
   else if (levels === 'missing') drawMissingHatch(context, box);
   else if (levels) drawWaveform(context, view, clip, content, levels, box);
-  const name = levels === 'missing' ? `MISSING: ${clip.name}` : clip.name;
-  fillText(
-    context,
-    titleColor,
-    fitTitle(name, endX - left, isPattern),
-    left + TITLE_PADDING,
-    top + TITLE_HEIGHT / 2 + 0.5,
-  );
+  const title = getClipTitle(clip, sketches);
+  const paragraph = titleParagraphs[title]?.[isSelected ? 'selected' : 'unselected'];
+  const titleX = left + TITLE_PADDING;
+  const titleY = top + TITLE_HEIGHT / 2 + 0.5;
+  if (paragraph) drawParagraph(context, paragraph, titleX, titleY, endX - titleX);
+  else fillText(context, titleColor, fitTitle(title, endX - left, isPattern), titleX, titleY);
   for (const x of isSelected ? [startX, endX - 4] : []) {
     const handleTop = box.top + (BODY_HEIGHT - HANDLE_HEIGHT) / 2;
     fillRect(context, colors.text, x - 1, box.top, 6, BODY_HEIGHT);

@@ -6,6 +6,7 @@ import { drawLane, drawLanePlayhead } from '../automation/laneDrawing';
 import { clipCanvas, fillRect, fillText, strokeLines, type DrawingContext } from '../controls/canvasDrawing';
 import { drawClip } from './clipDrawing';
 import type { ClipSketches } from './clipSketches';
+import type { TitleParagraphs } from './clipTitles';
 import {
   convertBarToX,
   convertTickToX,
@@ -36,6 +37,7 @@ export type TimelineScene = TimelineView &
     /** Only those on screen. */
     rows: readonly TimelineRow[];
     sketches: ClipSketches;
+    titleParagraphs: TitleParagraphs;
     selectedIds: readonly string[];
     selectedPoint: PointSelection | undefined;
     loop: BarRange | undefined;
@@ -118,7 +120,7 @@ function drawRow(context: DrawingContext, scene: TimelineScene, row: TimelineRow
   } else {
     for (const clip of row.clips) {
       if (isClipVisible(scene, clip))
-        drawClip(context, scene, scene.sketches, clip, {
+        drawClip(context, scene, clip, {
           rowY,
           isSelected: scene.selectedIds.includes(clip.id),
           isMuted: row.flag === 'mute',

@@ -45,7 +45,7 @@ export function LaneHeader({ row, editor, frame, shownTick }: LaneHeaderProps): 
         accessibilityLabel={`${name} lane`}
         accessibilityHint={lane && getTargetName(project, lane.targetId)}
         onPress={() => editor.setSheet({ kind: 'lane', laneId: row.id })}
-        style={[styles.words, { paddingLeft: frame.margin }]}
+        style={[styles.textBlock, { paddingLeft: frame.margin }]}
       >
         <Text variant="button" weight="medium" numberOfLines={2}>
           {isOfTrack ? `${getOwnerName(project, lane.targetId)} ${name}` : name}
@@ -65,6 +65,6 @@ export function LaneHeader({ row, editor, frame, shownTick }: LaneHeaderProps): 
 }
 
 const styles = StyleSheet.create({
-  words: { flex: 1, paddingTop: SPACING.xs },
+  textBlock: { flex: 1, paddingTop: SPACING.xs },
   add: { width: '100%', alignItems: 'flex-start' },
 });

@@ -93,7 +93,7 @@ export function ActionFooter({
             isDisabled={isDisabled || isBusy}
             style={[styles.primary, !isLabelAtMargin && styles.indented]}
           >
-            <View style={styles.words}>
+            <View style={styles.textBlock}>
               <Text
                 variant="action"
                 color={isDisabled ? 'textDisabled' : 'text'}
@@ -138,7 +138,7 @@ const useStyles = createThemedStyles((colors) => ({
   secondaryLabel: { textAlign: 'center' },
   primary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   indented: { paddingLeft: SPACING.lg },
-  words: { flex: 1, gap: SPACING.xxs },
+  textBlock: { flex: 1, gap: SPACING.xxs },
   square: {
     width: FORM_ROW_HEIGHT,
     height: FORM_ROW_HEIGHT,

@@ -55,7 +55,7 @@ export function ActionRow({
         leading={<View style={styles.icon}>{shownIcon && <Icon name={shownIcon} color={color} />}</View>}
       >
         <View style={styles.content}>
-          <View style={styles.words}>
+          <View style={styles.textBlock}>
             <Text variant="item" color={color}>
               {label}
             </Text>
@@ -98,5 +98,5 @@ export function MenuSheet({
 const styles = StyleSheet.create({
   icon: { height: FORM_ROW_HEIGHT, justifyContent: 'center', paddingRight: SPACING.xxs },
   content: { minHeight: FORM_ROW_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  words: { flex: 1, paddingVertical: SPACING.sm },
+  textBlock: { flex: 1, paddingVertical: SPACING.sm },
 });

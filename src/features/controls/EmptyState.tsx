@@ -24,7 +24,7 @@ export function EmptyState({ figure, title, message, action, children }: EmptySt
     <>
       <ScrollView contentContainerStyle={[styles.content, isLandscape && styles.sideBySide]}>
         {figure}
-        <View style={styles.words}>
+        <View style={styles.textBlock}>
           <Text
             accessibilityRole="header"
             variant="title"
@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     padding: SPACING.lg,
   },
   sideBySide: { flexDirection: 'row', paddingVertical: 0 },
-  words: { maxWidth: MAXIMUM_TEXT_WIDTH, gap: SPACING.sm },
+  textBlock: { maxWidth: MAXIMUM_TEXT_WIDTH, gap: SPACING.sm },
   lesserAction: { alignItems: 'center' },
   centered: { textAlign: 'center' },
 });

@@ -111,7 +111,7 @@ export function Knob({
             <Animated.View style={[styles.pointer, pointerStyle]} />
           </Animated.View>
         </View>
-        <View style={isInline ? styles.inlineWords : styles.words}>
+        <View style={isInline ? styles.inlineTextBlock : styles.textBlock}>
           {!isLabelHidden && (
             <Text variant={isInline ? 'button' : 'label'} color="textSecondary" numberOfLines={1}>
               {label}
@@ -134,8 +134,8 @@ const styles = StyleSheet.create({
   knob: { minWidth: TOUCH_TARGET, alignItems: 'center' },
   inlineKnob: { flexDirection: 'row' },
   inlineDial: { marginLeft: -6, marginRight: -2 },
-  words: { maxWidth: '100%', alignItems: 'center' },
-  inlineWords: { flex: 1 },
+  textBlock: { maxWidth: '100%', alignItems: 'center' },
+  inlineTextBlock: { flex: 1 },
   body: { position: 'absolute', inset: BODY_INSET, alignItems: 'center' },
   pointer: { width: 2, height: '34%', marginTop: 2 },
   value: { width: 80, maxWidth: '100%' },

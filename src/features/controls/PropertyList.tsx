@@ -102,8 +102,7 @@ export function PropertyLink({ label, value, hint, onPress, isDisabled }: Proper
         isDisabled={isDisabled}
         style={styles.link}
       >
-        <View style={[styles.linkWords, !hasLargeText && styles.inlineWords]}>
-          {' '}
+        <View style={[styles.linkText, !hasLargeText && styles.inlineText]}>
           <Text
             variant="item"
             color={isDisabled ? 'textDisabled' : 'text'}
@@ -117,7 +116,7 @@ export function PropertyLink({ label, value, hint, onPress, isDisabled }: Proper
               {hint}
             </Text>
           )}
-        </View>{' '}
+        </View>
         <Icon name="next" size={16} color="textSecondary" />
       </Touchable>
     </PropertyRow>
@@ -148,7 +147,7 @@ const useStyles = createThemedStyles((colors) => ({
   stackedLabel: { marginTop: SPACING.md },
   value: { minHeight: FORM_ROW_HEIGHT, justifyContent: 'center' },
   link: { minHeight: FORM_ROW_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  linkWords: { flex: 1, paddingVertical: SPACING.sm },
-  inlineWords: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  linkText: { flex: 1, paddingVertical: SPACING.sm },
+  inlineText: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   linkValue: { flex: 1 },
 }));

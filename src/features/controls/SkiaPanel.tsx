@@ -1,6 +1,6 @@
 // A Skia canvas that knows its size and exists only while its screen is focused, since each one costs a surface.
 import { useIsFocused } from '@react-navigation/native';
-import { Canvas, useFont, type SkFont } from '@shopify/react-native-skia';
+import { Canvas, useFont, useTypeface, type SkFont, type SkTypeface } from '@shopify/react-native-skia';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import monoMediumFile from '../../../assets/fonts/IBMPlexMono-Medium.ttf';
@@ -19,6 +19,11 @@ const FONT_FILES = {
 /** Returns null until the file has loaded; Skia's Text accepts that. */
 export function useSkiaFont(family: keyof typeof FONT_FILES, size: number): SkFont | null {
   return useFont(FONT_FILES[family], size);
+}
+
+/** For a paragraph. Returns null until the file has loaded. */
+export function useSkiaTypeface(family: keyof typeof FONT_FILES): SkTypeface | null {
+  return useTypeface(FONT_FILES[family]);
 }
 
 type SkiaPanelProps = Omit<ViewProps, 'children'> &

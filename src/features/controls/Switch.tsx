@@ -47,7 +47,7 @@ export function Switch({
       style={styles.row}
     >
       {!isLabelHidden && (
-        <View style={styles.words}>
+        <View style={styles.textBlock}>
           <Text variant="item" color={isDisabled ? 'textDisabled' : 'text'}>
             {label}
           </Text>
@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: SPACING.md,
   },
-  words: { flex: 1, paddingVertical: SPACING.xs },
+  textBlock: { flex: 1, paddingVertical: SPACING.xs },
   track: { width: TRACK_WIDTH, height: TRACK_HEIGHT, padding: SPACING.xxs, borderWidth: RULE_WIDTH },
   thumb: { width: THUMB_SIZE, height: THUMB_SIZE },
 });

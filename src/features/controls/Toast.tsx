@@ -1,5 +1,6 @@
 // Shows the runtime's messages above the bottom bar. A toast leaves by itself; a failure or a progress message stays.
-import { useEffect, useId, type ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useId, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,6 +21,18 @@ const MAXIMUM_VISIBLE_COUNT = 2;
 
 /** A modal covers the app's host and brings its own, so only the host that mounted last shows messages. */
 const useHostIds = create<readonly string[]>(() => []);
+
+const useToolsHeight = create<number>(() => 0);
+
+/** While the screen is focused, toasts stay above `height` points of tools at the bottom of its content. */
+export function useToastClearance(height: number): void {
+  useFocusEffect(
+    useCallback(() => {
+      useToolsHeight.setState(height, true);
+      return () => useToolsHeight.setState(0, true);
+    }, [height]),
+  );
+}
 
 function ProgressReadout({ label, progress }: Readonly<{ label: string; progress: number }>): ReactElement {
   const styles = useStyles();
@@ -110,6 +123,7 @@ export function ToastHost({ bottomOffset }: Readonly<{ bottomOffset: number }>):
   const hostId = useId();
   const isTopmost = useHostIds((hostIds) => hostIds.at(-1) === hostId);
   const isBottommost = useHostIds((hostIds) => hostIds[0] === hostId);
+  const toolsHeight = useToolsHeight((height) => (isBottommost ? height : 0));
   const messages = useStore(useRuntime().messages.store, (state) => state.messages);
 
   useEffect(() => {
@@ -118,7 +132,7 @@ export function ToastHost({ bottomOffset }: Readonly<{ bottomOffset: number }>):
   }, [hostId]);
 
   return (
-    <View style={[styles.host, { bottom: insets.bottom + bottomOffset + SPACING.sm }]}>
+    <View style={[styles.host, { bottom: insets.bottom + bottomOffset + toolsHeight + SPACING.sm }]}>
       {isBottommost &&
         messages.map((message) => <MessageTimer key={`timer ${message.id}`} message={message} />)}
       {isTopmost &&

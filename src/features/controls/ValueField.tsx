@@ -71,7 +71,7 @@ export function ValueField({
         <View {...viewProps} style={[styles.field, hasDivider && styles.divided, style]}>
           <Animated.View style={[styles.pressFill, pressStyle]} />
           {hasDivider && <View style={styles.divider} />}
-          <View style={styles.words}>
+          <View style={styles.textBlock}>
             <Text
               variant="label"
               color="textSecondary"
@@ -119,7 +119,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.divider,
   },
   pressFill: { position: 'absolute', inset: 0, backgroundColor: colors.surface },
-  words: { flex: 1 },
+  textBlock: { flex: 1 },
   value: { fontSize: 14 },
   dot: { width: 6, height: 6, borderRadius: 3, backgroundColor: colors.accent },
 }));

@@ -6,6 +6,7 @@ import {
   type SkCanvas,
   type SkFont,
   type SkPaint,
+  type SkParagraph,
   type SkPoint,
 } from '@shopify/react-native-skia';
 import type { Colors } from '../../theme/colors';
@@ -44,6 +45,18 @@ export function fillText(
   'worklet';
   context.paint.setColor(Skia.Color(color));
   if (font) context.canvas.drawText(text, x, middleY + BASELINE_OFFSET, context.paint, font);
+}
+
+export function drawParagraph(
+  { canvas }: DrawingContext,
+  paragraph: SkParagraph,
+  x: number,
+  middleY: number,
+  width: number,
+): void {
+  'worklet';
+  paragraph.layout(width);
+  paragraph.paint(canvas, x, middleY - paragraph.getHeight() / 2);
 }
 
 /** Saves the canvas first; the caller restores it. */

@@ -38,7 +38,6 @@ export function PresetRow({
   const envelope = (
     <View style={styles.row}>
       <AxisGraphic>
-        {' '}
         <SoundThumbnail
           width={76}
           height={32}

@@ -96,7 +96,7 @@ export function SampleRow({
         }}
       >
         <AxisRow leading={<Waveform peaks={peaks} style={[styles.thumbnail, leadingStyle]} />}>
-          <View style={styles.words}>
+          <View style={styles.textBlock}>
             <Text variant="item" numberOfLines={hasLargeText ? 2 : 1}>
               {sample.name}
             </Text>
@@ -133,7 +133,7 @@ export function SampleRow({
 const useStyles = createThemedStyles((colors) => ({
   selected: { backgroundColor: colors.surface },
   thumbnail: { height: ROW_HEIGHT - 2 * SPACING.md, marginTop: SPACING.md },
-  words: {
+  textBlock: {
     minHeight: ROW_HEIGHT,
     justifyContent: 'center',
     paddingVertical: SPACING.sm,

@@ -44,13 +44,13 @@ export function MidiDeviceRow({ device }: Readonly<{ device: MidiDevice }>): Rea
   const enabledStatus = isReceiving ? 'Receiving' : 'Ready';
   return (
     <View style={styles.row}>
-      <View style={styles.words}>
+      <View style={styles.textBlock}>
         <Text variant="item" numberOfLines={2}>
           {device.name}
         </Text>
         <View style={styles.status}>
           <Icon name={device.isBluetooth ? 'bluetooth' : 'usb'} size={14} color="textSecondary" />
-          <Text variant="label" color="textSecondary" style={styles.words}>
+          <Text variant="label" color="textSecondary" style={styles.textBlock}>
             {`${device.isBluetooth ? 'Bluetooth' : 'USB'} · ${isEnabled ? enabledStatus : 'Off'}`}
           </Text>
         </View>
@@ -74,7 +74,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.xs,
   },
-  words: { flex: 1 },
+  textBlock: { flex: 1 },
   status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   light: { width: LIGHT_SIZE, height: LIGHT_SIZE, borderRadius: LIGHT_SIZE / 2 },
   activeLight: { backgroundColor: colors.accent },

@@ -22,6 +22,7 @@ const SHOWN_BRACKET_COUNT = 3;
 type StripProps = Readonly<{
   column: StripColumn;
   faderHeight: number;
+  onNamePress: () => void;
   onShowRoute: (stripId: string) => void;
 }>;
 
@@ -47,6 +48,7 @@ function Brackets({ parts }: Readonly<{ parts: readonly BracketPart[] }>): React
 export const Strip = memo(function Strip({
   column,
   faderHeight,
+  onNamePress,
   onShowRoute,
 }: StripProps): ReactElement | null {
   const { stripId, hasSources, brackets } = column;
@@ -76,6 +78,7 @@ export const Strip = memo(function Strip({
           name={name}
           isSelected={isSelected}
           hasSources={hasSources}
+          onPress={onNamePress}
           onShowRoute={onShowRoute}
         />
         <Fader

@@ -64,9 +64,9 @@ function LevelScale({ height }: Readonly<{ height: number }>): ReactElement {
   );
 }
 
-export function StripList({
-  onShowRoute,
-}: Readonly<{ onShowRoute: (stripId: string) => void }>): ReactElement {
+type StripListProps = Readonly<{ onNamePress: () => void; onShowRoute: (stripId: string) => void }>;
+
+export function StripList(handlers: StripListProps): ReactElement {
   const styles = useStyles();
   const columns = useDerivedProjectData((project) => layOutStrips(project.strips));
   const stripIds = useMemo(() => columns.map((column) => column.stripId), [columns]);
@@ -110,9 +110,7 @@ export function StripList({
             data={columns}
             keyExtractor={(column) => column.stripId}
             getItemLayout={(_, index) => ({ index, length: STRIP_WIDTH, offset: index * STRIP_WIDTH })}
-            renderItem={({ item }) => (
-              <Strip column={item} faderHeight={faderHeight} onShowRoute={onShowRoute} />
-            )}
+            renderItem={({ item }) => <Strip column={item} faderHeight={faderHeight} {...handlers} />}
             windowSize={5}
             onScroll={handleScroll}
             showsHorizontalScrollIndicator={false}
@@ -120,7 +118,7 @@ export function StripList({
           />
         </View>
         <View style={styles.rule} />
-        <Strip column={MASTER_COLUMN} faderHeight={faderHeight} onShowRoute={onShowRoute} />
+        <Strip column={MASTER_COLUMN} faderHeight={faderHeight} {...handlers} />
         <LevelMeters stripIds={stripIds} scrollX={scrollX} listWidth={listWidth} height={faderHeight} />
       </View>
     </View>

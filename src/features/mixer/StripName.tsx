@@ -24,6 +24,7 @@ type StripNameProps = Readonly<{
   name: string;
   isSelected: boolean;
   hasSources: boolean;
+  onPress: () => void;
   onShowRoute: (stripId: string) => void;
 }>;
 
@@ -53,6 +54,7 @@ export function StripName({
   name,
   isSelected,
   hasSources,
+  onPress,
   onShowRoute,
 }: StripNameProps): ReactElement {
   const styles = useStyles();
@@ -63,6 +65,7 @@ export function StripName({
   const isLong = name.length > LONGEST_SHORT_NAME;
 
   function handlePress(): void {
+    onPress();
     if (isSelected && hasSources)
       session.applyEdit((project) => setStripFlag(project, strip.id, 'folded', !strip.folded));
     else session.select({ stripId: strip.id });

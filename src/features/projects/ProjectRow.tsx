@@ -96,7 +96,7 @@ export function ProjectRow({ summary, isBusy, onOpen, onShowActions }: ProjectRo
             </View>
           }
         >
-          <View style={styles.words}>
+          <View style={styles.textBlock}>
             <Text
               variant="name"
               color={problem ? 'textSecondary' : 'text'}
@@ -147,7 +147,7 @@ export function ProjectRow({ summary, isBusy, onOpen, onShowActions }: ProjectRo
 
 const useStyles = createThemedStyles((colors) => ({
   thumbnail: { paddingTop: SPACING.xs },
-  words: {
+  textBlock: {
     minHeight: ROW_HEIGHT,
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.md,

@@ -72,7 +72,6 @@ export function RangeControls({
   return (
     <View style={[styles.controls, { paddingHorizontal: margin }]}>
       <TextScaleContext value={INSTRUMENT_TEXT_SCALE}>
-        {' '}
         <View style={styles.fields}>
           {edgeDefinitions.map((definition, index) => (
             <ValueField

@@ -44,7 +44,7 @@ function ItemRow({
   return (
     <PropertyRow label={item.kind}>
       <View style={styles.row}>
-        <View style={styles.words}>
+        <View style={styles.textBlock}>
           <Text variant="item" numberOfLines={2}>
             {item.name}
           </Text>
@@ -137,6 +137,6 @@ export function RecentlyDeletedSettings({ storage }: StorageProps): ReactElement
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.sm },
-  words: { flex: 1, paddingVertical: SPACING.sm },
+  textBlock: { flex: 1, paddingVertical: SPACING.sm },
   note: { paddingVertical: SPACING.sm },
 });

@@ -1,8 +1,8 @@
-// The open project's tempo, key and scale.
+// The open project's tempo, time signature, key and scale.
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KEY_NAMES, SCALE_CHOICES, SCALES } from '../../core/scales';
-import { setKey, setScale, setTempo } from '../../project/edits/settings';
+import { setKey, setScale, setTempo, setTimeSignature } from '../../project/edits/settings';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { CELL_GAP, SPACING } from '../../theme/metrics';
 import { BottomSheet } from '../controls/BottomSheet';
@@ -10,7 +10,7 @@ import { ChoiceSheet } from '../controls/ChoiceSheet';
 import { PropertyBreak, PropertyLink, PropertyRow } from '../controls/PropertyList';
 import { ToolButton, ToolRow } from '../controls/ToolButton';
 import { TempoEditor } from '../tempo/TempoEditor';
-import { formatTimeSignature } from '../tempo/TimeSignaturePicker';
+import { formatTimeSignature, TimeSignaturePicker } from '../tempo/TimeSignaturePicker';
 import { OpenProjectThumbnail } from './OpenProjectThumbnail';
 import { useEditHandlers } from './useEditHandlers';
 import { useOpenProject } from './useOpenProject';
@@ -34,6 +34,10 @@ export function ProjectSettingsSheet({ onClose }: Readonly<{ onClose: () => void
       <PropertyBreak />
       <TempoEditor tempo={tempo} {...getEditHandlers(setTempo)} />
       <PropertyBreak />
+      <TimeSignaturePicker
+        value={timeSig}
+        onChange={(value) => session.applyEdit((project) => setTimeSignature(project, value))}
+      />
       <PropertyRow label="Key">
         <View style={styles.keys}>
           {KEY_ROWS.map((keyNames) => (

@@ -19,7 +19,7 @@ import { TransportBar, type RecordAction } from './TransportBar';
 import { useIsResampling } from './useIsResampling';
 import { useOpenProject } from './useOpenProject';
 
-const MAXIMUM_HEADER_ACTIONS = 2;
+const MAXIMUM_ACTIONS_BESIDE_MENU = 1;
 /** Room for the three Beat views, which a long title must leave. */
 const LANDSCAPE_SELECTOR_WIDTH = 140;
 /** In characters. */
@@ -62,7 +62,7 @@ function StudioMenu({ title, items, onOpenSettings, onClose }: StudioMenuProps):
       note: 'WAV, stems or MIDI',
       onPress: () => navigation.navigate('Export'),
     },
-    { icon: 'metronome', label: 'Project settings', note: 'Tempo, key and scale', onPress: onOpenSettings },
+    { icon: 'metronome', label: 'Project settings', note: 'Tempo, time and key', onPress: onOpenSettings },
     {
       icon: 'redo',
       label: 'Redo',
@@ -150,7 +150,7 @@ export function StudioScreen({
     </View>
   );
   // Without room for More, a caret on the title opens the menu.
-  const hasMenuButton = actions.length < MAXIMUM_HEADER_ACTIONS;
+  const hasMenuButton = actions.length <= MAXIMUM_ACTIONS_BESIDE_MENU;
   const portraitHeader = (
     <>
       <ScreenHeader
@@ -158,7 +158,7 @@ export function StudioScreen({
         title={title}
         status={armedStatus ?? status}
         onTitlePress={onTitlePress ?? (hasMenuButton ? undefined : menuAction.onPress)}
-        actions={[...actions, menuAction].slice(0, MAXIMUM_HEADER_ACTIONS)}
+        actions={hasMenuButton ? [...actions, menuAction] : actions}
         leading={
           <Touchable accessibilityLabel={`${projectName} menu`} onPress={menuAction.onPress}>
             <OpenProjectThumbnail size={isCompactHeight ? 44 : 52} />

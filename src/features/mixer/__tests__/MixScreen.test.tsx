@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createTestStudio } from '../../../../test/support/createTestRuntime';
@@ -27,6 +28,11 @@ async function renderMix(engine = 'silent', prepareProject = (_project) => undef
   });
   await advanceTime();
   return { ...view, runtime, getProject: runtime.session.getProject };
+}
+
+function setWindowSize(width, height) {
+  const size = { width, height, scale: 2, fontScale: 1 };
+  Dimensions.set({ window: size, screen: size });
 }
 
 function MasterFader() {
@@ -132,4 +138,37 @@ test('Mix opens on the strip of the instrument that Keys showed', async () => {
   for (const label of ['Keys', 'Add instrument', 'Virtual analog', 'Mix']) await press(label);
   const [instrument] = runtime.session.getProject().instruments;
   expect(screen.getByLabelText(`${instrument.name} goes to, Master`)).toBeTruthy();
+});
+
+test('a sheet opened from the inspector stays open when the phone is rotated', async () => {
+  await renderMix();
+  await press('Add effect');
+  act(() => setWindowSize(844, 390));
+  await advanceTime();
+  expect(screen.getByLabelText('Compressor', { includeHiddenElements: true })).toBeTruthy();
+});
+
+describe('on a short screen with Quick Controls', () => {
+  function renderShortMix() {
+    setWindowSize(360, 640);
+    return renderMix('silent', (project) => void addQuickControl(project, MASTER_VOLUME));
+  }
+
+  test('the inspector starts collapsed', async () => {
+    await renderShortMix();
+    expect(screen.queryByLabelText('Add effect')).toBeNull();
+  });
+
+  test('a tap on a name opens the inspector', async () => {
+    await renderShortMix();
+    await press('Master strip');
+    expect(screen.getByLabelText('Add effect')).toBeTruthy();
+  });
+
+  test('the header collapses the inspector again', async () => {
+    await renderShortMix();
+    await press('Master strip');
+    await press('Hide strip details');
+    expect(screen.queryByLabelText('Add effect')).toBeNull();
+  });
 });
