@@ -1,6 +1,8 @@
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createTestStudio } from '../../../../test/support/createTestRuntime';
-import { press, renderApp } from '../../../../test/support/renderApp';
+import { playAudio, press, renderApp } from '../../../../test/support/renderApp';
+import { createSine, measurePeak } from '../../../../test/support/signals';
+import { connectInput } from '../../../../test/support/simulatedInput';
 import { deleteBars } from '../../../project/edits/bars';
 
 async function openRecordScreen() {
@@ -39,4 +41,26 @@ test('Loop sets a range when the bars of the stored one have been deleted', asyn
   act(() => void session.applyEdit((project) => deleteBars(project, { startBar: 0, endBar: 4 })));
   await press('Loop');
   expect(session.getProject()).toMatchObject({ loopEnabled: true, loopStartTick: 0, loopEndTick: 4 * 3840 });
+});
+
+test('monitoring ends when the output moves to the built-in speaker', async () => {
+  const runtime = await createTestStudio();
+  connectInput(runtime, [createSine(440, 2)]);
+  await renderApp(runtime);
+  await press('Arrange');
+  await press('Record audio');
+  const measureOutputPeak = async () => measurePeak((await playAudio(runtime, 0.3)).subarray(-4800));
+
+  await press('Hear yourself');
+  expect(await measureOutputPeak()).toBeGreaterThan(0.1);
+  await act(async () =>
+    runtime.ports.audioInput.changeRoute({ id: 'speaker', kind: 'speaker', name: 'Speaker' }),
+  );
+  expect(await measureOutputPeak()).toBe(0);
+});
+
+test('a Bluetooth route shows a latency warning', async () => {
+  const { ports } = await openRecordScreen();
+  await act(async () => ports.audioInput.changeRoute({ id: 'buds', kind: 'bluetooth', name: 'Buds' }));
+  expect(screen.getByText(/Buds adds a delay/)).toBeTruthy();
 });
