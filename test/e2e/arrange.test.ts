@@ -38,7 +38,7 @@ function hashStoredAudio(phone) {
   })()`);
 }
 
-test('splitting a clip at bar 3 and reversing its second half is heard, and leaves the sample file unchanged', async () => {
+test('acceptance check 5: splitting a clip at bar 3 and reversing its second half is heard, and leaves the sample file unchanged', async () => {
   const bars = [220, 330, 440, 660].map((frequencyHz) => createSine(frequencyHz, 2, 0.3));
   const phone = await startPhone();
   await createProject(phone, 'Night Ferry', 120);

@@ -53,7 +53,7 @@ async function recordHum() {
   return phone;
 }
 
-test('a hummed five-note melody becomes editable notes in the Piano Roll', async () => {
+test('acceptance check 7: a hummed five-note melody becomes editable notes in the Piano Roll', async () => {
   const phone = await recordHum();
   await phone.tap('Accept');
   await phone.waitForText('Idea written to pattern 1');

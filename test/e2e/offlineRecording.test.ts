@@ -12,7 +12,7 @@ const startPhone = setUpPhones({
   microphoneFile: writeTemporaryWav('tone.wav', createSine(VOICE_HZ, 5, 0.3)),
 });
 
-test('with the microphone denied, Record explains why and links to the settings', async () => {
+test('acceptance check 6: with the microphone denied, Record explains why and links to the settings', async () => {
   const phone = await startPhone();
   await createProject(phone, 'Night Ferry');
   await phone.tap('Record audio');
@@ -21,7 +21,7 @@ test('with the microphone denied, Record explains why and links to the settings'
 });
 
 // A phone refuses every request that leaves the preview, and fails the test if there was one.
-test('with no network, a project is created, recorded into and exported', async () => {
+test('acceptance check 12: with no network, a project is created, recorded into and exported', async () => {
   const phone = await startPhone({ allowsMicrophone: true });
   await createProject(phone, 'Night Ferry');
   await toggleSteps(phone, 0, [1]);

@@ -36,7 +36,7 @@ async function recordPads(phone, padNames) {
   await phone.tap('Stop');
 }
 
-test('an 8 s loop chopped into 8 equal slices fills pads 1-8, which play their slices', async () => {
+test('acceptance check 4: an 8 s loop chopped into 8 equal slices fills pads 1-8, which play their slices', async () => {
   const phone = await startPhone();
   await createProject(phone, 'Night Ferry');
   await addEmptyKit(phone);
