@@ -1,7 +1,7 @@
 // One channel's clips as the spans that the engine plays: continuations merged, overlaps crossfaded.
 import { convertTicksToSeconds, getTicksPerBar } from '../core/ticks';
-import type { Clip, Project, Sample } from '../project/schema';
-import { getSampleMs } from './clipTiming';
+import type { Clip, Sample } from '../project/schema';
+import { getClipStretchRatio, getSampleMs, type SongGrid } from './clipTiming';
 
 /** Clips closer than this touch. It is far below one frame at any tempo. */
 const TICK_TOLERANCE = 1e-3;
@@ -10,8 +10,6 @@ const SECONDS_TOLERANCE = 1e-6;
 const EDGE_FADE_SECONDS = 0.0015;
 /** The crossfade into and out of a clip that lies inside another. */
 const PUNCH_FADE_SECONDS = 0.01;
-
-export type SongGrid = Pick<Project, 'tempo' | 'timeSig'>;
 
 export type PatternSpan = Readonly<{ clip: Clip; startTick: number; endTick: number }>;
 
@@ -27,11 +25,6 @@ export type AudioSpan = PatternSpan &
     fadeInSeconds: number;
     fadeOutSeconds: number;
   }>;
-
-/** Output length divided by source length. */
-export function getClipStretchRatio(clip: Clip, tempoBpm: number): number {
-  return clip.stretch * (clip.sourceTempoBpm === undefined ? 1 : clip.sourceTempoBpm / tempoBpm);
-}
 
 function createSpan(clip: Clip, grid: SongGrid): PatternSpan {
   // Bars are fractions in the document; the rounding removes their binary residue.

@@ -1,8 +1,9 @@
 // The relation between a clip's bars and the time of its source.
 import { wrapNumber } from '../core/numbers';
 import { convertTicksToSeconds, getTicksPerBar } from '../core/ticks';
-import type { Clip, Sample } from '../project/schema';
-import { getClipStretchRatio, type SongGrid } from './clipLayout';
+import { type Clip, type Project, type Sample } from '../project/schema';
+
+export type SongGrid = Pick<Project, 'tempo' | 'timeSig'>;
 
 export type LoopRange = Readonly<{ startMs: number; endMs: number }>;
 
@@ -36,4 +37,9 @@ export function wrapSourceMs(sourceMs: number, loop: LoopRange | undefined): num
   'worklet';
   if (!loop || sourceMs < loop.endMs) return sourceMs;
   return loop.startMs + wrapNumber(sourceMs - loop.startMs, loop.endMs - loop.startMs);
+}
+
+/** Output length divided by source length. */
+export function getClipStretchRatio(clip: Clip, tempoBpm: number): number {
+  return clip.stretch * (clip.sourceTempoBpm === undefined ? 1 : clip.sourceTempoBpm / tempoBpm);
 }

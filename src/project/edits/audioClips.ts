@@ -1,10 +1,10 @@
 // Edits of how an audio clip plays its source.
 import { UserError } from '../../core/errors';
 import { wrapNumber } from '../../core/numbers';
-import { getClipStretchRatio } from '../../sequencer/clipLayout';
 import {
   findLoopRange,
   getBarMs,
+  getClipStretchRatio,
   getSampleMs,
   getSourceMsPerBar,
   wrapSourceMs,

@@ -2,8 +2,7 @@
 import { UserError } from '../../core/errors';
 import type { KeyName, ScaleId } from '../../core/scales';
 import { getStepsPerBar, getTicksPerBar, type TimeSignature } from '../../core/ticks';
-import type { SongGrid } from '../../sequencer/clipLayout';
-import { getSourceMsPerBar } from '../../sequencer/clipTiming';
+import { getSourceMsPerBar, type SongGrid } from '../../sequencer/clipTiming';
 import { MAXIMUM_BAR_COUNT, MAXIMUM_TEMPO_BPM, MINIMUM_PATTERN_STEPS, MINIMUM_TEMPO_BPM } from '../limits';
 import { parseName } from '../names';
 import { projectSchema, type Project } from '../schema';
