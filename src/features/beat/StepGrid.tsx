@@ -21,6 +21,7 @@ import { useStepGestures, type GridLayout } from './useStepGestures';
 
 const CELL_HEIGHT = 76;
 const COMPACT_CELL_HEIGHT = 56;
+const TALL_CELL_HEIGHT = 92;
 const ROW_GAP = SPACING.xs;
 const GROUP_GAP = 6;
 const MAXIMUM_LANDSCAPE_COLUMNS = 24;
@@ -94,14 +95,15 @@ type StepGridProps = Readonly<{ trackId: string; bar: Bar; onEditStep: (index: n
 
 export function StepGrid({ trackId, bar, onEditStep }: StepGridProps): ReactElement {
   const styles = useStyles();
-  const { isLandscape, isCompactHeight } = useLayout();
+  const { isLandscape, isCompactHeight, isTall } = useLayout();
   const [{ width }, handleLayout] = useMeasuredSize();
   const playingStep = usePlayingStep();
   const columnCount = isLandscape
     ? Math.min(bar.stepsPerBar, MAXIMUM_LANDSCAPE_COLUMNS)
     : getPortraitColumnCount(bar);
   const rowCount = Math.ceil(bar.stepsPerBar / columnCount);
-  const fullHeight = isCompactHeight && !isLandscape ? COMPACT_CELL_HEIGHT : CELL_HEIGHT;
+  const regularHeight = isTall ? TALL_CELL_HEIGHT : CELL_HEIGHT;
+  const fullHeight = isCompactHeight && !isLandscape ? COMPACT_CELL_HEIGHT : regularHeight;
   // More rows than usual share the height of the usual ones.
   const cellHeight = Math.max(
     TOUCH_TARGET,

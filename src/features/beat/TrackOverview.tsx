@@ -110,7 +110,9 @@ const OverviewRow = memo(function OverviewRow({
   );
 });
 
-function PlayheadLine({ bar, columns }: Pick<RowProps, 'bar' | 'columns'>): ReactElement {
+type PlayheadLineProps = Pick<RowProps, 'bar' | 'columns'> & Readonly<{ bottom: number }>;
+
+function PlayheadLine({ bar, columns, bottom }: PlayheadLineProps): ReactElement {
   const styles = useStyles();
   const playhead = useSelectedPatternPlayhead();
   const { firstStep, stepCount } = bar;
@@ -123,7 +125,7 @@ function PlayheadLine({ bar, columns }: Pick<RowProps, 'bar' | 'columns'>): Reac
     };
   });
   return (
-    <Animated.View style={[styles.playhead, motion]}>
+    <Animated.View style={[styles.playhead, { bottom }, motion]}>
       <View style={styles.playheadTip} />
       <View style={styles.playheadLine} />
     </Animated.View>
@@ -172,6 +174,7 @@ export function TrackOverview({ bar, onSelectBar }: TrackOverviewProps): ReactEl
   );
   const rowCount = Math.min(Math.max(trackIds.length, VISIBLE_ROW_COUNT), OVERFLOWING_ROW_COUNT);
   const rowHeight = clampNumber(Math.floor(height / rowCount), SHORTEST_ROW, TALLEST_ROW);
+  const unusedHeight = Math.max(0, height - trackIds.length * rowHeight);
   const barIndex = bar.index;
   const list = useRef<FlashListRef<string>>(null);
 
@@ -220,7 +223,7 @@ export function TrackOverview({ bar, onSelectBar }: TrackOverviewProps): ReactEl
         </View>
       </GestureDetector>
       <SelectionFollower list={list} trackIds={trackIds} rowHeight={rowHeight} listHeight={height} />
-      <PlayheadLine bar={bar} columns={columns} />
+      <PlayheadLine bar={bar} columns={columns} bottom={unusedHeight + CELL_GAP} />
     </View>
   );
 }
@@ -241,7 +244,6 @@ const useStyles = createThemedStyles((colors) => ({
     position: 'absolute',
     left: NAME_WIDTH - 4.5,
     top: SPACING.md,
-    bottom: CELL_GAP,
     alignItems: 'center',
     pointerEvents: 'none',
   },

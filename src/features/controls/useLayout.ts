@@ -5,6 +5,7 @@ import { useTextScale } from './Text';
 
 const REGULAR_WIDTH = 390;
 const REGULAR_HEIGHT = 740;
+const TALL_HEIGHT = 900;
 const LARGE_FONT_SCALE = 1.3;
 const REGULAR_AXIS = 108;
 export const COMPACT_AXIS = 92;
@@ -16,6 +17,8 @@ export type Layout = Readonly<{
   isCompactWidth: boolean;
   /** Also true in landscape. */
   isCompactHeight: boolean;
+  /** Steps and keys are then taller. */
+  isTall: boolean;
   /** Labels then stand above their values. Never true on an instrument surface, whose text is capped. */
   hasLargeText: boolean;
   margin: number;
@@ -34,6 +37,7 @@ export function useLayout(): Layout {
     isLandscape,
     isCompactWidth,
     isCompactHeight: height < REGULAR_HEIGHT,
+    isTall: height >= TALL_HEIGHT,
     hasLargeText,
     margin: isCompactWidth ? SPACING.sm : SPACING.lg,
     axis: hasLargeText ? LARGE_TEXT_AXIS : labelledAxis,

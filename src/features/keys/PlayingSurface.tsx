@@ -15,9 +15,11 @@ import { ResampleButton } from '../pads/ResampleButton';
 import { ArpeggiatorPanel } from './ArpeggiatorPanel';
 import { ExpressionPanel } from './ExpressionPanel';
 import { Keyboard } from './Keyboard';
+import { MorphSlider } from './SoundGraphs';
 
 const KEYBOARD_HEIGHT = 139;
 const COMPACT_KEYBOARD_HEIGHT = 112;
+const TALL_KEYBOARD_HEIGHT = 160;
 const LOWEST_START_PITCH = 12;
 const HIGHEST_START_PITCH = 96;
 const BASS_START_PITCH = 36;
@@ -71,7 +73,7 @@ export function PlayingSurface({
 }: PlayingSurfaceProps): ReactElement {
   const { session } = useRuntime();
   const navigation = useAppNavigation();
-  const { isLandscape, isCompactHeight, margin } = useLayout();
+  const { isLandscape, isCompactHeight, isTall, margin } = useLayout();
   const [panel, setPanel] = useState<'arpeggiator' | 'expression'>();
   const [chosenPitch, setChosenPitch] = useState<number>();
   const melodyPitch = isLandscape ? ROOT_PITCH - SEMITONES_PER_OCTAVE : ROOT_PITCH;
@@ -110,9 +112,12 @@ export function PlayingSurface({
       <ResampleButton showsResultToast />
     </ToolRow>
   );
-  const hasRoomAbovePanel = !isCompactHeight && panel === 'expression' && instrument?.engine !== 'hybrid';
+  const isHybrid = instrument?.engine === 'hybrid';
+  const hasRoomAbovePanel = isTall || (!isCompactHeight && panel === 'expression' && !isHybrid);
   const hasGraphs = !panel || isLandscape || hasRoomAbovePanel;
   const hasEngineRow = !panel || isLandscape || !isCompactHeight;
+  const hasMorphSlider = isHybrid && !hasGraphs && !isCompactHeight;
+  const keyboardHeight = isTall ? TALL_KEYBOARD_HEIGHT : KEYBOARD_HEIGHT;
   const panelStyle = hasRoomAbovePanel ? styles.tallPanel : styles.fill;
 
   return (
@@ -122,7 +127,8 @@ export function PlayingSurface({
         {isLandscape && tools}
       </View>
       <View style={[styles.panels, isLandscape && styles.row, { paddingHorizontal: margin }]}>
-        {hasGraphs && <View style={styles.graphs}>{graphs}</View>}
+        {hasGraphs && <View style={[styles.graphs, isTall && styles.tallGraphs]}>{graphs}</View>}
+        {hasMorphSlider && <MorphSlider instrumentId={sourceId} />}
         {panel ? (
           <View style={[panelStyle, !isLandscape && { marginHorizontal: -margin }]}>
             <ScrollView contentContainerStyle={styles.panelContent}>
@@ -142,7 +148,7 @@ export function PlayingSurface({
         sourceId={sourceId}
         lowestPitch={lowestPitch}
         octaveCount={isLandscape ? 2 : 1}
-        height={isCompactHeight ? COMPACT_KEYBOARD_HEIGHT : KEYBOARD_HEIGHT}
+        height={isCompactHeight ? COMPACT_KEYBOARD_HEIGHT : keyboardHeight}
       />
     </View>
   );
@@ -154,6 +160,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.lg },
   panels: { flex: 1, gap: SPACING.sm, paddingBottom: SPACING.xs },
   graphs: { flex: 1, minHeight: 72 },
+  tallGraphs: { minHeight: 108 },
   panelContent: { flexGrow: 1, justifyContent: 'center' },
   tallPanel: { flexShrink: 1 },
   landscapeKnobs: { flex: 1, justifyContent: 'center' },

@@ -100,9 +100,20 @@ function SideButton({
   );
 }
 
+export function MorphSlider({ instrumentId }: Readonly<{ instrumentId: string }>): ReactElement {
+  const styles = useStyles();
+  const morph = useParameter({ targetId: instrumentId, param: MORPH_PARAMETER.id });
+  return (
+    <View style={styles.morph}>
+      <Text variant="name">A</Text>
+      <Slider {...morph} valuePlacement="none" style={styles.fill} />
+      <Text variant="name">B</Text>
+    </View>
+  );
+}
+
 export function MorphGraph(props: MorphGraphProps): ReactElement {
   const styles = useStyles();
-  const morph = useParameter({ targetId: props.instrument.id, param: MORPH_PARAMETER.id });
   return (
     <View style={styles.fill}>
       <View style={styles.surface}>
@@ -110,11 +121,7 @@ export function MorphGraph(props: MorphGraphProps): ReactElement {
         <SideButton {...props} side="a" />
         <SideButton {...props} side="b" />
       </View>
-      <View style={styles.morph}>
-        <Text variant="name">A</Text>
-        <Slider {...morph} valuePlacement="none" style={styles.fill} />
-        <Text variant="name">B</Text>
-      </View>
+      <MorphSlider instrumentId={props.instrument.id} />
     </View>
   );
 }

@@ -32,6 +32,14 @@ test('removing the last instrument shows the empty state', async () => {
   expect(screen.getByText('Find a sound')).toBeOnTheScreen();
 });
 
+test('a hybrid can be morphed while its arpeggiator panel is open', async () => {
+  const { getInstruments } = await renderKeys({ engine: 'hybrid' });
+  const [{ morph }] = getInstruments();
+  await press('Arpeggiator settings');
+  await performAction('Morph', 'increment');
+  expect(getInstruments()[0].morph).toBeGreaterThan(morph);
+});
+
 describe('a user preset', () => {
   async function savePreset() {
     const view = await renderKeys();
