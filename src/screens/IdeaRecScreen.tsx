@@ -31,7 +31,7 @@ const MODE_CHOICES = [
 
 function IdeaRecContent({ navigation }: StackScreenProps<'IdeaRec'>): ReactElement {
   const { ideaRecorder, input } = useRuntime();
-  const { isLandscape, margin } = useLayout();
+  const { isLandscape, isCompactHeight, margin } = useLayout();
   const mode = useIdeaRecorder((state) => state.mode);
   const isRecording = useIdeaRecorder((state) => state.phase === 'recording');
   const isDenied = useInput((state) => state.status === 'denied');
@@ -46,6 +46,8 @@ function IdeaRecContent({ navigation }: StackScreenProps<'IdeaRec'>): ReactEleme
   }, [ideaRecorder]);
   useOpenInput();
 
+  // Three drum rows need less height than a melody's rows or the input meter.
+  const hasLowPanel = mode === 'drums' && result !== undefined && !isRecording && !isCompactHeight;
   const header = <IdeaHeader result={result} onBack={navigation.goBack} />;
   if (isDenied) {
     // An existing recording needs no microphone, so dismissing this stays on the screen.
@@ -59,7 +61,7 @@ function IdeaRecContent({ navigation }: StackScreenProps<'IdeaRec'>): ReactEleme
   return (
     <Screen>
       <View style={[styles.fill, isLandscape && styles.sideBySide]}>
-        <View style={isLandscape ? styles.fill : styles.upperPane}>
+        <View style={isLandscape || hasLowPanel ? styles.fill : styles.upperPane}>
           <TextScaleContext value={INSTRUMENT_TEXT_SCALE}>
             {header}
             <View style={{ paddingHorizontal: margin }}>

@@ -3,6 +3,7 @@ import { Group, Path, Rect, Text as SkiaText, type SkFont } from '@shopify/react
 import type { ReactElement } from 'react';
 import { useDerivedValue } from 'react-native-reanimated';
 import type { Colors } from '../../theme/colors';
+import { CELL_GAP } from '../../theme/metrics';
 import type { ReadableValue } from '../controls/ReadableValue';
 import { buildBoxesPath, LABEL_WIDTH, WAVEFORM_HEIGHT, type IdeaLayout } from './ideaLayout';
 
@@ -37,12 +38,16 @@ export function IdeaDrawing({
     viewWidth,
     contentWidth,
     beatLines,
+    stepLineXs,
     eventBoxes,
     contourPath,
   } = layout;
   const gridBottom = gridTop + gridHeight;
   const height = gridBottom + WAVEFORM_HEIGHT;
   const eventsPath = buildBoxesPath(eventBoxes);
+  const cellGapsPath = buildBoxesPath(
+    stepLineXs.map((x) => ({ x: x - CELL_GAP, y: gridTop, width: CELL_GAP, height: gridHeight })),
+  );
   const selectedBox = eventBoxes.find((box) => box.id === selectedId);
   const buildLinesPath = (isBarLine: boolean): string =>
     buildBoxesPath(
@@ -82,6 +87,7 @@ export function IdeaDrawing({
       />
       <Group clip={{ x: LABEL_WIDTH, y: 0, width: viewWidth, height }}>
         <Group transform={scrollTransform}>
+          <Path path={cellGapsPath} color={colors.background} />
           <Path path={buildLinesPath(false)} color={colors.divider} />
           <Path path={buildLinesPath(true)} color={colors.border} />
           <Group clip={{ x: 0, y: gridTop, width: contentWidth, height: gridHeight }}>

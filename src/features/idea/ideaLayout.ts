@@ -1,8 +1,9 @@
 // Where an idea's rows, events, grid lines and pitch contour are drawn.
 import { formatPitch, isBlackKey } from '../../core/pitches';
-import { convertTicksToSeconds, getTicksPerBeat, type TimeSignature } from '../../core/ticks';
+import { convertTicksToSeconds, getTicksPerBeat, TICKS_PER_STEP, type TimeSignature } from '../../core/ticks';
 import type { IdeaMode } from '../../idea/idea';
 import { MAXIMUM_VELOCITY } from '../../project/limits';
+import { CELL_GAP } from '../../theme/metrics';
 import { MAXIMUM_IDEA_SECONDS } from '../../transcription/detectMelody';
 import { FRAME_SECONDS } from '../../transcription/voiceFrames';
 import type { Size } from '../controls/useMeasuredSize';
@@ -18,7 +19,6 @@ const MINIMUM_PITCH_ROW_COUNT = 13;
 const DEFAULT_CENTER_PITCH = 62;
 const MINIMUM_LABEL_ROW_HEIGHT = 11;
 const EMPTY_BEAT_COUNT = 8;
-const MAXIMUM_HIT_WIDTH = 14;
 const MINIMUM_EVENT_WIDTH = 4;
 const TAP_RADIUS = 28;
 /** A larger move between two frames starts a new stroke of the contour. */
@@ -40,6 +40,8 @@ export type IdeaLayout = Readonly<{
   endSeconds: number;
   pointsPerSecond: number;
   beatLines: readonly Readonly<{ x: number; isBarLine: boolean }>[];
+  /** The lines that divide drum rows into step cells. Empty for a melody. */
+  stepLineXs: readonly number[];
   eventBoxes: readonly EventBox[];
   contourPath: string;
 }>;
@@ -106,6 +108,8 @@ export function layOutIdea(
   const convertTicksToPoints = (ticks: number): number =>
     convertTicksToSeconds(ticks, tempoBpm) * pointsPerSecond;
 
+  const stepWidth = convertTicksToPoints(TICKS_PER_STEP);
+  const stepLineCount = mode === 'drums' ? (beatCount * getTicksPerBeat(timeSig)) / TICKS_PER_STEP : 0;
   const eventBoxes = (result?.shownEvents ?? []).map(({ id, startTick, lengthTicks, row, velocity }) => {
     const fullWidth = Math.max(MINIMUM_EVENT_WIDTH, convertTicksToPoints(lengthTicks) - 1);
     const boxHeight = (rowHeight - 1) * (mode === 'drums' ? 0.2 + (0.8 * velocity) / MAXIMUM_VELOCITY : 1);
@@ -113,7 +117,7 @@ export function layOutIdea(
       id,
       x: convertTicksToPoints(startTick),
       y: getRowY(row) + rowHeight - 1 - boxHeight,
-      width: mode === 'drums' ? Math.min(MAXIMUM_HIT_WIDTH, fullWidth) : fullWidth,
+      width: mode === 'drums' ? Math.max(MINIMUM_EVENT_WIDTH, stepWidth - CELL_GAP) : fullWidth,
       height: boxHeight,
     };
   });
@@ -131,6 +135,7 @@ export function layOutIdea(
       x: index * beatSeconds * pointsPerSecond,
       isBarLine: index % timeSig[0] === 0,
     })),
+    stepLineXs: Array.from({ length: stepLineCount }, (_, index) => index * stepWidth),
     eventBoxes,
     contourPath: buildContourPath(
       result?.idea.contour ?? [],
