@@ -6,7 +6,7 @@ import { createThemedStyles } from '../../theme/useColors';
 import { Icon } from './Icon';
 import { Text, TextScaleContext } from './Text';
 import { Touchable } from './Touchable';
-import { useLayout } from './useLayout';
+import { COMPACT_AXIS, useLayout } from './useLayout';
 
 const TICK_LENGTH = 5;
 
@@ -59,9 +59,13 @@ type PropertyRowProps = Readonly<{ label?: string; children: ReactNode }>;
 
 export function PropertyRow({ label, children }: PropertyRowProps): ReactElement {
   const styles = useStyles();
-  const { hasLargeText } = useLayout();
+  const { hasLargeText, axis } = useLayout();
   const labelText = label !== undefined && (
-    <Text variant="label" color="textSecondary" style={hasLargeText ? styles.stackedLabel : styles.label}>
+    <Text
+      variant="label"
+      color="textSecondary"
+      style={hasLargeText ? styles.stackedLabel : [styles.label, axis > COMPACT_AXIS && styles.insetLabel]}
+    >
       {label}
     </Text>
   );
@@ -144,6 +148,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
   },
   label: { marginLeft: SPACING.xxs, textAlign: 'right' },
+  insetLabel: { marginLeft: SPACING.md },
   stackedLabel: { marginTop: SPACING.md },
   value: { minHeight: FORM_ROW_HEIGHT, justifyContent: 'center' },
   link: { minHeight: FORM_ROW_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },

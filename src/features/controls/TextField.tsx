@@ -41,6 +41,7 @@ export function TextField({
           returnKeyType="done"
           maxFontSizeMultiplier={FORM_TEXT_SCALE}
           placeholderTextColor={colors.textDisabled}
+          selectionColor={colors.textDisabled}
           cursorColor={colors.text}
           style={styles.input}
           {...inputProps}

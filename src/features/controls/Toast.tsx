@@ -13,10 +13,12 @@ import { createThemedStyles } from '../../theme/useColors';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useLayout } from './useLayout';
 
 const MINIMUM_TOAST_MS = 4000;
 const READING_MS_PER_CHARACTER = 60;
-const TOAST_WIDTH = 358;
+/** From margin to margin of a 440 point screen, the widest in portrait. */
+const MAXIMUM_TOAST_WIDTH = 408;
 const MAXIMUM_VISIBLE_COUNT = 2;
 
 /** A modal covers the app's host and brings its own, so only the host that mounted last shows messages. */
@@ -120,6 +122,7 @@ function Toast({ message }: Readonly<{ message: Message }>): ReactElement {
 export function ToastHost({ bottomOffset }: Readonly<{ bottomOffset: number }>): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { margin } = useLayout();
   const hostId = useId();
   const isTopmost = useHostIds((hostIds) => hostIds.at(-1) === hostId);
   const isBottommost = useHostIds((hostIds) => hostIds[0] === hostId);
@@ -132,7 +135,12 @@ export function ToastHost({ bottomOffset }: Readonly<{ bottomOffset: number }>):
   }, [hostId]);
 
   return (
-    <View style={[styles.host, { bottom: insets.bottom + bottomOffset + toolsHeight + SPACING.sm }]}>
+    <View
+      style={[
+        styles.host,
+        { left: margin, right: margin, bottom: insets.bottom + bottomOffset + toolsHeight + SPACING.sm },
+      ]}
+    >
       {isBottommost &&
         messages.map((message) => <MessageTimer key={`timer ${message.id}`} message={message} />)}
       {isTopmost &&
@@ -144,15 +152,13 @@ export function ToastHost({ bottomOffset }: Readonly<{ bottomOffset: number }>):
 const useStyles = createThemedStyles((colors) => ({
   host: {
     position: 'absolute',
-    left: SPACING.sm,
-    right: SPACING.sm,
     alignItems: 'center',
     gap: SPACING.xs,
     pointerEvents: 'box-none',
   },
   toast: {
     width: '100%',
-    maxWidth: TOAST_WIDTH,
+    maxWidth: MAXIMUM_TOAST_WIDTH,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

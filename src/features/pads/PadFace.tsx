@@ -52,6 +52,7 @@ export const PadFace = memo(function PadFace({ pad, tone }: PadFaceProps): React
             weight="medium"
             color={foregroundColor}
             numberOfLines={1}
+            ellipsizeMode="middle"
             maxFontSizeMultiplier={DENSE_TEXT_SCALE}
           >
             {name}

@@ -123,7 +123,7 @@ export function PadTools({ kit, onShowOptions, onShowPlayOptions }: PadToolsProp
           <Text variant="label" color="textSecondary">
             {padLabel}
           </Text>
-          <Text variant="smallName" numberOfLines={1}>
+          <Text variant="smallName" numberOfLines={1} ellipsizeMode="middle">
             {isEmpty ? 'Empty' : name}
           </Text>
         </View>

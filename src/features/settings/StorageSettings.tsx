@@ -41,7 +41,7 @@ const CLEAN_UPS = {
 type CleanUp = keyof typeof CLEAN_UPS;
 
 function StorageChart({ report }: Readonly<{ report: StorageReport }>): ReactElement {
-  const { text: backgroundColor } = useColors();
+  const { text: backgroundColor, surface } = useColors();
   const rows = CATEGORIES.map(({ label, kinds, opacity }) => ({
     label,
     fill: { backgroundColor, opacity },
@@ -50,7 +50,7 @@ function StorageChart({ report }: Readonly<{ report: StorageReport }>): ReactEle
   return (
     <>
       <SizeReadout byteCount={report.totalBytes} freeBytes={report.freeBytes} />
-      <View style={styles.bar}>
+      <View style={[styles.bar, report.totalBytes === 0 && { backgroundColor: surface }]}>
         {rows.map(
           ({ label, fill, byteCount }) =>
             byteCount > 0 && (
