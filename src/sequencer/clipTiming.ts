@@ -1,7 +1,7 @@
 // The relation between a clip's bars and the time of its source.
 import { wrapNumber } from '../core/numbers';
 import { convertTicksToSeconds, getTicksPerBar } from '../core/ticks';
-import { type Clip, type Project, type Sample } from '../project/schema';
+import type { Clip, Project, Sample } from '../project/schema';
 
 export type SongGrid = Pick<Project, 'tempo' | 'timeSig'>;
 

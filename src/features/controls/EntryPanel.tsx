@@ -1,6 +1,6 @@
 // The panel of a sheet with one text field, which refuses text that does not parse.
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { type TextInput, type TextInputProps } from 'react-native';
+import type { TextInput, TextInputProps } from 'react-native';
 import { TIMINGS } from '../../theme/motion';
 import { SheetPanel } from './BottomSheet';
 import { useOverlay } from './Overlay';

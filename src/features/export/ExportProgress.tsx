@@ -1,5 +1,5 @@
 // A running or finished export: the percentage, the waveforms, the levels and playback of the result.
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import { convertGainToDb } from '../../core/decibels';

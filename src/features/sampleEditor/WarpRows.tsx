@@ -7,7 +7,7 @@ import { convertTicksToSeconds, getTicksPerBar } from '../../core/ticks';
 import { selectOnsets, type Onset } from '../../library/onsets';
 import { estimateTempo } from '../../library/tempoEstimation';
 import { DEFAULT_TEMPO_BPM } from '../../project/defaults';
-import { type PadSound } from '../../project/edits/pads';
+import type { PadSound } from '../../project/edits/pads';
 import { setTempo } from '../../project/edits/settings';
 import type { Sample } from '../../project/schema';
 import { getFrameRange, type SampleEditor } from '../../runtime/library/createSampleEditor';

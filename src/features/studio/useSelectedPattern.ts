@@ -3,7 +3,7 @@ import { useDerivedValue } from 'react-native-reanimated';
 import { findById } from '../../core/arrays';
 import { TICKS_PER_STEP } from '../../core/ticks';
 import { getPattern } from '../../project/lookups';
-import { type Pattern, type Project, type Track } from '../../project/schema';
+import type { Pattern, Project, Track } from '../../project/schema';
 import { useSelection } from '../../runtime/RuntimeContext';
 import type { ReadableValue } from '../controls/ReadableValue';
 import { usePatternPlayhead, type Playhead } from './Playhead';
