@@ -3,16 +3,23 @@ import { addBus, addEffect, createProject, programBeat, toggleSteps } from '../.
 import type { Phone } from '../../browser/openPhone';
 import type { Scene } from '../Scene';
 
-const EDITOR_PRESETS = {
-  Compressor: 'Drum punch',
-  Reverb: 'Concert hall',
-  Delay: 'Ping-pong',
-  Filter: 'Wobble',
-  Distortion: 'Folded',
-  Chorus: 'Classic',
-  Bitcrusher: 'Broken radio',
-  Gate: 'Tight drums',
-};
+/** One effect chain for each scene, as a chain holds eight effects. */
+const EDITOR_PRESET_CHAINS = [
+  {
+    Compressor: 'Drum punch',
+    Reverb: 'Concert hall',
+    Delay: 'Ping-pong',
+    Filter: 'Wobble',
+    Distortion: 'Folded',
+    Chorus: 'Classic',
+    Bitcrusher: 'Broken radio',
+    Gate: 'Tight drums',
+  },
+  { Limiter: 'Loud', 'Pitch correction': 'Pop', Vocal: 'Harmony' },
+];
+
+const getEditorCaptureName = (effectName: string): string =>
+  `effect-${effectName.toLowerCase().replace(' ', '-')}`;
 
 async function openMix(phone: Phone): Promise<void> {
   await phone.tap('Mix', 'tab');
@@ -96,19 +103,19 @@ export const SCENES: Scene[] = [
       await capture('effect-picker');
     },
   },
-  {
-    names: Object.keys(EDITOR_PRESETS).map((name) => `effect-${name.toLowerCase()}`),
+  ...EDITOR_PRESET_CHAINS.map((presets): Scene => ({
+    names: Object.keys(presets).map(getEditorCaptureName),
     async run(phone, capture) {
       await createProject(phone, 'Night Ferry');
       await toggleSteps(phone, 0, [1, 5, 9, 13]);
       await openMix(phone);
-      for (const [effectName, presetName] of Object.entries(EDITOR_PRESETS)) {
+      for (const [effectName, presetName] of Object.entries(presets)) {
         await addPreset(phone, effectName, presetName);
-        await capture(`effect-${effectName.toLowerCase()}`);
+        await capture(getEditorCaptureName(effectName));
         await phone.tap('Back');
       }
     },
-  },
+  })),
   ...(['small', 'landscape'] as const).map((viewport): Scene => ({
     names: [`mix-${viewport}`, `eq-${viewport}`],
     options: { viewport },

@@ -6,7 +6,7 @@ import { findById } from '../../core/arrays';
 import { EFFECT_DEFINITIONS } from '../../mixer/effects/effectDefinitions';
 import { getEffectName, getOwnerName } from '../../mixer/parameterGroups';
 import { canSidechainEffect } from '../../mixer/routing';
-import { applyEffectPreset, resolvePresetParams, setEffectSidechain } from '../../project/edits/effects';
+import { applyEffectPreset, getParamsWithPreset, setEffectSidechain } from '../../project/edits/effects';
 import { isPatternOnlyChannel } from '../../project/lookups';
 import type { Effect, Project } from '../../project/schema';
 import { useRuntime } from '../../runtime/RuntimeContext';
@@ -65,8 +65,8 @@ export function EffectTiles({ effect, ownerId }: EffectProps & Readonly<{ ownerI
   const [openSheet, setOpenSheet] = useState<'presets' | 'sidechain'>();
   const closeSheet = (): void => setOpenSheet(undefined);
   const values = resolveEffectValues(effect);
-  const currentPreset = presets.find(({ params }) =>
-    shallow(values, resolveEffectValues({ type, params: resolvePresetParams(ownerId, type, params) })),
+  const currentPreset = presets.find((preset) =>
+    shallow(values, resolveEffectValues({ type, params: getParamsWithPreset(ownerId, effect, preset) })),
   );
 
   function applyPreset(presetId: string): void {

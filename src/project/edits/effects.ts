@@ -34,7 +34,7 @@ export function findEffectChain(project: Project, ownerId: string): Effect[] | u
 }
 
 /** A return runs beside the dry signal, so its reverb or delay must pass none of it. */
-export function resolvePresetParams(
+function resolvePresetParams(
   ownerId: string,
   type: EffectType,
   params: EffectPreset['params'],
@@ -91,13 +91,18 @@ function getSidechainStripId(project: Project, effectId: string, role: PadRole):
   throw new UserError(`This preset needs a ${role === 'closedHat' ? 'hi-hat' : role} on another track.`);
 }
 
+/** The params that `preset` gives `effect`, which keeps its key and scale. */
+export function getParamsWithPreset(ownerId: string, effect: Effect, preset: EffectPreset): Effect['params'] {
+  const { key = 0, scale = 0 } = effect.params;
+  const keyParams: Effect['params'] = TYPES_WITH_KEY.includes(effect.type) ? { key, scale } : {};
+  return resolvePresetParams(ownerId, effect.type, { ...keyParams, ...preset.params });
+}
+
 /** Replaces the sidechain and every value but the key and scale. */
 export function applyEffectPreset(project: Project, effectId: string, preset: EffectPreset): void {
   const effect = getEffect(project, effectId);
   const { id: ownerId } = requireEntity(findEffectOwner(project, effectId), 'effect');
-  const { key = 0, scale = 0 } = effect.params;
-  const keyParams: Effect['params'] = TYPES_WITH_KEY.includes(effect.type) ? { key, scale } : {};
-  effect.params = resolvePresetParams(ownerId, effect.type, { ...keyParams, ...preset.params });
+  effect.params = getParamsWithPreset(ownerId, effect, preset);
   setEffectSidechain(
     project,
     effectId,
