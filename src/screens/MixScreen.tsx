@@ -63,7 +63,9 @@ function Mixer(): ReactElement {
 
   function createBus(name: string): void {
     const result = session.applyEdit((project) => addBus(project, name));
-    if (result.isApplied) session.select({ stripId: result.value });
+    if (!result.isApplied) return;
+    session.select({ stripId: result.value });
+    openInspector();
   }
 
   return (

@@ -165,6 +165,13 @@ describe('on a short screen with Quick Controls', () => {
     expect(screen.getByLabelText('Add effect')).toBeTruthy();
   });
 
+  test('a new bus opens the inspector', async () => {
+    await renderShortMix();
+    await press('New bus');
+    await press('Add bus');
+    expect(screen.getByLabelText('Add effect')).toBeTruthy();
+  });
+
   test('the header collapses the inspector again', async () => {
     await renderShortMix();
     await press('Master strip');
