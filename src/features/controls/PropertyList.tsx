@@ -60,11 +60,13 @@ type PropertyRowProps = Readonly<{ label?: string; children: ReactNode }>;
 export function PropertyRow({ label, children }: PropertyRowProps): ReactElement {
   const styles = useStyles();
   const { hasLargeText, axis } = useLayout();
+  // The button variant has less tracking, so that 11 letters fit left of a compact axis.
+  const labelVariant = axis === COMPACT_AXIS ? 'button' : 'label';
   const labelText = label !== undefined && (
     <Text
-      variant="label"
+      variant={labelVariant}
       color="textSecondary"
-      style={hasLargeText ? styles.stackedLabel : [styles.label, axis > COMPACT_AXIS && styles.insetLabel]}
+      style={hasLargeText ? styles.stackedLabel : styles.label}
     >
       {label}
     </Text>
@@ -147,8 +149,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderLeftWidth: RULE_WIDTH,
     borderColor: colors.border,
   },
-  label: { marginLeft: SPACING.xxs, textAlign: 'right' },
-  insetLabel: { marginLeft: SPACING.md },
+  label: { marginLeft: SPACING.sm, textAlign: 'right' },
   stackedLabel: { marginTop: SPACING.md },
   value: { minHeight: FORM_ROW_HEIGHT, justifyContent: 'center' },
   link: { minHeight: FORM_ROW_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },

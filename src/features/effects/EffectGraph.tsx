@@ -89,7 +89,10 @@ export function EffectGraph({ effect, drawing, renderOverlay }: EffectGraphProps
             aria-hidden
             variant="scale"
             color="textSecondary"
-            style={[styles.yLabel, { bottom: ratio * size.height }]}
+            style={[
+              drawing.hasRightYLabels ? styles.rightYLabel : styles.yLabel,
+              { bottom: ratio * size.height },
+            ]}
           >
             {label}
           </Text>
@@ -125,6 +128,7 @@ const useStyles = createThemedStyles((colors) => ({
   canvas: { position: 'absolute', inset: 0 },
   caption: { position: 'absolute', top: SPACING.sm, left: LABEL_WIDTH },
   yLabel: { position: 'absolute', left: SPACING.xs + SPACING.xxs },
+  rightYLabel: { position: 'absolute', right: SPACING.xs + SPACING.xxs },
   xAxis: { height: LABEL_HEIGHT + SPACING.sm },
   xLabel: { position: 'absolute', top: SPACING.xs, width: LABEL_WIDTH, textAlign: 'center' },
   reduction: {

@@ -84,15 +84,17 @@ function StudioMenu({ title, items, onOpenSettings, onClose }: StudioMenuProps):
 
 type LandscapeTitleProps = Readonly<{ overline: string; title: string; onPress: () => void }>;
 
-/** It has about 100 points beside a selector, so a longer title is set smaller, on two lines. */
+/** It has about 100 points beside a selector, so a longer title is set smaller and takes the overline's line too. */
 function LandscapeTitle({ overline, title, onPress }: LandscapeTitleProps): ReactElement {
   const isLong = title.length > LONGEST_LANDSCAPE_TITLE;
   return (
     <Touchable accessibilityLabel={title} onPress={onPress} style={styles.landscapeTitle}>
       <TextScaleContext value={1}>
-        <Text variant="button" weight="medium" color="textSecondary" numberOfLines={1}>
-          {overline}
-        </Text>
+        {!isLong && (
+          <Text variant="button" weight="medium" color="textSecondary" numberOfLines={1}>
+            {overline}
+          </Text>
+        )}
         <Text
           accessibilityRole="header"
           variant={isLong ? 'smallName' : 'name'}
