@@ -11,6 +11,8 @@ namespace {
 constexpr float kGlideSemitonesPerMs = 0.17f;
 // A wider interval is a leap in the singing itself, and is followed at once.
 constexpr float kWidestGlideSemitones = 4;
+// From this retune time on, the retune removes the step, and would hold a glide's lag as a wrong correction.
+constexpr float kSmoothingRetuneMs = 12;
 
 class PitchCorrector final : public SmoothedEffect {
  public:
@@ -51,7 +53,8 @@ class PitchCorrector final : public SmoothedEffect {
   void glideToNote(int note, float elapsedFrames) {
     const float interval = static_cast<float>(note) - targetPitch_;
     const float largestStep = kGlideSemitonesPerMs * elapsedFrames / convertMsToFrames(1);
-    targetPitch_ += std::fabs(interval) > kWidestGlideSemitones
+    const bool isFollowedAtOnce = std::fabs(interval) > kWidestGlideSemitones || parameters_[kRetune] >= kSmoothingRetuneMs;
+    targetPitch_ += isFollowedAtOnce
                         ? interval
                         : clampFloat(interval, -largestStep, largestStep);
   }

@@ -97,6 +97,13 @@ describe('pitch correction', () => {
     expect(measureCents(measureFrequencyHz(getSteadyPart(output)), 261.63)).toBeLessThan(5);
   });
 
+  test('leaves an in-tune step in tune at a slow retune', async () => {
+    let phase = 0;
+    const step = new Float32Array(48000).map((_, frame) => 0.3 * sin((phase += (2 * PI * (frame < 24000 ? 220 : 261.63)) / 48000)));
+    const output = await correctPitch(step, { retuneMs: 25 });
+    expect(measureCents(measureFrequencyHz(output.subarray(24480, 26400)), 261.63)).toBeLessThan(15);
+  });
+
   test('keeps the formant where it was', async () => {
     const output = await correctPitch(createVowel(118), { key: 'A', scale: 'minorPentatonic' });
     expect(measureFormantHz(output, 110) / measureFormantHz(createVowel(118), 118)).toBeCloseTo(1, 1);
