@@ -30,6 +30,12 @@ function listFedReturnIds(strip: MixerStrip): string[] {
   ];
 }
 
+/** Equal for two versions of a strip that resolveSolo cannot tell apart. */
+export function getSoloInputKey(strip: MixerStrip): string {
+  const sidechainIds = strip.effects.map((effect) => effect.sidechainStripId);
+  return [strip.id, strip.solo, strip.mute, strip.routeTo, listFedReturnIds(strip), sidechainIds].join(' ');
+}
+
 const WITHOUT_SOLO: SoloState = {
   getAudibility: (strip) => (strip.mute ? 'silent' : 'audible'),
   isChannelTrackAudible: (channel) => !channel.mute,

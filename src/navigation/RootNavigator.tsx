@@ -51,7 +51,7 @@ function Tabs(): ReactElement {
           if (!NOTE_RECORDING_TABS.includes(route.name)) performance.stopRecording();
         },
       })}
-      screenLayout={({ children }) => <PauseOnBlur>{children}</PauseOnBlur>}
+      screenLayout={({ route, children }) => <PauseOnBlur routeKey={route.key}>{children}</PauseOnBlur>}
       screenOptions={{ headerShown: false, tabBarPosition: isLandscape ? 'left' : 'bottom' }}
     >
       <Tab.Screen name="Projects" component={ProjectsScreen} />

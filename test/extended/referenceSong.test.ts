@@ -50,7 +50,7 @@ test('16 tracks each have four active EQ bands, a compressor and both sends', ()
   const tracks = buildRenderGraph(project).nodes.filter(({ effects, parameters }) => {
     const [eq, compressor] = effects.filter((effect) => !effect.bypass);
     const hasBands =
-      eq?.type === 'eq' && [1, 2, 3, 4].every((band) => eq.parameters[`band${band}Gain`] !== 0);
+      eq?.type === 'eq' && [1, 2, 3, 4].every((band) => Math.abs(eq.parameters[`band${band}Gain`]!) > 0);
     return (
       hasBands &&
       compressor?.type === 'comp' &&

@@ -23,6 +23,7 @@ const EDITS = [
   (project, index) => removeEffect(project, pickItem(listEffects(project), index).id),
   (project, index) => addLane(project, { targetId: pickItem(project.strips, index).id, param: 'pan' }),
   (project, index) => removeChannel(project, addChannel(project, `Channel ${index}`)),
+  (project, index) => (pickItem(project.strips, index).sendReverb = index % 2 === 0 ? -96 : -6),
   (project, index) => addBus(project, `Bus ${index}`),
 ];
 

@@ -2,6 +2,7 @@
 // Each part is cached on what it reads, so an edit rebuilds only what it touched and the rest keeps its identity.
 import { joinLists } from '../../core/arrays';
 import { memoizeByInputs, memoizeByKey, memoizeByRange } from '../../core/memoize';
+import type { SlicedTask } from '../../core/slicing';
 import { getTicksPerBeat } from '../../core/ticks';
 import type { MixerStrip, Project } from '../../project/schema';
 import type { DerivedAudio, GraphNode, GraphPattern, GraphTiming, RenderGraph } from '../RenderGraph';
@@ -118,6 +119,14 @@ const getDerivedAudio = memoizeByInputs(
     return [...new Map([...padAudio, ...clipAudio].map((audio) => [audio.path, audio])).values()];
   },
 );
+
+/** Fills the cache a pattern at a time, so that the first buildRenderGraph of a large project is a short task. */
+export function* prepareRenderGraph(project: Project): SlicedTask<void> {
+  for (const pattern of project.patterns) {
+    buildPatternPart(pattern, getSoloKey(project.strips));
+    yield;
+  }
+}
 
 export function buildRenderGraph(project: Project): RenderGraph {
   const soloKey = getSoloKey(project.strips);

@@ -3,7 +3,7 @@ import { findById, joinLists } from '../../core/arrays';
 import { SILENCE_DB } from '../../core/decibels';
 import { memoizeByInputs, memoizeByKey, memoizeByRange } from '../../core/memoize';
 import { hasSends } from '../../mixer/parameterTargets';
-import { resolveSolo, type Audibility, type SoloState } from '../../mixer/solo';
+import { getSoloInputKey, resolveSolo, type Audibility, type SoloState } from '../../mixer/solo';
 import { DELAY_RETURN_ID, REVERB_RETURN_ID, type MixerStrip } from '../../project/schema';
 import type { GraphEffect, GraphNode, NodeParameters } from '../RenderGraph';
 import { getCopyId, getFaderNodeId, getSourceNodeId, MASTER_FADER_NODE_ID } from './graphIds';
@@ -169,12 +169,23 @@ const getSourceNodes = memoizeByInputs(
   buildSourceNodes,
 );
 
+const listSoloInputKeys = memoizeByRange(getSoloInputKey);
+
+const getSolo = memoizeByInputs(
+  (...[strips, padSidechainIds, trackStripIds]: Parameters<typeof resolveSolo>) => [
+    padSidechainIds,
+    trackStripIds,
+    ...listSoloInputKeys(strips),
+  ],
+  resolveSolo,
+);
+
 const getStripNodeMapper = memoizeByKey((solo: SoloState) =>
   memoizeByRange((strip: MixerStrip) => buildStripNodes(strip, solo.getAudibility(strip))),
 );
 
 export function buildNodes(strips: readonly MixerStrip[], sources: Sources, usage: SourceUsage): GraphNode[] {
-  const solo = resolveSolo(strips, listPadSidechainIds(sources), indexTrackStripIds(usage, sources));
+  const solo = getSolo(strips, listPadSidechainIds(sources), indexTrackStripIds(usage, sources));
   const channelStrips = strips.filter((strip) => strip.type === 'channel');
   return getSourceNodes(sources, usage, solo, channelStrips).concat(
     joinLists(getStripNodeMapper(solo)(strips)),

@@ -88,7 +88,9 @@ export function Timeline({ editor, sketches, ref }: TimelineProps): ReactElement
       if (bar !== undefined) revealBar(bar);
     });
   });
-  useEffect(() => scrollToTarget(), [scrollTarget, size]);
+  // A target that was set while the tab was hidden gets its row only when the tab is shown again.
+  const hasTargetRow = findById(editor.rows, scrollTarget?.rowId) !== undefined;
+  useEffect(() => scrollToTarget(), [scrollTarget, hasTargetRow, size]);
 
   const zoomBy = (scale: number): void =>
     scheduleOnUI(() =>

@@ -25,7 +25,7 @@ export function addChannel(project: Project, name: string): string {
 }
 
 /** From top to bottom. */
-export function listChannels(project: Project): Channel[] {
+export function listChannels(project: Readonly<{ channels: readonly Channel[] }>): Channel[] {
   return [...project.channels].sort((first, second) => first.order - second.order);
 }
 

@@ -1,5 +1,6 @@
 // Edits that apply to pattern clips and audio clips alike. None of them touches an audio file.
 import { findById, removeWhere } from '../../core/arrays';
+import { readPlainItems } from '../../core/drafts';
 import { UserError } from '../../core/errors';
 import { clampNumber, wrapNumber } from '../../core/numbers';
 import { getTicksPerBar } from '../../core/ticks';
@@ -38,7 +39,11 @@ export function getClipName(project: Project, clip: Clip): string {
 
 export function listClips(project: Project, clipIds: readonly string[]): Clip[] {
   const ids = new Set(clipIds);
-  return project.clips.filter(({ id }) => ids.has(id));
+  const clips: Clip[] = [];
+  readPlainItems(project.clips).forEach(
+    ({ id }, index) => ids.has(id) && clips.push(project.clips[index] as Clip),
+  );
+  return clips;
 }
 
 export function isInsideClip(clip: Clip, bar: number): boolean {
@@ -108,7 +113,7 @@ export function moveClips(
   shiftChannels: number,
 ): void {
   const clips = listClips(project, clipIds);
-  const channelIds = listChannels(project).map(({ id }) => id);
+  const channelIds = listChannels({ channels: readPlainItems(project.channels) }).map(({ id }) => id);
   const indexes = clips.map((clip) => channelIds.indexOf(clip.channelId));
   const bars = clampNumber(
     shiftBars,

@@ -1,4 +1,5 @@
 // Edits of a track's notes.
+import { readPlainItems } from '../../core/drafts';
 import { createId } from '../../core/ids';
 import { clampNumber } from '../../core/numbers';
 import { HIGHEST_PITCH } from '../../core/pitches';
@@ -23,11 +24,14 @@ export function createNote(values: NoteValues, id = createId()): Note {
 
 /** Each of `notes` replaces the note with its id, and any note with its pitch and start. */
 export function putNotes(project: Project, slot: number, trackId: string, notes: readonly Note[]): void {
+  if (notes.length === 0) return;
   const track = getTrack(project, slot, trackId);
   const ids = new Set(notes.map(({ id }) => id));
   const notesByStart = new Map(notes.map((note) => [getStartKey(note), note]));
-  const keptNotes = track.notes.filter((note) => !ids.has(note.id) && !notesByStart.has(getStartKey(note)));
-  if (notes.length > 0) track.notes = [...keptNotes, ...notesByStart.values()];
+  const keptNotes = readPlainItems(track.notes).filter(
+    (note) => !ids.has(note.id) && !notesByStart.has(getStartKey(note)),
+  );
+  track.notes = [...keptNotes, ...notesByStart.values()];
 }
 
 export function removeNotes(
@@ -38,5 +42,5 @@ export function removeNotes(
 ): void {
   const track = getTrack(project, slot, trackId);
   const ids = new Set(noteIds);
-  if (ids.size > 0) track.notes = track.notes.filter((note) => !ids.has(note.id));
+  if (ids.size > 0) track.notes = readPlainItems(track.notes).filter((note) => !ids.has(note.id));
 }

@@ -1,5 +1,6 @@
 // The projects on the phone: create, open, rename, duplicate, delete, and autosave of the open one.
 import type { StoreApi } from 'zustand/vanilla';
+import { prepareRenderGraph } from '../../audio/graph/buildRenderGraph';
 import { findById } from '../../core/arrays';
 import { applyRecipe } from '../../core/drafts';
 import { UserError } from '../../core/errors';
@@ -127,6 +128,7 @@ export function createProjects(
     if (isOpen(projectId)) return;
     await autosave.flush();
     const project = await loadForEditing(projectId);
+    await taskRunner.runTask(prepareRenderGraph(project));
     // A sound that cannot be written again is named below, like any missing sample.
     await factorySounds
       .restoreSamples(await findMissingSamples(fileSystem, project.samples))
