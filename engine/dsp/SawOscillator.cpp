@@ -82,19 +82,19 @@ void SawOscillator::addCorrection(int edgeFrame, float fraction, float gain, flo
   }
 }
 
-void SawOscillator::addBlock(PhaseCursor cursor, float startGain, float endGain, float* output) const {
-  const uint32_t phase = cursor.getPhase();
-  const uint32_t increment = cursor.getIncrement();
+void SawOscillator::addCycles(uint32_t phase, uint32_t increment, float startGain, float endGain,
+                              float* output) const {
   addFallingRamp(phase, increment, startGain, endGain, output);
   if (static_cast<int32_t>(increment) < static_cast<int32_t>(kSmallestSawIncrement)) return;
 
   // Edges just outside the block reach into it. The phase tells where they are, so no state is needed.
   int edgeFrame = -kReachFrames;
   uint32_t edgePhase = phase - increment * kReachFrames;
-  while (true) {
+  // A multiplication tells whether another edge is in reach, which saves most blocks a division.
+  while (~edgePhase <
+         uint64_t{increment} * static_cast<uint32_t>(kBlockFrames + kReachFrames - 1 - edgeFrame)) {
     const uint32_t frameCount = ~edgePhase / increment + 1;
     edgeFrame += static_cast<int>(frameCount);
-    if (edgeFrame >= kBlockFrames + kReachFrames) return;
     edgePhase += frameCount * increment;
     const float gain = mixLinear(startGain, endGain, static_cast<float>(edgeFrame) / kBlockFrames);
     addCorrection(edgeFrame, static_cast<float>(edgePhase) / static_cast<float>(increment), gain, output);

@@ -12,7 +12,9 @@ class SawOscillator {
   static const SawOscillator& getInstance();
 
   // Adds one block of a saw that falls from 1 to -1, with a gain that moves from `startGain` to `endGain`.
-  void addBlock(PhaseCursor cursor, float startGain, float endGain, float* output) const;
+  void addBlock(PhaseCursor cursor, float startGain, float endGain, float* output) const {
+    addCycles(cursor.getPhase(), cursor.getIncrement(), startGain, endGain, output);
+  }
 
  private:
   // A correction reaches this far to each side of its edge.
@@ -25,6 +27,7 @@ class SawOscillator {
   SawOscillator();
 
   // `edgeFrame` is the first frame after the edge, and `fraction` the time from the edge to that frame.
+  void addCycles(uint32_t phase, uint32_t increment, float startGain, float endGain, float* output) const;
   void addCorrection(int edgeFrame, float fraction, float gain, float* output) const;
 
   float corrections_[kFractionCount + 1][2 * kRowCentre] = {};

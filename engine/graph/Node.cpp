@@ -22,14 +22,16 @@ constexpr float kFaultMagnitude = 1e6f;
 
 // A sum, unlike a maximum, carries a NaN through.
 float sumMagnitudes(const AudioBlock& block) {
-  Float4 sums[2] = {};
+  // Four sums, so that the additions do not wait for each other.
+  constexpr int kSumCount = 4;
+  Float4 sums[kSumCount] = {};
   for (int channel = 0; channel < block.channelCount; ++channel) {
-    for (int frame = 0; frame < kBlockFrames; frame += 2 * kLaneCount) {
-      sums[0] += abs4(load4(block.channels[channel] + frame));
-      sums[1] += abs4(load4(block.channels[channel] + frame + kLaneCount));
+    for (int frame = 0; frame < kBlockFrames; frame += kSumCount * kLaneCount) {
+      for (int index = 0; index < kSumCount; ++index)
+        sums[index] += abs4(load4(block.channels[channel] + frame + index * kLaneCount));
     }
   }
-  return sumLanes(sums[0] + sums[1]);
+  return sumLanes((sums[0] + sums[1]) + (sums[2] + sums[3]));
 }
 
 template <typename Mixer>
