@@ -11,6 +11,7 @@ import { useEffectPosition } from '../features/effects/useEffectPosition';
 import { ProjectGate } from '../features/studio/ProjectGate';
 import { ProjectSettingsSheet } from '../features/studio/ProjectSettingsSheet';
 import { TransportBar } from '../features/studio/TransportBar';
+import { EQ_BAND_COUNT } from '../mixer/effects/equalizer';
 import { getEffectName } from '../mixer/parameterGroups';
 import {
   useAppNavigation,
@@ -42,6 +43,7 @@ function EffectPage({ effectId }: Readonly<{ effectId: string }>): ReactElement 
 
   if (!position) return null;
   const { effect, ownerId, overline } = position;
+  const stateText = effect.bypass ? 'Bypassed' : 'On';
   const transportBar = <TransportBar onTempoPress={() => setOpenSheet('settings')} />;
   return (
     <Screen isTab={hasTabBar}>
@@ -51,7 +53,7 @@ function EffectPage({ effectId }: Readonly<{ effectId: string }>): ReactElement 
             <ScreenHeader
               overline={overline}
               title={getEffectName(effect)}
-              status={effect.bypass ? 'Bypassed' : 'On'}
+              status={effect.type === 'eq' ? `${EQ_BAND_COUNT} bands · ${stateText}` : stateText}
               onBack={navigation.goBack}
               actions={[
                 {

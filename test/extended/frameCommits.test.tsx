@@ -47,25 +47,30 @@ async function openScreen(labels) {
   return { ...view, runtime };
 }
 
-function listPanGestures() {
+function listDragGestures() {
   const flattenGesture = (gesture) => gesture.gestures?.flatMap(flattenGesture) ?? [gesture];
   return listShown(screen.UNSAFE_queryAllByType(GestureDetector))
     .flatMap(({ props }) => flattenGesture(props.gesture))
-    .filter(({ type }) => type === 'PanGestureHandler');
+    .filter(({ type }) => type === 'PanGestureHandler' || type === 'PinchGestureHandler');
 }
 
-/** Moves one finger a point a frame, and returns the count of frames that had a commit. */
-async function dragFinger({ config }, getCommitCount) {
+/** Moves one finger a point a frame, beside a resting one when `fingerCount` is 2, and returns the count of frames that had a commit. */
+async function dragFingers({ config }, fingerCount, getCommitCount) {
   const createEvent = (distance) => {
     const point = { x: 120 + distance, y: 120 - distance };
-    const touches = [{ id: 0, ...point }];
+    const touches = [
+      { id: 0, ...point },
+      { id: 1, x: 90, y: 200 },
+    ].slice(0, fingerCount);
     const movement = { translationX: distance, translationY: -distance, changeX: 1, changeY: -1 };
     return {
       ...point,
       ...movement,
       velocityX: 0,
       velocityY: 0,
-      numberOfPointers: 1,
+      numberOfPointers: fingerCount,
+      scale: 1 + distance / 100,
+      scaleChange: 1.01,
       allTouches: touches,
       changedTouches: touches,
     };
@@ -103,11 +108,23 @@ describe.each(Object.entries(SCREENS))('on %s', (name, labels) => {
   // Projects has nothing to drag.
   if (name === 'Projects') return;
 
-  test('no drag commits in more than one of its frames', async () => {
+  test.each([
+    ['drag', 1],
+    ['pinch', 2],
+  ])('no %s commits in more than one of its frames', async (_gestureName, fingerCount) => {
     const { getCommitCount } = await openScreen(labels);
     const counts = [];
-    for (const gesture of listPanGestures()) counts.push(await dragFinger(gesture, getCommitCount));
+    for (const gesture of listDragGestures())
+      counts.push(await dragFingers(gesture, fingerCount, getCommitCount));
     expect(counts).not.toEqual([]);
     expect(Math.max(...counts)).toBeLessThanOrEqual(1);
   });
+});
+
+test.each(['Keys', 'Mix', 'Equalizer', 'Compressor'])('the simulated drags on %s are heard', async (name) => {
+  const { runtime, getCommitCount } = await openScreen(SCREENS[name]);
+  const onAudibleChange = jest.fn();
+  runtime.session.audibleProject.subscribe(onAudibleChange);
+  for (const gesture of listDragGestures()) await dragFingers(gesture, 1, getCommitCount);
+  expect(onAudibleChange.mock.calls.length).toBeGreaterThan(DRAG_FRAME_COUNT);
 });

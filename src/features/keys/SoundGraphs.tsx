@@ -106,7 +106,7 @@ export function MorphSlider({ instrumentId }: Readonly<{ instrumentId: string }>
   return (
     <View style={styles.morph}>
       <Text variant="name">A</Text>
-      <Slider {...morph} valuePlacement="none" style={styles.fill} />
+      <Slider {...morph} style={styles.fill} />
       <Text variant="name">B</Text>
     </View>
   );

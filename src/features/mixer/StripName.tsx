@@ -45,6 +45,8 @@ function PanMark({ pan, color }: Readonly<{ pan: number; color: string }>): Reac
 
 function getKindLabel({ id, type }: MixerStrip): string | undefined {
   if (type === 'master') return 'Out';
+  // A channel often has the name of the track that it plays.
+  if (type === 'channel') return 'Clips';
   if (type !== 'bus') return undefined;
   return isReturnStrip(id) ? 'Return' : 'Bus';
 }
@@ -62,6 +64,7 @@ export function StripName({
   const { session } = useRuntime();
   const color = isSelected ? 'background' : 'text';
   const kindLabel = getKindLabel(strip);
+  const isSum = strip.type === 'bus' || strip.type === 'master';
   const isLong = name.length > LONGEST_SHORT_NAME;
 
   function handlePress(): void {
@@ -82,7 +85,7 @@ export function StripName({
       longPress={
         strip.type === 'master' ? undefined : { label: 'Route', onPress: () => onShowRoute(strip.id) }
       }
-      style={[styles.head, kindLabel !== undefined && styles.busHead, isSelected && styles.selectedHead]}
+      style={[styles.head, isSum && styles.busHead, isSelected && styles.selectedHead]}
     >
       <Text
         variant="smallName"

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { ICONS } from '../../theme/icons';
-import { FORM_ROW_HEIGHT, SPACING } from '../../theme/metrics';
+import { FORM_ROW_HEIGHT, RULE_WIDTH, SPACING } from '../../theme/metrics';
 import { useColors } from '../../theme/useColors';
 import { ActionFooter } from '../controls/ActionFooter';
 import { PropertyList, PropertyRow } from '../controls/PropertyList';
@@ -14,6 +14,7 @@ import { useLayout } from '../controls/useLayout';
 
 const FIGURE_SIZE = 210;
 const COMPACT_FIGURE_SIZE = 110;
+const TEXT_MARGIN = FORM_ROW_HEIGHT - SPACING.md;
 const TICK_COUNT = 60;
 const STEPS = ['Open your phone’s settings', 'Allow the microphone', 'Come back and record'];
 
@@ -25,13 +26,22 @@ function Figure(): ReactElement {
   const { isCompactHeight, hasLargeText } = useLayout();
   const size = isCompactHeight || hasLargeText ? COMPACT_FIGURE_SIZE : FIGURE_SIZE;
   return (
-    <Svg width={size} height={size} viewBox="-105 -105 210 210" aria-hidden>
-      <Path d={TICK_PATH} stroke={colors.textDisabled} />
-      <Circle r={76} fill={colors.surface} />
-      <G transform="scale(3.2) translate(-12 -12)">
-        <Path d={`${ICONS.microphone.stroke}M3 3L21 21`} fill="none" stroke={colors.text} strokeWidth={0.5} />
-      </G>
-    </Svg>
+    <View style={styles.figure}>
+      <View style={[styles.silentLine, { backgroundColor: colors.border }]} />
+      <Svg width={size} height={size} viewBox="-105 -105 210 210" aria-hidden>
+        <Path d={TICK_PATH} stroke={colors.textDisabled} />
+        <Circle r={76} fill={colors.surface} />
+        <G transform="scale(3.2) translate(-12 -12)">
+          <Path
+            d={`${ICONS.microphone.stroke}M3 3L21 21`}
+            fill="none"
+            stroke={colors.text}
+            strokeWidth={0.5}
+          />
+        </G>
+      </Svg>
+      <View style={[styles.silentLine, { backgroundColor: colors.border }]} />
+    </View>
   );
 }
 
@@ -86,7 +96,14 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.lg,
     paddingVertical: SPACING.xl,
-    paddingHorizontal: FORM_ROW_HEIGHT - SPACING.md,
+    paddingHorizontal: TEXT_MARGIN,
   },
+  figure: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: -TEXT_MARGIN,
+  },
+  silentLine: { flex: 1, height: RULE_WIDTH },
   centered: { textAlign: 'center' },
 });
