@@ -1,6 +1,7 @@
 // Visits each screen that moves during playback or has a drag, and counts React commits.
 import { act, fireEvent, isHiddenFromAccessibility, screen } from '@testing-library/react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { GESTURE_HINTS } from '../../src/features/studio/gestureHints';
 import { createTestStudio } from '../support/createTestRuntime';
 import { addTestClip, addTestInstrument, enableSteps } from '../support/projectFixtures';
 import { advanceTime, playAudio, press, renderApp } from '../support/renderApp';
@@ -31,6 +32,8 @@ const listShown = (elements) => elements.filter((element) => !isHiddenFromAccess
 
 async function openScreen(labels) {
   const runtime = await createTestStudio();
+  // A one-time tip commits when it times out.
+  runtime.settings.update({ seenHintIds: Object.keys(GESTURE_HINTS) });
   runtime.session.applyEdit((project) => {
     enableSteps(project, 0, [0, 1, 2, 3, 4, 5, 6, 7]);
     addTestInstrument(project, 'Lead', NOTES);

@@ -53,10 +53,9 @@ class PitchCorrector final : public SmoothedEffect {
   void glideToNote(int note, float elapsedFrames) {
     const float interval = static_cast<float>(note) - targetPitch_;
     const float largestStep = kGlideSemitonesPerMs * elapsedFrames / convertMsToFrames(1);
-    const bool isFollowedAtOnce = std::fabs(interval) > kWidestGlideSemitones || parameters_[kRetune] >= kSmoothingRetuneMs;
-    targetPitch_ += isFollowedAtOnce
-                        ? interval
-                        : clampFloat(interval, -largestStep, largestStep);
+    const bool isFollowedAtOnce =
+        std::fabs(interval) > kWidestGlideSemitones || parameters_[kRetune] >= kSmoothingRetuneMs;
+    targetPitch_ += isFollowedAtOnce ? interval : clampFloat(interval, -largestStep, largestStep);
   }
 
   // A slow retune lets vibrato and slides through and corrects only the centre of a note.

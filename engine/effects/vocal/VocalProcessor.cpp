@@ -127,9 +127,9 @@ class VocalProcessor final : public SmoothedEffect {
     AudioBlock voice;
     harmony_.renderBlock(history_, 1, voice, [this](float pitch, float) {
       if (pitch < 0) {
- snapper_.forgetNote();
- return 0.0f;
- }
+        snapper_.forgetNote();
+        return 0.0f;
+      }
       const int note = snapper_.snapPitch(pitch);
       const int* sizes = kIntervalSemitones[parameters_.getChoice(kInterval)];
       if (snapper_.containsNote(note + sizes[0])) return static_cast<float>(sizes[0]);

@@ -99,7 +99,9 @@ describe('pitch correction', () => {
 
   test('leaves an in-tune step in tune at a slow retune', async () => {
     let phase = 0;
-    const step = new Float32Array(48000).map((_, frame) => 0.3 * sin((phase += (2 * PI * (frame < 24000 ? 220 : 261.63)) / 48000)));
+    const step = new Float32Array(48000).map(
+      (_, frame) => 0.3 * sin((phase += (2 * PI * (frame < 24000 ? 220 : 261.63)) / 48000)),
+    );
     const output = await correctPitch(step, { retuneMs: 25 });
     expect(measureCents(measureFrequencyHz(output.subarray(24480, 26400)), 261.63)).toBeLessThan(15);
   });
