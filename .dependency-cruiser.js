@@ -39,7 +39,8 @@ module.exports = {
     forbid('features-import-no-screen', { path: '^src/features/' }, { path: '^src/screens/' }),
     forbid(
       'only-the-entry-point-imports-adapters',
-      { pathNot: '^(src/adapters/|index\\.js)' },
+      // The Hermes benchmark times the phone's own engine binding.
+      { pathNot: '^(src/adapters/|index\\.js|dev/bench/hermes/services\\.ts)' },
       { path: ['^src/adapters/', `^node_modules/(${PHONE_ONLY_PACKAGES.join('|')})/`] },
     ),
   ],
