@@ -7,6 +7,8 @@ module.exports = {
     ...project,
     testPathIgnorePatterns: ['/node_modules/', '/test/(e2e|extended)/'],
   })),
+  // The default leaves one core idle, which is half of a small CI machine.
+  maxWorkers: '100%',
   // With a cold cache, the first render waits for Babel to transform React Native.
   testTimeout: 120_000,
 };

@@ -30,6 +30,7 @@ import {
 
 const TEMPO_BPM = 120;
 const FRAMES_PER_MS = 48;
+const REST_MS = 300;
 const BASS_HZ = 66;
 const [INTRO_SLOT, GROOVE_SLOT, CHORD_SLOT] = [1, 2, 3];
 const [KICK_TRACK_INDEX, CLAP_TRACK_INDEX, OPEN_HAT_TRACK_INDEX] = [0, 2, 4];
@@ -71,7 +72,12 @@ async function drawDuckedChord(phone: Phone) {
 }
 
 async function scrollByFourBars(phone: Phone) {
-  await phone.touch.drag(await getRowPoint(phone, 'Master automation', 6), { x: -4 * POINTS_PER_BAR, y: 0 });
+  await phone.touch.press(await getRowPoint(phone, 'Master automation', 6));
+  await phone.touch.moveBy({ x: -4 * POINTS_PER_BAR, y: 0 });
+  // A finger that lifts while it moves flings the timeline further.
+  await phone.page.waitForTimeout(REST_MS);
+  await phone.touch.moveBy({ x: 0, y: 1 });
+  await phone.touch.release();
 }
 
 /** Opens a break at bars 13 to 16, and plays the chord from bar 5 to the end. */

@@ -25,7 +25,8 @@ const startPhone = setUpPhones({ microphoneFile });
 async function singIdea(phone: Phone) {
   await phone.tap('Idea Rec');
   await phone.tap('Record');
-  await phone.page.waitForTimeout(4 * BAR_MS);
+  // More than four bars, because the silence before the first note is dropped.
+  await phone.page.waitForTimeout(5 * BAR_MS);
   await phone.tap('Stop');
   await phone.waitForText(/notes found/);
   await phone.tap('Accept');
