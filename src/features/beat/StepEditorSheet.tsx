@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ParameterDefinition } from '../../core/parameters';
 import { getTicksPerBeat, TICKS_PER_STEP } from '../../core/ticks';
-import { createStep } from '../../project/defaults';
-import { getStep, type StepChanges } from '../../project/edits/steps';
+import type { StepChanges } from '../../project/edits/steps';
 import { findPad, getTrackName } from '../../project/lookups';
 import type { Track } from '../../project/schema';
 import { SPACING, UNDERLINE_WIDTH } from '../../theme/metrics';
@@ -19,7 +18,7 @@ import { usePlayingStep, useSelectedPattern, useTrack } from '../studio/useSelec
 import { getColumnX, layOutColumns, type Bar } from './barLayout';
 import { formatStepCount, NUDGE, PITCH, PROBABILITY, STEP_LENGTH, SWING, VELOCITY } from './beatParameters';
 import { RepeatPicker } from './RepeatPicker';
-import { StepFace } from './StepFace';
+import { formatStepNote, StepFace } from './StepFace';
 import { TrackStrip } from './TrackStrip';
 import { useStepEdits } from './useStepEdits';
 
@@ -77,7 +76,7 @@ export function StepEditorSheet({
 }: StepEditorProps): ReactElement | null {
   const styles = useStyles();
   const playingStep = usePlayingStep();
-  const { changeStep, previewStep } = useStepEdits(trackId);
+  const { readStep, changeStep, previewStep, clearStep } = useStepEdits(trackId);
   const track = useTrack(trackId, (found) => found);
   const trackName = useTrack(trackId, (found, project) => getTrackName(project, found));
   const isOneShot = useTrack(
@@ -89,7 +88,9 @@ export function StepEditorSheet({
   const stepsPerBeat = useOpenProject((project) => getTicksPerBeat(project.timeSig) / TICKS_PER_STEP);
   if (!track) return null;
 
-  const step = getStep(track, index);
+  const step = readStep(index);
+  const hasNoteName = track.kind === 'instrument';
+  const position = `Bar ${bar.index + 1} · Beat ${Math.floor((index - bar.firstStep) / stepsPerBeat) + 1}`;
   const canSwing = index % 2 === 1;
 
   function renderSlider(
@@ -114,10 +115,10 @@ export function StepEditorSheet({
     <BottomSheet
       overline={trackName}
       title={`Step ${index + 1}`}
-      status={`Bar ${bar.index + 1} · Beat ${Math.floor((index - bar.firstStep) / stepsPerBeat) + 1}`}
+      status={hasNoteName ? `${position} · ${formatStepNote(step)}` : position}
       graphic={
         <View style={styles.face}>
-          <StepFace step={step} height={FACE_HEIGHT} playingStep={playingStep} />
+          <StepFace step={step} hasNoteName={hasNoteName} height={FACE_HEIGHT} playingStep={playingStep} />
         </View>
       }
       actions={[
@@ -135,7 +136,7 @@ export function StepEditorSheet({
         secondary: {
           label: 'Clear',
           icon: 'delete',
-          onPress: () => changeStep(index, { ...createStep(index), swing: undefined }),
+          onPress: () => clearStep(index),
         },
       }}
       onClose={onClose}

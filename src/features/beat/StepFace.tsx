@@ -3,7 +3,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
 import { clampNumber } from '../../core/numbers';
+import { formatPitch } from '../../core/pitches';
 import type { Step } from '../../project/schema';
+import { ROOT_PITCH } from '../../sequencer/trackEvents';
+import type { ColorName } from '../../theme/colors';
 import { SPACING } from '../../theme/metrics';
 import { TIMINGS } from '../../theme/motion';
 import { createThemedStyles } from '../../theme/useColors';
@@ -33,33 +36,41 @@ export function describeStep({ index, on, velocity, repeat, pitch, nudge, probab
   return [`step ${index + 1}, on, velocity ${velocity}`, ...details.filter(Boolean)].join(', ');
 }
 
-function CornerMark({ step: { pitch, nudge, probability } }: Readonly<{ step: Step }>): ReactElement | null {
+/** Returns the note that the step plays on an instrument, such as "A2". */
+export function formatStepNote({ pitch }: Step): string {
+  return formatPitch(ROOT_PITCH + pitch);
+}
+
+function TimingMark({ step, color }: Readonly<{ step: Step; color: ColorName }>): ReactElement | null {
   const styles = useStyles();
-  if (pitch !== 0)
+  if (step.nudge !== 0)
     return (
-      <Text variant="scale" allowFontScaling={false}>
-        {formatNumber(pitch, 0, true)}
-      </Text>
-    );
-  if (nudge !== 0)
-    return (
-      <View style={nudge < 0 && styles.mirrored}>
-        <Icon name="nudge" size={14} />
+      <View style={step.nudge < 0 && styles.mirrored}>
+        <Icon name="nudge" size={14} color={color} />
       </View>
     );
-  return probability < 1 ? <Icon name="generate" size={13} /> : null;
+  return step.probability < 1 ? <Icon name="generate" size={13} color={color} /> : null;
 }
 
 type StepFaceProps = Readonly<{
   step: Step;
   height: number;
   isBeatStart?: boolean;
+  /** Shows the pitch as a note's name, not as semitones. */
+  hasNoteName?: boolean;
   playingStep: ReadableValue<number>;
 }>;
 
-export function StepFace({ step, height, isBeatStart, playingStep }: StepFaceProps): ReactElement {
+export function StepFace({
+  step,
+  height,
+  isBeatStart,
+  hasNoteName,
+  playingStep,
+}: StepFaceProps): ReactElement {
   const styles = useStyles();
-  const { index, on, velocity, repeat } = step;
+  const { index, on, velocity, repeat, pitch } = step;
+  const hasPitchText = hasNoteName || pitch !== 0;
   const fillHeight = getStepFillHeight(velocity, height);
   const isPlaying = useDerivedValue(() => playingStep.get() === index);
   const liveStyle = useAnimatedStyle(() => ({
@@ -76,7 +87,12 @@ export function StepFace({ step, height, isBeatStart, playingStep }: StepFacePro
         >
           {index + 1}
         </Text>
-        {on && <CornerMark step={step} />}
+        {on && hasPitchText && (
+          <Text variant="scale" allowFontScaling={false}>
+            {hasNoteName ? formatStepNote(step) : formatNumber(pitch, 0, true)}
+          </Text>
+        )}
+        {on && !hasPitchText && <TimingMark step={step} color="text" />}
       </View>
       {on && (
         <View style={[styles.fill, { height: fillHeight }]}>
@@ -97,6 +113,11 @@ export function StepFace({ step, height, isBeatStart, playingStep }: StepFacePro
           >
             {velocity}
           </Text>
+          {hasPitchText && (
+            <View style={styles.lowerMark}>
+              <TimingMark step={step} color="background" />
+            </View>
+          )}
         </View>
       )}
     </View>
@@ -120,5 +141,6 @@ const useStyles = createThemedStyles((colors) => ({
   live: { position: 'absolute', inset: 0, backgroundColor: colors.accent },
   notches: { flexDirection: 'row', justifyContent: 'space-evenly' },
   notch: { width: 2, backgroundColor: colors.border },
+  lowerMark: { position: 'absolute', right: SPACING.xxs, bottom: SPACING.xxs },
   velocity: { position: 'absolute', left: 5, bottom: SPACING.xxs },
 }));

@@ -60,6 +60,7 @@ const StepCell = memo(function StepCell({
   const styles = useStyles();
   const { toggleStep, changeStep } = useStepEdits(trackId);
   const trackName = useTrack(trackId, (track, project) => getTrackName(project, track));
+  const hasNoteName = useTrack(trackId, (track) => track.kind === 'instrument');
   const step =
     useTrack(trackId, (track) => track.steps.find((stored) => stored.index === index)) ?? createStep(index);
   const { x, y } = getCellPosition(layout, index);
@@ -83,6 +84,7 @@ const StepCell = memo(function StepCell({
     >
       <StepFace
         step={step}
+        hasNoteName={hasNoteName}
         height={layout.rowPitch - ROW_GAP}
         isBeatStart={(index - layout.bar.firstStep) % layout.bar.groupSize === 0}
         playingStep={playingStep}

@@ -2,6 +2,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { formatPitch, SEMITONES_PER_OCTAVE } from '../../core/pitches';
+import { isBassInstrument } from '../../instruments/presets/presetCatalog';
 import { useAppNavigation } from '../../navigation/routes';
 import { addTrack } from '../../project/edits/tracks';
 import type { Instrument } from '../../project/schema';
@@ -77,7 +78,8 @@ export function PlayingSurface({
   const [panel, setPanel] = useState<'arpeggiator' | 'expression'>();
   const [chosenPitch, setChosenPitch] = useState<number>();
   const melodyPitch = isLandscape ? ROOT_PITCH - SEMITONES_PER_OCTAVE : ROOT_PITCH;
-  const lowestPitch = chosenPitch ?? (instrument?.engine === 'bass' ? BASS_START_PITCH : melodyPitch);
+  const lowestPitch =
+    chosenPitch ?? (instrument && isBassInstrument(instrument) ? BASS_START_PITCH : melodyPitch);
   const togglePanel = (name: typeof panel): void => setPanel(panel === name ? undefined : name);
 
   function showNotes(): void {

@@ -2,6 +2,7 @@
 import { DEFAULT_VELOCITY } from '../../project/defaults';
 import type { Step } from '../../project/schema';
 import { useRuntime } from '../../runtime/RuntimeContext';
+import { getSourceRootPitch } from '../../sequencer/stepPitch';
 import { ROOT_PITCH } from '../../sequencer/trackEvents';
 
 const AUDITION_MS = 200;
@@ -10,11 +11,14 @@ type AuditionedStep = Pick<Step, 'pitch' | 'velocity'>;
 type Audition = (sourceId: string, step?: AuditionedStep) => void;
 
 export function useAudition(): Readonly<{ playSound: Audition; playSoundIfStopped: Audition }> {
-  const { playback, ports } = useRuntime();
+  const { playback, ports, session } = useRuntime();
 
   function playSound(
     sourceId: string,
-    step: AuditionedStep = { pitch: 0, velocity: DEFAULT_VELOCITY },
+    step: AuditionedStep = {
+      pitch: getSourceRootPitch(session.getProject(), sourceId),
+      velocity: DEFAULT_VELOCITY,
+    },
   ): void {
     const pitch = ROOT_PITCH + step.pitch;
     ports.audioEngine.noteOn(sourceId, pitch, step.velocity);

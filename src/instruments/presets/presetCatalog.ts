@@ -1,9 +1,9 @@
 // The factory presets and the user's own as one list.
 import { resolveValues } from '../../core/parameters';
 import type { UserPreset } from '../../library/schema';
-import type { Arp, InstrumentEngine, Sound } from '../../project/schema';
+import type { Arp, Instrument, InstrumentEngine, Sound } from '../../project/schema';
 import { getSoundParameters } from '../soundParameters';
-import { FACTORY_PRESETS } from './factoryPresets';
+import { FACTORY_PRESETS, findFactoryPreset } from './factoryPresets';
 
 export type Preset = Readonly<{
   id: string;
@@ -29,6 +29,11 @@ export function getFirstPreset(engine: InstrumentEngine): Preset {
   const [preset] = listPresets(engine);
   if (!preset) throw new Error(`engine "${engine}" has no factory preset`);
   return preset;
+}
+
+/** True for the bass engine, and for another engine's factory preset with the tag "Bass". */
+export function isBassInstrument({ engine, presetId = '' }: Instrument): boolean {
+  return engine === 'bass' || (findFactoryPreset(presetId)?.tags.includes('Bass') ?? false);
 }
 
 export function isSameSound(first: Sound, second: Sound): boolean {

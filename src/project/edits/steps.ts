@@ -1,4 +1,5 @@
 // Edits of a track's steps.
+import { removeWhere } from '../../core/arrays';
 import { UserError } from '../../core/errors';
 import { createStep } from '../defaults';
 import { getTrack } from '../lookups';
@@ -25,6 +26,11 @@ export function updateStep(
   if (!result.success) throw new UserError('That value is outside the range of a step.');
   if (track.steps.includes(step)) Object.assign(step, changes);
   else track.steps.splice(track.steps.filter((other) => other.index < index).length, 0, result.data);
+}
+
+/** Removes the step with its settings, as if it was never edited. */
+export function clearStep(project: Project, slot: number, trackId: string, index: number): void {
+  removeWhere(getTrack(project, slot, trackId).steps, (step) => step.index === index);
 }
 
 /** A step that is turned off keeps its settings. */

@@ -1,6 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createTestStudio } from '../../../../test/support/createTestRuntime';
 import { advanceTime, performAction, press, renderApp } from '../../../../test/support/renderApp';
+import { getFirstPreset } from '../../../instruments/presets/presetCatalog';
+import { addInstrumentTrack } from '../../../project/edits/instruments';
+import { updateStep } from '../../../project/edits/steps';
 
 const HINT_AND_AUTOSAVE_MS = 9000;
 
@@ -51,6 +54,41 @@ test('changing a step that is off turns it on', async () => {
   await performAction(/, step 3, /, 'longpress');
   await press('Repeat 4');
   expect(getPattern().tracks[0].steps).toMatchObject([{ index: 2, on: true, repeat: 4 }]);
+});
+
+describe('on a bass track', () => {
+  async function renderBassTrack(storedStep) {
+    const { runtime, getPattern } = await renderBeat();
+    await act(async () => {
+      const { trackId } = runtime.session.applyEdit((project) =>
+        addInstrumentTrack(project, 1, getFirstPreset('bass')),
+      ).value;
+      if (storedStep) runtime.session.applyEdit((project) => updateStep(project, 1, trackId, 0, storedStep));
+      runtime.session.select({ trackId });
+    });
+    return () => getPattern().tracks.at(-1).steps;
+  }
+
+  test('a new step plays and shows a bass note', async () => {
+    const getSteps = await renderBassTrack();
+    await performAction(/, step 1, /, 'activate');
+    expect(getSteps()).toMatchObject([{ on: true, pitch: -24 }]);
+    expect(screen.getByText('C2')).toBeTruthy();
+  });
+
+  test('a stored step keeps its pitch when it is turned on', async () => {
+    const getSteps = await renderBassTrack({ on: false, pitch: 0 });
+    await performAction(/, step 1, /, 'activate');
+    expect(getSteps()).toMatchObject([{ on: true, pitch: 0 }]);
+  });
+
+  test('a cleared step starts on a bass note again', async () => {
+    const getSteps = await renderBassTrack({ on: true, pitch: 7 });
+    await performAction(/, step 1, /, 'longpress');
+    await press('Clear');
+    await press('Repeat 2');
+    expect(getSteps()).toMatchObject([{ on: true, pitch: -24 }]);
+  });
 });
 
 test('a copied pattern can be pasted into another slot', async () => {
