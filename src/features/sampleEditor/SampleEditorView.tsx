@@ -18,7 +18,8 @@ import { RangeControls } from './RangeControls';
 import { useChop } from './useChop';
 import { usePadPreview } from './usePadPreview';
 import { useSlices } from './useSlices';
-import { WarpRows } from './WarpRows';
+import { useSourceTempo } from './useSourceTempo';
+import { TempoRow, WarpRow } from './WarpRows';
 import { WaveformEditor } from './WaveformEditor';
 
 const WAVEFORM_HEIGHT = 270;
@@ -49,6 +50,7 @@ export function SampleEditorView({
   const slices = useSlices(sample, range);
   const isChopBusy = isBusy || (slices.settings.mode === 'transient' && !slices.onsets);
   const chop = useChop(sound, slices.edges);
+  const tempo = useSourceTempo(sound, slices.onsets);
   const preview = useAudioPreview();
   const padPreview = usePadPreview(editor.target.id, sound);
 
@@ -58,7 +60,7 @@ export function SampleEditorView({
   }
 
   function playSelection(): void {
-    if (sound.pitch !== 0 || sound.warp) padPreview.playPad();
+    if (editor.target.kind === 'pad' && (sound.pitch !== 0 || sound.warp)) padPreview.playPad();
     else playFrames(range.startFrame, range.endFrame);
   }
 
@@ -134,10 +136,12 @@ export function SampleEditorView({
         {!isCompactHeight && rangeControls}
         <PropertyList>
           {isCompactHeight && rangeControls}
+          <PitchRow editor={editor} sound={sound} isBusy={isBusy} />
+          <WarpRow editor={editor} sound={sound} isBusy={isBusy} tempo={tempo} />
+          <PropertyBreak height={SPACING.sm} />
           <ChopRows slices={slices} isBusy={isChopBusy} onChopIntoNewKit={chop.chopIntoNewKit} />
           <PropertyBreak />
-          <PitchRow editor={editor} sound={sound} isBusy={isBusy} />
-          <WarpRows editor={editor} sound={sound} isBusy={isBusy} onsets={slices.onsets} />
+          <TempoRow editor={editor} sound={sound} isBusy={isBusy} tempo={tempo} />
         </PropertyList>
         <ActionFooter
           {...chop.footer}

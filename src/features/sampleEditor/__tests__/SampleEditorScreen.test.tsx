@@ -2,10 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { encodeWav } from '../../../../dev/storage/wavBytes';
 import { importTestFile } from '../../../../test/support/audioFixtures';
 import { createTestStudio } from '../../../../test/support/createTestRuntime';
-import { advanceTime, press, renderApp } from '../../../../test/support/renderApp';
+import { advanceTime, playAudio, press, renderApp } from '../../../../test/support/renderApp';
 import { createSine } from '../../../../test/support/signals';
 import { connectInput, runAudio } from '../../../../test/support/simulatedInput';
 import { sumBy } from '../../../core/arrays';
+import { getHighestPeak } from '../../../core/numbers';
 import { getTakeSample } from '../../../recording/takeEdits';
 
 async function openTakeInEditor() {
@@ -56,6 +57,21 @@ test('undo removes the source tempo of a take again', async () => {
   await press('Half');
   await press('Undo');
   expect(runtime.session.getProject().samples).toStrictEqual(samples);
+});
+
+test('with warp on, a take is chopped into pads that follow the tempo', async () => {
+  const runtime = await openTakeInEditor();
+  await press('Half');
+  await press('Follow the project tempo');
+  await press('Chop into a new kit');
+  expect(runtime.session.getProject().kits.at(-1).pads[0]).toMatchObject({ warp: true, sourceTempoBpm: 60 });
+});
+
+test('with warp on, Preview still plays a take', async () => {
+  const runtime = await openTakeInEditor();
+  await press('Follow the project tempo');
+  await press('Preview');
+  expect(getHighestPeak(await playAudio(runtime, 0.3))).toBeGreaterThan(0.05);
 });
 
 test('a 30-minute file opens without its samples reaching JavaScript', async () => {
