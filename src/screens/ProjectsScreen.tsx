@@ -46,6 +46,11 @@ export function ProjectsScreen(): ReactElement {
     isDisabled: isOpeningDemo,
     onPress: openDemoSong,
   } as const;
+  const libraryAction = {
+    icon: 'library',
+    label: 'Library',
+    onPress: () => navigation.navigate('Library'),
+  } as const;
   const footer: ActionFooterProps = {
     label: 'New project',
     note: `${DEFAULT_TEMPO_BPM} BPM · 4/4`,
@@ -62,6 +67,7 @@ export function ProjectsScreen(): ReactElement {
         title="Projects"
         status={projectCount > 0 ? `${projectCount} on this phone` : 'Nothing here yet'}
         actions={[
+          libraryAction,
           { icon: 'settings', label: 'Settings', onPress: () => navigation.navigate('Settings') },
           { icon: 'more', label: 'More', onPress: () => setIsMenuOpen(true) },
         ]}
@@ -86,12 +92,7 @@ export function ProjectsScreen(): ReactElement {
           overline="Tactus"
           title="Projects"
           items={[
-            {
-              icon: 'library',
-              label: 'Library',
-              note: 'Samples and kits',
-              onPress: () => navigation.navigate('Library'),
-            },
+            { ...libraryAction, note: 'Samples and kits' },
             { ...demoAction, note: 'A finished track to play and take apart' },
           ]}
           onClose={() => setIsMenuOpen(false)}

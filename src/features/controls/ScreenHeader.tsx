@@ -24,7 +24,7 @@ export type HeadingProps = Readonly<{
   status?: ReactNode;
   /** Adds a caret to the title. */
   onTitlePress?: () => void;
-  /** Up to two. */
+  /** Up to three. */
   actions?: readonly IconAction[];
 }>;
 

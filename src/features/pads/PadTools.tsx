@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { findById } from '../../core/arrays';
 import { TICKS_BY_NOTE_RATE } from '../../core/ticks';
+import { useAppNavigation } from '../../navigation/routes';
 import { getSourceName } from '../../project/lookups';
 import type { Kit } from '../../project/schema';
 import { useRuntime, useSelection } from '../../runtime/RuntimeContext';
@@ -69,6 +70,7 @@ type PadToolsProps = Readonly<{
 export function PadTools({ kit, onShowOptions, onShowPlayOptions }: PadToolsProps): ReactElement | null {
   const styles = useStyles();
   const { isLandscape, isCompactHeight } = useLayout();
+  const navigation = useAppNavigation();
   const padId = useSelection((selection) => selection.padId) ?? '';
   const name = useOpenProject((project) => getSourceName(project, padId));
   const isResampling = useIsResampling();
@@ -139,7 +141,10 @@ export function PadTools({ kit, onShowOptions, onShowPlayOptions }: PadToolsProp
         <>
           <ToolRow style={rowStyle}>{captureButtons}</ToolRow>
           <ToolRow style={rowStyle}>{modeButtons}</ToolRow>
-          <ToolRow style={rowStyle}>{effectButtons}</ToolRow>
+          <ToolRow style={rowStyle}>
+            {effectButtons}
+            <ToolButton label="Library" icon="library" onPress={() => navigation.navigate('Library')} />
+          </ToolRow>
         </>
       ) : (
         <ToolRow style={rowStyle}>
