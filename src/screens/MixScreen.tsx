@@ -47,13 +47,18 @@ function Mixer(): ReactElement {
   const [routedStripId, setRoutedStripId] = useState<string>();
   const [suggestedBusName, setSuggestedBusName] = useState<string>();
   const arePanelsHidden = isLandscape && landscapeView === 'strips';
-  // On a short screen the inspector and the Quick Controls together leave the faders little travel.
+  // On a short screen the inspector and the Quick Controls together would leave the faders little travel.
   const canCollapseInspector = isCompactHeight && !isLandscape;
-  const [isInspectorOpen, setIsInspectorOpen] = useState(
-    () => getQuickControlSlots(session.getProject()).length === 0,
-  );
+  const hasQuickControls = useOpenProject((project) => getQuickControlSlots(project).length > 0);
+  const [isInspectorOpen, setIsInspectorOpen] = useState(!hasQuickControls);
+  const [hadQuickControls, setHadQuickControls] = useState(hasQuickControls);
+  if (hasQuickControls !== hadQuickControls) {
+    setHadQuickControls(hasQuickControls);
+    setIsInspectorOpen(!hasQuickControls);
+  }
   const openInspector = useCallback(() => setIsInspectorOpen(true), []);
   const isInspectorHidden = canCollapseInspector && !isInspectorOpen;
+  const areQuickControlsHidden = canCollapseInspector && isInspectorOpen && hasQuickControls;
   const inspectorAction: IconAction = {
     icon: 'settings',
     label: isInspectorOpen ? 'Hide strip details' : 'Show strip details',
@@ -101,10 +106,12 @@ function Mixer(): ReactElement {
           aria-hidden={arePanelsHidden}
           style={[isLandscape && styles.sidePanel, arePanelsHidden && styles.hiddenPanel]}
         >
-          <View aria-hidden={isInspectorHidden} style={isInspectorHidden && styles.hiddenInspector}>
+          <View aria-hidden={isInspectorHidden} style={isInspectorHidden && styles.collapsed}>
             <StripInspector onShowRoute={setRoutedStripId} />
           </View>
-          <QuickControlBar />
+          <View aria-hidden={areQuickControlsHidden} style={areQuickControlsHidden && styles.collapsed}>
+            <QuickControlBar />
+          </View>
         </View>
       </View>
       {routedStripId !== undefined && (
@@ -137,6 +144,6 @@ const styles = StyleSheet.create({
   mixer: { flex: 1 },
   landscapeMixer: { flexDirection: 'row' },
   sidePanel: { width: SIDE_PANEL_WIDTH, maxWidth: '58%', paddingTop: BRACKET_HEIGHT },
-  hiddenInspector: { height: 0, overflow: 'hidden' },
+  collapsed: { height: 0, overflow: 'hidden' },
   hiddenPanel: { width: 0, overflow: 'hidden' },
 });

@@ -134,8 +134,8 @@ export const SCENES: Scene[] = [
       await phone.tap('Done');
       await capture(`mix-${viewport}`);
       if (viewport !== 'small') return;
-      await phone.tap('Hide strip details');
-      await capture('mix-small-collapsed');
+      await phone.tap('Show strip details');
+      await capture('mix-small-details');
     },
   })),
 ];

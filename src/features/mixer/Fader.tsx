@@ -10,8 +10,8 @@ import { SharedText } from '../controls/SharedText';
 import { useParameterControl, type ParameterControlProps } from '../controls/useParameterControl';
 import { formatBareDecibels } from './levelText';
 import {
-  CAP_HEIGHT,
   CAP_WIDTH,
+  getCapHeight,
   getLevelY,
   LEVEL_TEXT_HEIGHT,
   RAIL_X,
@@ -36,7 +36,8 @@ export function Fader({ height, isDimmed, ...props }: FaderProps): ReactElement 
   const { automatedPosition } = props;
   const styles = useStyles();
   const colors = useColors();
-  const travel = height - CAP_HEIGHT;
+  const capHeight = getCapHeight(height);
+  const travel = height - capHeight;
   const { gesture, heardValue, position, isHeld, viewProps } = useParameterControl(props, {
     direction: 'vertical',
     travel: Math.max(travel, MINIMUM_DRAG_TRAVEL),
@@ -49,21 +50,21 @@ export function Fader({ height, isDimmed, ...props }: FaderProps): ReactElement 
     const automated = automatedPosition?.get();
     return {
       opacity: automated === undefined ? 0 : 1,
-      transform: [{ translateY: (1 - (automated ?? 0)) * travel }],
+      transform: [{ translateY: capHeight / 2 + (1 - (automated ?? 0)) * travel }],
     };
   });
   return (
     <GestureDetector gesture={gesture} touchAction="pan-x">
       <View {...viewProps}>
         <Svg width={STRIP_WIDTH} height={height} aria-hidden>
-          <Path d={`M${RAIL_X} ${CAP_HEIGHT / 2}v${travel}`} stroke={colors.border} strokeWidth={2} />
+          <Path d={`M${RAIL_X} ${capHeight / 2}v${travel}`} stroke={colors.border} strokeWidth={2} />
           <Path
             d={buildTickPath(SCALE_LEVELS_DB, 16, height) + buildTickPath(MINOR_LEVELS_DB, 9, height)}
             stroke={colors.border}
           />
           <Path d={buildTickPath([0], CAP_WIDTH, height)} stroke={colors.textSecondary} />
         </Svg>
-        <Animated.View style={[styles.cap, isDimmed && styles.dimmedCap, capStyle]}>
+        <Animated.View style={[styles.cap, { height: capHeight }, isDimmed && styles.dimmedCap, capStyle]}>
           <View style={styles.grip} />
           <View style={styles.capLine} />
           <View style={styles.grip} />
@@ -80,7 +81,6 @@ const useStyles = createThemedStyles((colors) => ({
     position: 'absolute',
     left: RAIL_X - CAP_WIDTH / 2,
     width: CAP_WIDTH,
-    height: CAP_HEIGHT,
     alignItems: 'center',
     justifyContent: 'space-evenly',
     backgroundColor: colors.text,
@@ -97,7 +97,7 @@ const useStyles = createThemedStyles((colors) => ({
   capLine: { alignSelf: 'stretch', height: 2, backgroundColor: colors.background },
   dot: {
     position: 'absolute',
-    top: (CAP_HEIGHT - DOT_SIZE) / 2,
+    top: -DOT_SIZE / 2,
     left: RAIL_X - DOT_SIZE / 2,
     width: DOT_SIZE,
     height: DOT_SIZE,

@@ -6,13 +6,15 @@ import { convertGainToDb, SILENCE_DB } from '../../core/decibels';
 import { MASTER_STRIP_ID } from '../../project/schema';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { SharedText } from '../controls/SharedText';
-import { Text } from '../controls/Text';
+import { INSTRUMENT_TEXT_SCALE, Text, TextScaleContext } from '../controls/Text';
 import { Touchable } from '../controls/Touchable';
 import { useEngineStatus } from '../studio/useEngineStatus';
 import { formatBareDecibels } from './levelText';
-import { BUTTONS_HEIGHT } from './mixerMetrics';
 
-export function MasterReadout(): ReactElement {
+/** Four lines of larger text need this height. */
+const SCALABLE_HEIGHT = 80;
+
+export function MasterReadout({ height }: Readonly<{ height: number }>): ReactElement {
   const { audioEngine } = useRuntime().ports;
   const [hasClipped, setHasClipped] = useState(false);
   const peakText = useSharedValue(formatBareDecibels(SILENCE_DB));
@@ -32,30 +34,32 @@ export function MasterReadout(): ReactElement {
     <Touchable
       accessibilityLabel={hasClipped ? 'Master over 0 dB. Clear clip indicators' : 'Clear clip indicators'}
       onPress={audioEngine.resetClipIndicators}
-      style={styles.readout}
+      style={[styles.readout, { height }]}
     >
-      <View style={styles.figure}>
-        <Text variant="label" color="textSecondary">
-          Peak
-        </Text>
-        <SharedText
-          text={peakText}
-          variant="smallValue"
-          color={hasClipped ? 'accent' : 'text'}
-          align="center"
-        />
-      </View>
-      <View style={styles.figure}>
-        <Text variant="label" color="textSecondary">
-          RMS
-        </Text>
-        <SharedText testID="master-rms" text={rmsText} variant="smallValue" align="center" />
-      </View>
+      <TextScaleContext value={height < SCALABLE_HEIGHT ? 1 : INSTRUMENT_TEXT_SCALE}>
+        <View style={styles.figure}>
+          <Text variant="label" color="textSecondary">
+            Peak
+          </Text>
+          <SharedText
+            text={peakText}
+            variant="smallValue"
+            color={hasClipped ? 'accent' : 'text'}
+            align="center"
+          />
+        </View>
+        <View style={styles.figure}>
+          <Text variant="label" color="textSecondary">
+            RMS
+          </Text>
+          <SharedText testID="master-rms" text={rmsText} variant="smallValue" align="center" />
+        </View>
+      </TextScaleContext>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  readout: { height: BUTTONS_HEIGHT, justifyContent: 'space-around' },
+  readout: { justifyContent: 'space-around' },
   figure: { alignItems: 'center' },
 });

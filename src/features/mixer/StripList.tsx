@@ -13,6 +13,7 @@ import { useSelection } from '../../runtime/RuntimeContext';
 import { RULE_WIDTH, SPACING } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/useColors';
 import { formatNumber } from '../controls/parameterText';
+import { ScrollFades } from '../controls/ScrollFades';
 import { Text } from '../controls/Text';
 import { useMeasuredSize } from '../controls/useMeasuredSize';
 import { useGestureOverlap } from '../studio/useGestureOverlap';
@@ -21,10 +22,9 @@ import { LevelMeters } from './LevelMeters';
 import {
   BOTTOM_GAP,
   BRACKET_HEIGHT,
-  CAP_HEIGHT,
   FADER_TOP,
-  FIXED_STRIP_HEIGHT,
   getLevelY,
+  getStripHeights,
   MASTER_GAP,
   SCALE_LEVELS_DB,
   SCALE_WIDTH,
@@ -33,8 +33,7 @@ import {
 import { Strip } from './Strip';
 
 const MASTER_COLUMN: StripColumn = { stripId: MASTER_STRIP_ID, hasSources: false, brackets: [] };
-const MINIMUM_FADER_HEIGHT = 2 * CAP_HEIGHT;
-const FULL_SCALE_HEIGHT = 180;
+const FULL_SCALE_HEIGHT = 165;
 const MEDIUM_SCALE_HEIGHT = 100;
 const LABEL_HEIGHT = 14;
 const RIGHT_PADDING = SPACING.sm;
@@ -72,7 +71,7 @@ export function StripList(handlers: StripListProps): ReactElement {
   const stripIds = useMemo(() => columns.map((column) => column.stripId), [columns]);
   const selectedIndex = useSelection(({ stripId = '' }) => stripIds.indexOf(stripId));
   const [{ width: listWidth, height }, handleLayout] = useMeasuredSize();
-  const faderHeight = Math.max(MINIMUM_FADER_HEIGHT, height - FIXED_STRIP_HEIGHT);
+  const heights = getStripHeights(height);
   const frame = useRef<View>(null);
   const [{ width: frameWidth }, handleFrameLayout] = useMeasuredSize();
   const overlap = useGestureOverlap(frame, frameWidth);
@@ -102,7 +101,7 @@ export function StripList(handlers: StripListProps): ReactElement {
       style={styles.fill}
     >
       <View testID="strips" style={[styles.strips, margins]}>
-        <LevelScale height={faderHeight} />
+        <LevelScale height={heights.faderHeight} />
         <View testID="strip-list" onLayout={handleLayout} style={styles.fill}>
           <Animated.FlatList
             ref={list}
@@ -110,7 +109,7 @@ export function StripList(handlers: StripListProps): ReactElement {
             data={columns}
             keyExtractor={(column) => column.stripId}
             getItemLayout={(_, index) => ({ index, length: STRIP_WIDTH, offset: index * STRIP_WIDTH })}
-            renderItem={({ item }) => <Strip column={item} faderHeight={faderHeight} {...handlers} />}
+            renderItem={({ item }) => <Strip column={item} {...heights} {...handlers} />}
             windowSize={5}
             onScroll={handleScroll}
             showsHorizontalScrollIndicator={false}
@@ -118,8 +117,18 @@ export function StripList(handlers: StripListProps): ReactElement {
           />
         </View>
         <View style={styles.rule} />
-        <Strip column={MASTER_COLUMN} faderHeight={faderHeight} {...handlers} />
-        <LevelMeters stripIds={stripIds} scrollX={scrollX} listWidth={listWidth} height={faderHeight} />
+        <Strip column={MASTER_COLUMN} {...heights} {...handlers} />
+        <LevelMeters
+          stripIds={stripIds}
+          scrollX={scrollX}
+          listWidth={listWidth}
+          height={heights.faderHeight}
+        />
+        <ScrollFades
+          scrollX={scrollX}
+          maximumScrollX={columns.length * STRIP_WIDTH - listWidth}
+          style={{ left: SCALE_WIDTH, width: listWidth }}
+        />
       </View>
     </View>
   );

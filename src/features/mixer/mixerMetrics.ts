@@ -1,5 +1,6 @@
 // The sizes, in points, by which the strips, the dB scale and the meter canvas line up.
 import { convertDbToFaderPosition } from '../../core/decibels';
+import { clampNumber } from '../../core/numbers';
 import { CELL_GAP, TOUCH_TARGET } from '../../theme/metrics';
 
 export const STRIP_WIDTH = 55;
@@ -9,21 +10,41 @@ export const MASTER_GAP = 5;
 export const BRACKET_HEIGHT = 9;
 export const NAME_HEIGHT = TOUCH_TARGET;
 export const LEVEL_TEXT_HEIGHT = 20;
-export const BUTTONS_HEIGHT = 2 * TOUCH_TARGET + CELL_GAP;
 export const BOTTOM_GAP = 6;
 export const FADER_TOP = BRACKET_HEIGHT + NAME_HEIGHT;
-/** Everything in a strip but its fader. */
-export const FIXED_STRIP_HEIGHT = FADER_TOP + LEVEL_TEXT_HEIGHT + BUTTONS_HEIGHT + BOTTOM_GAP;
+/** A fader that would be shorter gets a lower cap, and takes height from mute and solo. */
+const REGULAR_FADER_HEIGHT = 200;
+const DENSE_BUTTON_HEIGHT = 30;
 
 export const CAP_WIDTH = 26;
-export const CAP_HEIGHT = 34;
+const CAP_HEIGHT = 34;
+const DENSE_CAP_HEIGHT = 24;
 /** From a strip's left edge to its rail, and to the centre of its left meter column. */
 export const RAIL_X = 18;
 export const METER_X = 39.5;
 export const SCALE_LEVELS_DB = [6, 0, -6, -12, -24, -48, -96];
 
+export type StripHeights = Readonly<{ faderHeight: number; buttonHeight: number }>;
+
+/** Divides a strip that is `height` high between its fader and its mute and solo buttons. */
+export function getStripHeights(height: number): StripHeights {
+  const sharedHeight = height - FADER_TOP - LEVEL_TEXT_HEIGHT - CELL_GAP - BOTTOM_GAP;
+  const buttonHeight = clampNumber(
+    Math.floor((sharedHeight - REGULAR_FADER_HEIGHT) / 2),
+    DENSE_BUTTON_HEIGHT,
+    TOUCH_TARGET,
+  );
+  return { faderHeight: Math.max(2 * CAP_HEIGHT, sharedHeight - 2 * buttonHeight), buttonHeight };
+}
+
+export function getCapHeight(faderHeight: number): number {
+  'worklet';
+  return faderHeight < REGULAR_FADER_HEIGHT ? DENSE_CAP_HEIGHT : CAP_HEIGHT;
+}
+
 /** The y of a level in a fader or meter that is `height` high. */
 export function getLevelY(levelDb: number, height: number): number {
   'worklet';
-  return CAP_HEIGHT / 2 + (1 - convertDbToFaderPosition(levelDb)) * (height - CAP_HEIGHT);
+  const capHeight = getCapHeight(height);
+  return capHeight / 2 + (1 - convertDbToFaderPosition(levelDb)) * (height - capHeight);
 }

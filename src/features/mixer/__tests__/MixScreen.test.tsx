@@ -165,6 +165,19 @@ describe('on a short screen with Quick Controls', () => {
     expect(screen.getByLabelText('Add effect')).toBeTruthy();
   });
 
+  test('the inspector replaces the Quick Controls', async () => {
+    await renderShortMix();
+    await press('Master strip');
+    expect(screen.queryByLabelText('Edit Quick Controls')).toBeNull();
+  });
+
+  test('the first Quick Control replaces the inspector', async () => {
+    setWindowSize(360, 640);
+    const { runtime } = await renderMix();
+    await act(async () => runtime.session.applyEdit((project) => addQuickControl(project, MASTER_VOLUME)));
+    expect(screen.getByLabelText('Edit Quick Controls')).toBeTruthy();
+  });
+
   test('a new bus opens the inspector', async () => {
     await renderShortMix();
     await press('New bus');
