@@ -1,6 +1,7 @@
-// The editor of one effect, with the TransportBar so that its changes can be heard.
+// The editor of one effect, with the TransportBar so that its changes can be heard and recorded.
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAutomationRecording } from '../features/automation/useAutomationRecording';
 import { Screen } from '../features/controls/Screen';
 import { ScreenHeader } from '../features/controls/ScreenHeader';
 import { INSTRUMENT_TEXT_SCALE, TextScaleContext } from '../features/controls/Text';
@@ -32,6 +33,7 @@ function EffectPage({ effectId }: Readonly<{ effectId: string }>): ReactElement 
   const { isLandscape, isCompactHeight } = useLayout();
   // On a low screen the graph needs the tab bar's room.
   const hasTabBar = !isCompactHeight && !isLandscape;
+  const record = useAutomationRecording();
   const position = useEffectPosition(effectId);
   const [openSheet, setOpenSheet] = useState<'actions' | 'settings'>();
   const closeSheet = (): void => setOpenSheet(undefined);
@@ -44,7 +46,8 @@ function EffectPage({ effectId }: Readonly<{ effectId: string }>): ReactElement 
   if (!position) return null;
   const { effect, ownerId, overline } = position;
   const stateText = effect.bypass ? 'Bypassed' : 'On';
-  const transportBar = <TransportBar onTempoPress={() => setOpenSheet('settings')} />;
+  const status = effect.type === 'eq' ? `${EQ_BAND_COUNT} bands · ${stateText}` : stateText;
+  const transportBar = <TransportBar record={record} onTempoPress={() => setOpenSheet('settings')} />;
   return (
     <Screen isTab={hasTabBar}>
       <TextScaleContext value={INSTRUMENT_TEXT_SCALE}>
@@ -53,7 +56,7 @@ function EffectPage({ effectId }: Readonly<{ effectId: string }>): ReactElement 
             <ScreenHeader
               overline={overline}
               title={getEffectName(effect)}
-              status={effect.type === 'eq' ? `${EQ_BAND_COUNT} bands · ${stateText}` : stateText}
+              status={record.isArmed ? record.armedStatus : status}
               onBack={navigation.goBack}
               actions={[
                 {

@@ -12,7 +12,7 @@ import { formatDecibels } from '../controls/parameterText';
 import type { ReadableValue } from '../controls/ReadableValue';
 import { SharedText } from '../controls/SharedText';
 import { SkiaPanel } from '../controls/SkiaPanel';
-import { Text } from '../controls/Text';
+import { Text, useTextScale } from '../controls/Text';
 import { useMeasuredSize } from '../controls/useMeasuredSize';
 import { useEngineStatus } from '../studio/useEngineStatus';
 import { useSampleRate } from '../studio/useSampleRate';
@@ -20,9 +20,13 @@ import type { DrawingFrame, EffectDrawing } from './drawings/effectDrawing';
 import { GraphLayers, type GraphSignals } from './GraphLayers';
 import { useAudibleValues } from './useAudibleValues';
 
-const MINIMUM_HEIGHT = 150;
+const MINIMUM_HEIGHT = 168;
+const REDUCTION_WIDTH = 60;
 const LABEL_WIDTH = 44;
 const LABEL_HEIGHT = 14;
+/** The labels lie outside the plot, where no curve can cross them. */
+const Y_AXIS_WIDTH = 36;
+const X_AXIS_HEIGHT = LABEL_HEIGHT + SPACING.sm;
 
 type EffectGraphProps = Readonly<{
   effect: Effect;
@@ -49,15 +53,19 @@ function useGraphSignals(effect: Effect, hasSpectrum = false): GraphSignals {
 }
 
 function ReductionText({ readout }: Pick<GraphSignals, 'readout'>): ReactElement {
-  const styles = useStyles();
   const text = useDerivedValue(() => formatDecibels(-Math.abs(readout.get())));
   return (
-    <View style={styles.reduction}>
+    <>
       <Text variant="label" color="textSecondary">
         Reduction
       </Text>
-      <SharedText text={text} variant="readout" align="right" />
-    </View>
+      <SharedText
+        text={text}
+        variant="smallValue"
+        align="right"
+        style={{ width: REDUCTION_WIDTH * useTextScale() }}
+      />
+    </>
   );
 }
 
@@ -69,6 +77,14 @@ export function EffectGraph({ effect, drawing, renderOverlay }: EffectGraphProps
   const frame = { ...size, sampleRate: useSampleRate() };
   return (
     <View style={styles.graph}>
+      {!renderOverlay && (
+        <View aria-hidden style={styles.captionRow}>
+          <Text variant="label" color="textSecondary" style={styles.caption}>
+            {drawing.caption}
+          </Text>
+          {drawing.readout === 'reduction' && <ReductionText readout={signals.readout} />}
+        </View>
+      )}
       <View onLayout={handleLayout} style={styles.plot}>
         <SkiaPanel accessibilityRole="image" accessibilityLabel={drawing.caption} style={styles.canvas}>
           {() =>
@@ -83,28 +99,19 @@ export function EffectGraph({ effect, drawing, renderOverlay }: EffectGraphProps
             )
           }
         </SkiaPanel>
+        {size.width > 0 && renderOverlay?.(frame, signals.values)}
+      </View>
+      <View aria-hidden style={[styles.yAxis, { height: size.height }]}>
         {drawing.yMarks.map(({ ratio, label }) => (
           <Text
             key={label}
-            aria-hidden
             variant="scale"
             color="textSecondary"
-            style={[
-              drawing.hasRightYLabels ? styles.rightYLabel : styles.yLabel,
-              { bottom: ratio * size.height },
-            ]}
+            style={[styles.yLabel, { bottom: ratio * size.height - LABEL_HEIGHT / 2 }]}
           >
             {label}
           </Text>
         ))}
-        {drawing.readout === 'reduction' && <ReductionText readout={signals.readout} />}
-        {renderOverlay ? (
-          size.width > 0 && renderOverlay(frame, signals.values)
-        ) : (
-          <Text aria-hidden variant="label" color="textSecondary" style={styles.caption}>
-            {drawing.caption}
-          </Text>
-        )}
       </View>
       <View aria-hidden style={styles.xAxis}>
         {drawing.xMarks.map(({ ratio, label }) => (
@@ -123,19 +130,19 @@ export function EffectGraph({ effect, drawing, renderOverlay }: EffectGraphProps
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  graph: { flex: 1, minHeight: MINIMUM_HEIGHT },
+  graph: { flex: 1, minHeight: MINIMUM_HEIGHT, paddingLeft: Y_AXIS_WIDTH },
   plot: { flex: 1, overflow: 'hidden', backgroundColor: colors.surface },
   canvas: { position: 'absolute', inset: 0 },
-  caption: { position: 'absolute', top: SPACING.sm, left: LABEL_WIDTH },
-  yLabel: { position: 'absolute', left: SPACING.xs + SPACING.xxs },
-  rightYLabel: { position: 'absolute', right: SPACING.xs + SPACING.xxs },
-  xAxis: { height: LABEL_HEIGHT + SPACING.sm },
-  xLabel: { position: 'absolute', top: SPACING.xs, width: LABEL_WIDTH, textAlign: 'center' },
-  reduction: {
-    position: 'absolute',
-    right: SPACING.xl,
-    bottom: SPACING.sm,
-    width: 140,
-    alignItems: 'flex-end',
+  captionRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    marginBottom: SPACING.xs,
+    marginRight: SPACING.sm,
   },
+  caption: { flex: 1 },
+  yAxis: { position: 'absolute', left: 0, bottom: X_AXIS_HEIGHT, width: Y_AXIS_WIDTH },
+  yLabel: { position: 'absolute', right: SPACING.xs + SPACING.xxs },
+  xAxis: { height: X_AXIS_HEIGHT },
+  xLabel: { position: 'absolute', top: SPACING.xs, width: LABEL_WIDTH, textAlign: 'center' },
 }));

@@ -17,8 +17,6 @@ export type EffectDrawing = Readonly<{
   caption: string;
   xMarks: readonly AxisMark[];
   yMarks: readonly AxisMark[];
-  /** Set when the curve runs along the left edge, where it would cross the y labels. */
-  hasRightYLabels?: boolean;
   /** Draws the live spectrum behind the curve; the x axis is then 20 Hz to 20 kHz. */
   hasSpectrum?: boolean;
   /** How to show the effect's live readout. */

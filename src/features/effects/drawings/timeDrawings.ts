@@ -83,7 +83,6 @@ export const REVERB_DRAWING: EffectDrawing = {
     ratio: REVERB_TOP_RATIO * (1 + levelDb / 60),
     label: formatNumber(levelDb),
   })),
-  hasRightYLabels: true,
 };
 
 export const DELAY_DRAWING: EffectDrawing = {
