@@ -31,6 +31,21 @@ export const SCENES: Scene[] = [
       await capture('keys-pad');
     },
   },
+  {
+    names: ['beat-bass', 'step-editor-bass'],
+    async run(phone, capture) {
+      await createProject(phone, 'Night Ferry');
+      await addInstrument(phone, 'Bass');
+      await phone.tap('Beat', 'tab');
+      for (const stepNumber of [1, 4, 11]) await phone.tap(new RegExp(`, step ${stepNumber}, `));
+      await phone.touch.longPress(phone.find('button', /, step 11, /));
+      await phone.touch.drag(phone.find('slider', 'Pitch'), { x: 30, y: 0 });
+      await phone.touch.drag(phone.find('slider', 'Nudge'), { x: 30, y: 0 });
+      await capture('step-editor-bass');
+      await phone.tap('Done');
+      await capture('beat-bass');
+    },
+  },
   ...(['landscape', 'small'] as const).map((viewport): Scene => ({
     names: [`keys-${viewport}`, `keys-arpeggiator-${viewport}`],
     options: { viewport },

@@ -1,5 +1,6 @@
 // Keys while it plays an instrument: its preset, engine, panel and sheets.
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ENGINE_DEFINITIONS, ENGINE_NAMES } from '../../instruments/engines/engineDefinitions';
 import { getFirstPreset } from '../../instruments/presets/presetCatalog';
 import { getSynthPart, HYBRID_SIDES, type HybridSide } from '../../instruments/synthParts';
@@ -7,8 +8,10 @@ import { removeInstrument, renameInstrument } from '../../project/edits/instrume
 import { INSTRUMENT_ENGINES, type Instrument } from '../../project/schema';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import type { MenuAction } from '../controls/ActionList';
+import { IconButton, type IconAction } from '../controls/IconButton';
 import { RenameSheet } from '../controls/RenameSheet';
 import { SegmentedControl } from '../controls/SegmentedControl';
+import { useLayout } from '../controls/useLayout';
 import { StudioScreen } from '../studio/StudioScreen';
 import { useNoteRecording } from '../studio/useNoteRecording';
 import { useSelectStripOnFocus } from '../studio/useSelectStripOnFocus';
@@ -42,6 +45,7 @@ type InstrumentViewProps = Readonly<{ instrument: Instrument; selector: ReactNod
 
 export function InstrumentView({ instrument, selector }: InstrumentViewProps): ReactElement {
   const { session } = useRuntime();
+  const { isLandscape } = useLayout();
   const showUndoToast = useUndoToast();
   const record = useNoteRecording(instrument.id);
   useSelectStripOnFocus(instrument.id);
@@ -65,6 +69,17 @@ export function InstrumentView({ instrument, selector }: InstrumentViewProps): R
       onPress: removeSelectedInstrument,
     },
   ];
+  const presetActions: IconAction[] = [
+    { icon: 'back', label: 'Previous preset', onPress: () => selectAdjacentPreset(-1) },
+    { icon: 'next', label: 'Next preset', onPress: () => selectAdjacentPreset(1) },
+  ];
+  const presetButtons = (
+    <View style={styles.presetButtons}>
+      {presetActions.map((action) => (
+        <IconButton key={action.label} {...action} />
+      ))}
+    </View>
+  );
   const engineRow = (
     <SegmentedControl
       label="Engine"
@@ -89,17 +104,15 @@ export function InstrumentView({ instrument, selector }: InstrumentViewProps): R
       status={presetStatus ?? 'Not saved as a preset'}
       onTitlePress={() => setSheet({ kind: 'presets' })}
       hintId="knobs"
-      actions={[{ icon: 'next', label: 'Next preset', onPress: () => selectAdjacentPreset(1) }]}
-      menuItems={[
-        { icon: 'back', label: 'Previous preset', onPress: () => selectAdjacentPreset(-1) },
-        ...menuItems,
-      ]}
-      selector={selector}
+      actions={isLandscape ? [] : presetActions}
+      menuItems={menuItems}
+      selector={isLandscape ? presetButtons : selector}
       record={record}
     >
       <PlayingSurface
         sourceId={instrument.id}
         instrument={instrument}
+        sourceRow={selector}
         engineRow={engineRow}
         graphs={graphs}
         knobs={<KnobGrid targetId={instrument.id} parameterIds={listKnobIds(instrument)} />}
@@ -122,3 +135,5 @@ export function InstrumentView({ instrument, selector }: InstrumentViewProps): R
     </StudioScreen>
   );
 }
+
+const styles = StyleSheet.create({ presetButtons: { flexDirection: 'row' } });

@@ -8,6 +8,7 @@ import { SPACING } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/useColors';
 import { SourceWaveform } from '../beat/SourceWaveform';
 import { ChoiceSheet } from '../controls/ChoiceSheet';
+import { useLayout } from '../controls/useLayout';
 import { StudioScreen } from '../studio/StudioScreen';
 import { useNoteRecording } from '../studio/useNoteRecording';
 import { useSelectStripOnFocus } from '../studio/useSelectStripOnFocus';
@@ -21,6 +22,7 @@ const KNOB_IDS = [gainDb.id, pan.id, attackMs.id, releaseMs.id];
 export function PadView({ padId, selector }: Readonly<{ padId: string; selector: ReactNode }>): ReactElement {
   const styles = useStyles();
   const { session } = useRuntime();
+  const { isLandscape } = useLayout();
   const record = useNoteRecording(padId);
   useSelectStripOnFocus(padId);
   const name = useOpenProject((project) => getSourceName(project, padId));
@@ -36,11 +38,12 @@ export function PadView({ padId, selector }: Readonly<{ padId: string; selector:
       title={name}
       status={hasSound ? 'C4 is the pad’s own pitch' : 'Empty. Tap the title for another'}
       onTitlePress={() => setIsChoosing(true)}
-      selector={selector}
+      selector={!isLandscape && selector}
       record={record}
     >
       <PlayingSurface
         sourceId={padId}
+        sourceRow={selector}
         graphs={
           <View style={styles.graph}>
             <SourceWaveform sourceId={padId} color="text" style={styles.waveform} />

@@ -60,6 +60,8 @@ type PlayingSurfaceProps = Readonly<{
   sourceId: string;
   /** Undefined while the keyboard plays a pad. */
   instrument?: Instrument;
+  /** The instrument switcher. Shown here in landscape, where the header has no room for it. */
+  sourceRow: ReactNode;
   engineRow?: ReactNode;
   graphs: ReactNode;
   knobs: ReactNode;
@@ -68,6 +70,7 @@ type PlayingSurfaceProps = Readonly<{
 export function PlayingSurface({
   sourceId,
   instrument,
+  sourceRow,
   engineRow,
   graphs,
   knobs,
@@ -117,7 +120,7 @@ export function PlayingSurface({
   const isHybrid = instrument?.engine === 'hybrid';
   const hasRoomAbovePanel = isTall || (!isCompactHeight && panel === 'expression' && !isHybrid);
   const hasGraphs = !panel || isLandscape || hasRoomAbovePanel;
-  const hasEngineRow = !panel || isLandscape || !isCompactHeight;
+  const hasEngineRow = !panel || !isCompactHeight;
   const hasMorphSlider = isHybrid && !hasGraphs && !isCompactHeight;
   const keyboardHeight = isTall ? TALL_KEYBOARD_HEIGHT : KEYBOARD_HEIGHT;
   const panelStyle = hasRoomAbovePanel ? styles.tallPanel : styles.fill;
@@ -125,11 +128,16 @@ export function PlayingSurface({
   return (
     <View style={styles.surface}>
       <View style={[styles.row, { paddingHorizontal: margin }]}>
-        <View style={styles.fill}>{hasEngineRow && engineRow}</View>
+        <View style={styles.fill}>{isLandscape ? sourceRow : hasEngineRow && engineRow}</View>
         {isLandscape && tools}
       </View>
       <View style={[styles.panels, isLandscape && styles.row, { paddingHorizontal: margin }]}>
-        {hasGraphs && <View style={[styles.graphs, isTall && styles.tallGraphs]}>{graphs}</View>}
+        {hasGraphs && (
+          <View style={[styles.graphs, isTall && styles.tallGraphs]}>
+            {isLandscape && engineRow}
+            {graphs}
+          </View>
+        )}
         {hasMorphSlider && <MorphSlider instrumentId={sourceId} />}
         {panel ? (
           <View style={[panelStyle, !isLandscape && { marginHorizontal: -margin }]}>

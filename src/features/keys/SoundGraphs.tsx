@@ -7,12 +7,13 @@ import { ENGINE_DEFINITIONS } from '../../instruments/engines/engineDefinitions'
 import { MORPH_PARAMETER } from '../../instruments/soundParameters';
 import { getSynthPart, type HybridSide, type SynthPart } from '../../instruments/synthParts';
 import type { Instrument } from '../../project/schema';
-import { CELL_GAP, SPACING } from '../../theme/metrics';
+import { CELL_GAP, SPACING, TOUCH_TARGET } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/useColors';
 import { Icon } from '../controls/Icon';
 import { Slider } from '../controls/Slider';
 import { Text } from '../controls/Text';
 import { Touchable } from '../controls/Touchable';
+import { useLayout } from '../controls/useLayout';
 import type { Size } from '../controls/useMeasuredSize';
 import { useParameter } from '../studio/useParameter';
 import { SoundCanvas } from './SoundCanvas';
@@ -112,13 +113,17 @@ export function MorphSlider({ instrumentId }: Readonly<{ instrumentId: string }>
   );
 }
 
+/** A short graph has its drawing between the two sides, and a tall one behind them. */
 export function MorphGraph(props: MorphGraphProps): ReactElement {
   const styles = useStyles();
+  const { isCompactHeight } = useLayout();
+  const drawing = <SoundCanvas instrumentId={props.instrument.id} listDrawings={listMorphDrawings} />;
   return (
     <View style={styles.fill}>
       <View style={styles.surface}>
-        <SoundCanvas instrumentId={props.instrument.id} listDrawings={listMorphDrawings} />
+        {!isCompactHeight && drawing}
         <SideButton {...props} side="a" />
+        <View style={styles.gap}>{isCompactHeight && drawing}</View>
         <SideButton {...props} side="b" />
       </View>
       <MorphSlider instrumentId={props.instrument.id} />
@@ -136,10 +141,19 @@ const useStyles = createThemedStyles((colors) => ({
     padding: SPACING.sm,
     backgroundColor: colors.surface,
   },
-  surface: { flex: 1, backgroundColor: colors.surface },
-  side: { position: 'absolute', maxWidth: '50%', alignItems: 'flex-start', padding: SPACING.sm },
-  sideB: { right: 0, bottom: 0, alignItems: 'flex-end' },
-  // In a short graph the drawing passes behind the text.
+  gap: { flex: 1, pointerEvents: 'none' },
+  surface: { flex: 1, flexDirection: 'row', backgroundColor: colors.surface },
+  side: {
+    maxWidth: '50%',
+    minHeight: TOUCH_TARGET,
+    alignSelf: 'flex-start',
+    alignItems: 'flex-start',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
+  },
+  sideB: { alignSelf: 'flex-end', alignItems: 'flex-end' },
+  // The drawing may pass behind the text.
   sideText: { backgroundColor: colors.surface },
   morph: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
 }));

@@ -151,7 +151,7 @@ export function StudioScreen({
       {transportBar}
     </View>
   );
-  // Without room for More, a caret on the title opens the menu.
+  // Without room for More, a caret on the title opens the menu. If the title has another use, More ends the selector's row.
   const hasMenuButton = actions.length <= MAXIMUM_ACTIONS_BESIDE_MENU;
   const portraitHeader = (
     <>
@@ -167,7 +167,12 @@ export function StudioScreen({
           </Touchable>
         }
       />
-      {selector && <View style={{ paddingHorizontal: margin }}>{selector}</View>}
+      {selector && (
+        <View style={[styles.selectorRow, { paddingHorizontal: margin }]}>
+          <View style={styles.fill}>{selector}</View>
+          {!hasMenuButton && onTitlePress && <IconButton {...menuAction} style={styles.selectorMenu} />}
+        </View>
+      )}
     </>
   );
 
@@ -195,6 +200,8 @@ export function StudioScreen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  selectorRow: { flexDirection: 'row', alignItems: 'center' },
+  selectorMenu: { marginLeft: SPACING.sm, marginRight: -SPACING.sm },
   landscapeHeader: { flexDirection: 'row', alignItems: 'center', marginBottom: CELL_GAP },
   landscapeTitle: {
     flexShrink: 1,

@@ -25,6 +25,14 @@ test('a renamed instrument keeps its name when the preset changes', async () => 
   expect(getInstruments()).toMatchObject([{ name: 'Hook', presetId: 'va-amber-strings' }]);
 });
 
+test('Previous preset undoes Next preset', async () => {
+  const { getInstruments } = await renderKeys();
+  const [{ presetId }] = getInstruments();
+  await press('Next preset');
+  await press('Previous preset');
+  expect(getInstruments()).toMatchObject([{ presetId }]);
+});
+
 test('removing the last instrument shows the empty state', async () => {
   await renderKeys();
   await press('More');
