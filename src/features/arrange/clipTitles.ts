@@ -1,6 +1,12 @@
 // Clip titles in any script. An SkFont draws only its own glyphs, so a title outside ASCII becomes a paragraph, which
 // Skia shapes with the phone's fallback fonts.
-import { Skia, type SkParagraph, type SkTypeface } from '@shopify/react-native-skia';
+import {
+  Skia,
+  TextAlign,
+  TextDirection,
+  type SkParagraph,
+  type SkTypeface,
+} from '@shopify/react-native-skia';
 import { useMemo } from 'react';
 import { useColors } from '../../theme/useColors';
 import { useSkiaTypeface } from '../controls/SkiaPanel';
@@ -10,6 +16,8 @@ import type { ShownClip, TimelineRow } from './timelineRows';
 const FAMILY_NAME = 'ClipTitle';
 const FONT_SIZE = 10;
 const NON_ASCII_PATTERN = /[^ -~]/;
+/** Matches a title whose first letter, after any ASCII digits and punctuation, is Hebrew or Arabic. */
+const RIGHT_TO_LEFT_PATTERN = /^[ -@]*[\u0590-\u08ff]/;
 
 /** By title. A paragraph's colour is fixed, so each state has its own. */
 export type TitleParagraphs = Readonly<
@@ -24,7 +32,10 @@ export function getClipTitle({ name, refId }: ShownClip, { levels }: ClipSketche
 function buildParagraph(text: string, typeface: SkTypeface | null, color: string): SkParagraph {
   const fontProvider = Skia.TypefaceFontProvider.Make();
   if (typeface) fontProvider.registerFont(typeface, FAMILY_NAME);
-  return Skia.ParagraphBuilder.Make({ maxLines: 1, ellipsis: '…' }, fontProvider)
+  // The direction decides which side gets the ellipsis.
+  const textDirection = RIGHT_TO_LEFT_PATTERN.test(text) ? TextDirection.RTL : TextDirection.LTR;
+  const style = { maxLines: 1, ellipsis: '…', textAlign: TextAlign.Left, textDirection };
+  return Skia.ParagraphBuilder.Make(style, fontProvider)
     .pushStyle({ color: Skia.Color(color), fontFamilies: [FAMILY_NAME], fontSize: FONT_SIZE })
     .addText(text)
     .build();

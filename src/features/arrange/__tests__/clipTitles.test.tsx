@@ -1,4 +1,4 @@
-import { Skia } from '@shopify/react-native-skia';
+import { Skia, TextDirection } from '@shopify/react-native-skia';
 import { act } from '@testing-library/react-native';
 import { createTestStudio } from '../../../../test/support/createTestRuntime';
 import { createTestSample } from '../../../../test/support/projectFixtures';
@@ -22,6 +22,16 @@ test('a title in another script is drawn as a paragraph, which has fallback font
   const { addText, paint } = await renderClip('밤의 페리 🌙');
   expect(addText).toHaveBeenCalledWith(expect.stringContaining('밤의 페리 🌙'));
   expect(paint).toHaveBeenCalled();
+});
+
+test.each([
+  ['02 عبّارة الليل', true],
+  ['夜のフェリー', false],
+])('the title %s is laid out from right to left: %s', async (name, isRightToLeft) => {
+  const makeBuilder = jest.spyOn(Skia.ParagraphBuilder, 'Make');
+  await renderClip(name);
+  const directions = makeBuilder.mock.calls.map(([style]) => style.textDirection);
+  expect(directions.includes(TextDirection.RTL)).toBe(isRightToLeft);
 });
 
 test('an ASCII title needs no paragraph', async () => {
