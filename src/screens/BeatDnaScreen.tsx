@@ -25,7 +25,7 @@ import { useRuntime } from '../runtime/RuntimeContext';
 const SMALLEST_FIGURE_SIZE = 130;
 const LARGEST_FIGURE_SIZE = 290;
 /** The height of everything on the screen but the figure. */
-const PORTRAIT_RESERVED_HEIGHT = 600;
+const PORTRAIT_RESERVED_HEIGHT = 644;
 const LANDSCAPE_RESERVED_HEIGHT = 100;
 
 function BeatDnaContent({ navigation }: StackScreenProps<'BeatDna'>): ReactElement {

@@ -27,6 +27,7 @@ export function SettingsScreen(): ReactElement {
       title="Settings"
       status="Works without a connection"
       graphic={<AppMark />}
+      footerNote="Changes save as you go"
       onClose={navigation.goBack}
     >
       <BufferSetting />

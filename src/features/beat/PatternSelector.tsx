@@ -29,7 +29,9 @@ const SLOT_SIZE = TOUCH_TARGET;
 const SLOT_GAP = 3;
 const PREVIEW_INSET = 6;
 const DASH_LENGTH = 4;
-export const PATTERN_GRID_WIDTH = 4 * SLOT_SIZE + 3 * SLOT_GAP;
+/** Three rows of six fit beside the overview in landscape. */
+const GRID_COLUMN_COUNT = 6;
+export const PATTERN_GRID_WIDTH = GRID_COLUMN_COUNT * (SLOT_SIZE + SLOT_GAP) - SLOT_GAP;
 
 const AnimatedRect = Animated.createAnimatedComponent(Rect);
 
@@ -126,7 +128,7 @@ const PatternSlot = memo(function PatternSlot({ slot, onShowActions }: SlotProps
   );
 });
 
-/** A scrolling row, or four columns in landscape. */
+/** A scrolling row, or a grid in landscape. */
 export function PatternSelector({ onShowActions }: Pick<SlotProps, 'onShowActions'>): ReactElement {
   const styles = useStyles();
   const { isLandscape, margin } = useLayout();

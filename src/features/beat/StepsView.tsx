@@ -93,7 +93,7 @@ export function StepsView({ selector, menuItems }: BeatViewProps): ReactElement 
     const grid = <StepGrid trackId={selectedTrackId} bar={bar} onEditStep={editStep} />;
     return isLandscape ? (
       <View style={[styles.panels, styles.landscapePanels, { paddingLeft: margin }]}>
-        <View style={[styles.columns, styles.fill]}>
+        <View style={styles.overviewRow}>
           {overview}
           <View style={styles.patternColumn}>
             {patternSelector}
@@ -169,6 +169,7 @@ const styles = StyleSheet.create({
   panels: { flex: 1, gap: SPACING.xs, paddingTop: SPACING.xs, paddingBottom: SPACING.xxs },
   landscapePanels: { paddingTop: 0, paddingRight: SPACING.xs },
   columns: { flexDirection: 'row', gap: SPACING.xl },
+  overviewRow: { flex: 1, flexDirection: 'row', gap: SPACING.md },
   patternColumn: { width: PATTERN_GRID_WIDTH, paddingTop: SPACING.xxs, gap: SPACING.xs },
   landscapeFields: { flex: 1.3 },
 });

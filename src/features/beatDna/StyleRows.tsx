@@ -5,8 +5,8 @@ import { MAXIMUM_DENSITY } from '../../beatDna/generateBeat';
 import { BEAT_STYLES } from '../../beatDna/styles';
 import type { ParameterDefinition } from '../../core/parameters';
 import { SPACING } from '../../theme/metrics';
+import { ChoiceGrid } from '../controls/ChoiceGrid';
 import { PropertyRow } from '../controls/PropertyList';
-import { SegmentedControl } from '../controls/SegmentedControl';
 import { Slider } from '../controls/Slider';
 import { Text } from '../controls/Text';
 import { DEFAULT_DENSITY, type BeatDna } from './useBeatDna';
@@ -22,8 +22,6 @@ const DENSITY: ParameterDefinition = {
   defaultValue: DEFAULT_DENSITY,
 };
 const STYLE_CHOICES = BEAT_STYLES.map(({ id, name }) => ({ value: id, label: name }));
-/** Three rows show every style at once on a phone. */
-const STYLE_ROWS = [STYLE_CHOICES.slice(0, 4), STYLE_CHOICES.slice(4, 7), STYLE_CHOICES.slice(7)];
 
 export function StyleRows({ dna }: Readonly<{ dna: BeatDna }>): ReactElement {
   const { style, density, changeSettings } = dna;
@@ -32,15 +30,7 @@ export function StyleRows({ dna }: Readonly<{ dna: BeatDna }>): ReactElement {
   return (
     <>
       <PropertyRow label="Style">
-        {STYLE_ROWS.map((choices, index) => (
-          <SegmentedControl
-            key={index}
-            label={`Style, row ${index + 1}`}
-            choices={choices}
-            value={style.id}
-            onChange={selectStyle}
-          />
-        ))}
+        <ChoiceGrid label="Style" choices={STYLE_CHOICES} value={style.id} onChange={selectStyle} />
       </PropertyRow>
       <PropertyRow label="Density">
         <Slider

@@ -1,4 +1,4 @@
-// The double rule and the one main action that end a screen or sheet.
+// The double rule that ends a screen or sheet, over its one main action or over a note.
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { IconName } from '../../theme/icons';
@@ -56,6 +56,34 @@ function SecondaryButton({ label, icon, onPress, isDisabled, isBusy }: Secondary
   );
 }
 
+function DoubleRule({ left }: Readonly<{ left: number }>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.rules, { marginLeft: left }]}>
+      <View style={styles.thickRule} />
+    </View>
+  );
+}
+
+/** Ends a form that has no action. */
+export function NoteFooter({ note }: Readonly<{ note: string }>): ReactElement {
+  const styles = useStyles();
+  const { axis, margin } = useLayout();
+  return (
+    <View style={{ paddingRight: margin }}>
+      <DoubleRule left={axis} />
+      <Text
+        variant="label"
+        color="textSecondary"
+        maxFontSizeMultiplier={INSTRUMENT_TEXT_SCALE}
+        style={[styles.note, { marginLeft: axis }]}
+      >
+        {note}
+      </Text>
+    </View>
+  );
+}
+
 export function ActionFooter({
   label,
   note,
@@ -78,9 +106,7 @@ export function ActionFooter({
   return (
     <TextScaleContext value={INSTRUMENT_TEXT_SCALE}>
       <View style={{ paddingRight: margin, paddingBottom: SPACING.xs }}>
-        <View style={[styles.rules, { marginLeft: isFullWidth ? margin : axis }]}>
-          <View style={styles.thickRule} />
-        </View>
+        <DoubleRule left={isFullWidth ? margin : axis} />
         <View style={styles.actions}>
           <View style={{ width: isLabelAtMargin ? margin : leadingWidth }}>
             {secondary && <SecondaryButton {...secondary} />}
@@ -138,6 +164,7 @@ const useStyles = createThemedStyles((colors) => ({
   secondaryLabel: { textAlign: 'center' },
   primary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   indented: { paddingLeft: SPACING.lg },
+  note: { paddingLeft: SPACING.lg, paddingVertical: SPACING.md },
   textBlock: { flex: 1, gap: SPACING.xxs },
   square: {
     width: FORM_ROW_HEIGHT,

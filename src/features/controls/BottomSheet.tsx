@@ -1,6 +1,6 @@
 // A form that rises over the screen, or a panel on the right in landscape. Mount it to open it.
 import type { ReactElement, ReactNode } from 'react';
-import { View, useWindowDimensions } from 'react-native';
+import { ScrollView, View, useWindowDimensions } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -39,6 +39,8 @@ export type BottomSheetProps = HeadingProps &
     footer?: SheetFooter;
     /** Set when the children scroll themselves, as a FlashList does. The sheet then takes its full height. */
     hasOwnScrolling?: boolean;
+    /** False for children that span the sheet's width, as a grid does. */
+    hasAxis?: boolean;
     children?: ReactNode;
   }>;
 
@@ -46,6 +48,7 @@ export type BottomSheetProps = HeadingProps &
 export function SheetPanel({
   footer,
   hasOwnScrolling,
+  hasAxis = true,
   actions,
   children,
   ...header
@@ -96,6 +99,7 @@ export function SheetPanel({
         },
       ]
     : [styles.bottomPanel, hasOwnScrolling && styles.fill];
+  const Scroller = hasAxis ? PropertyList : ScrollView;
   return (
     <View style={[styles.frame, !isLandscape && { paddingTop: insets.top + SPACING.lg }]}>
       <Animated.View
@@ -111,11 +115,7 @@ export function SheetPanel({
             />
           </View>
         </GestureDetector>
-        {hasOwnScrolling ? (
-          <View style={styles.fill}>{children}</View>
-        ) : (
-          <PropertyList>{children}</PropertyList>
-        )}
+        {hasOwnScrolling ? <View style={styles.fill}>{children}</View> : <Scroller>{children}</Scroller>}
         {footer && (
           <ActionFooter
             {...footer}

@@ -2,7 +2,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/metrics';
-import { ActionFooter, type ActionFooterProps } from './ActionFooter';
+import { ActionFooter, NoteFooter, type ActionFooterProps } from './ActionFooter';
 import { IconButton } from './IconButton';
 import { PropertyBreak, PropertyList } from './PropertyList';
 import { Screen } from './Screen';
@@ -10,10 +10,23 @@ import { FormHeader, type HeadingProps } from './ScreenHeader';
 import { useLayout } from './useLayout';
 
 type FormScreenProps = HeadingProps &
-  Readonly<{ graphic?: ReactNode; onClose: () => void; footer?: ActionFooterProps; children: ReactNode }>;
+  Readonly<{
+    graphic?: ReactNode;
+    onClose: () => void;
+    footer?: ActionFooterProps;
+    /** Takes the footer's place on a form without an action. */
+    footerNote?: string;
+    children: ReactNode;
+  }>;
 
 /** In landscape the heading stands beside the rows, which then have the full height. */
-export function FormScreen({ onClose, footer, children, ...heading }: FormScreenProps): ReactElement {
+export function FormScreen({
+  onClose,
+  footer,
+  footerNote,
+  children,
+  ...heading
+}: FormScreenProps): ReactElement {
   const { isLandscape } = useLayout();
   const header = <FormHeader {...heading} isLarge />;
   return (
@@ -30,6 +43,7 @@ export function FormScreen({ onClose, footer, children, ...heading }: FormScreen
             {children}
           </PropertyList>
           {footer && <ActionFooter {...footer} />}
+          {footerNote !== undefined && <NoteFooter note={footerNote} />}
         </View>
       </View>
     </Screen>

@@ -20,6 +20,8 @@ const DOT_SIZE = 7;
 const TICK_COUNT = 20;
 const TICKS_PER_MAJOR = 5;
 const VALUE_WIDTH = 66;
+/** Keeps a value that fills its width clear of a thumb at the rail's end. */
+const VALUE_GAP = THUMB_WIDTH / 2 + SPACING.sm;
 
 type SliderProps = ParameterControlProps &
   Readonly<{
@@ -120,7 +122,7 @@ export function Slider({ valuePlacement = 'right', caption, style, ...props }: S
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: VALUE_GAP },
   caption: { flexDirection: 'row', alignItems: 'center', marginBottom: -SPACING.sm },
   label: { flex: 1 },
   captionValue: { width: '50%' },

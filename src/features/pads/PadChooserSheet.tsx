@@ -14,6 +14,7 @@ import { PAD_ROWS } from './padLayout';
 import { useSelectedKit } from './useSelectedKit';
 
 const PAD_HEIGHT = 68;
+const LANDSCAPE_PAD_HEIGHT = 58;
 
 type ChoiceProps = Readonly<{
   /** The pad that is being copied or moved, which cannot be chosen. */
@@ -41,12 +42,15 @@ type PadChooserSheetProps = ChoiceProps & Readonly<{ title: string; status: stri
 
 export function PadChooserSheet({ originId, onChoose, ...sheet }: PadChooserSheetProps): ReactElement {
   const kit = useSelectedKit();
-  const { margin } = useLayout();
+  const { isLandscape, margin } = useLayout();
   return (
-    <BottomSheet graphic={<Icon name="beat" size={48} />} overline={kit.name} {...sheet}>
+    <BottomSheet graphic={<Icon name="beat" size={48} />} overline={kit.name} hasAxis={false} {...sheet}>
       <View style={[styles.grid, { padding: margin }]}>
         {PAD_ROWS.map((indexes) => (
-          <View key={indexes[0]} style={styles.row}>
+          <View
+            key={indexes[0]}
+            style={[styles.row, { height: isLandscape ? LANDSCAPE_PAD_HEIGHT : PAD_HEIGHT }]}
+          >
             {indexes.map((index) => {
               const pad = kit.pads[index];
               return pad && <PadChoice key={index} pad={pad} originId={originId} onChoose={onChoose} />;
@@ -61,5 +65,5 @@ export function PadChooserSheet({ originId, onChoose, ...sheet }: PadChooserShee
 const styles = StyleSheet.create({
   grid: { gap: SPACING.xs },
   row: { flexDirection: 'row', gap: SPACING.xs },
-  pad: { flex: 1, height: PAD_HEIGHT },
+  pad: { flex: 1 },
 });
