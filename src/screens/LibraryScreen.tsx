@@ -1,5 +1,5 @@
 // The Library: samples in folders, kits and favorites, with search and import.
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { findById } from '../core/arrays';
 import { ActionFooter, type ActionFooterProps } from '../features/controls/ActionFooter';
@@ -53,7 +53,8 @@ export function LibraryScreen({ navigation }: StackScreenProps<'Library'>): Reac
   const isSearching = query.trim() !== '';
   const folderId = findById(library.folders, openedFolderId)?.id;
   const samples = useFilteredSamples({ query, folderId, isFavoritesOnly: section === 'Favorites' });
-  const showSampleOptions = (sample: Sample): void => setMenuItem({ ...sample, kind: 'sample' });
+  const selectSample = useCallback(({ id }: Sample) => setSelectedId(id), []);
+  const showSampleOptions = useCallback((sample: Sample) => setMenuItem({ ...sample, kind: 'sample' }), []);
 
   function showFolder(): void {
     setSection('Folders');
@@ -90,8 +91,9 @@ export function LibraryScreen({ navigation }: StackScreenProps<'Library'>): Reac
       <SampleList
         key={`${section} ${folderId}`}
         samples={samples}
+        query={query}
         selectedId={selectedId}
-        onSelect={({ id }) => setSelectedId(id)}
+        onSelect={selectSample}
         onShowOptions={showSampleOptions}
         renderActions={(sample) => (
           <SampleActions sample={sample} onShowOptions={() => showSampleOptions(sample)} />

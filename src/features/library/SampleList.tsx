@@ -1,21 +1,24 @@
 // A recycling list of samples, in which a tap selects and previews one.
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { useCallback, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Sample } from '../../project/schema';
 import { RULE_WIDTH, SPACING } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/useColors';
 import { Text } from '../controls/Text';
 import { useLayout } from '../controls/useLayout';
-import { SampleRow } from './SampleRow';
+import { SampleDetails, SampleRow } from './SampleRow';
 import { useAudioPreview } from './useAudioPreview';
 import { useRevealedRow } from './useRevealedRow';
 
 /** FlashList would otherwise keep the first row in view, and hide a new sample above it. */
 const SCROLL_ANCHORING = { disabled: true };
 
+/** `onSelect` and `onShowOptions` must keep their identity, or each render of the list renders every row. */
 type SampleListProps = Readonly<{
   samples: readonly Sample[];
+  /** The search that `samples` match. A new one scrolls to the top. */
+  query: string;
   selectedId: string | undefined;
   onSelect: (sample: Sample) => void;
   onShowOptions?: (sample: Sample) => void;
@@ -28,6 +31,7 @@ type SampleListProps = Readonly<{
 
 export function SampleList({
   samples,
+  query,
   selectedId,
   onSelect,
   onShowOptions,
@@ -39,6 +43,17 @@ export function SampleList({
   const { axis } = useLayout();
   const preview = useAudioPreview();
   const listRef = useRevealedRow(samples, selectedId);
+  const { playPreview } = preview;
+  const selectAndPlay = useCallback(
+    (sample: Sample) => {
+      onSelect(sample);
+      playPreview({ path: sample.filePath });
+    },
+    [onSelect, playPreview],
+  );
+
+  useLayoutEffect(() => listRef.current?.scrollToTop(), [listRef, query]);
+
   return (
     <View style={styles.list}>
       {samples.length > 0 && <View style={[styles.axis, { left: axis }]} />}
@@ -59,11 +74,13 @@ export function SampleList({
         renderItem={({ item }) => (
           <SampleRow
             sample={item}
-            preview={preview}
-            isSelected={item.id === selectedId}
-            onSelect={() => onSelect(item)}
-            longPress={onShowOptions && { label: 'Sample options', onPress: () => onShowOptions(item) }}
-            actions={item.id === selectedId && renderActions?.(item)}
+            onPress={selectAndPlay}
+            onShowOptions={onShowOptions}
+            details={
+              item.id === selectedId ? (
+                <SampleDetails sample={item} preview={preview} actions={renderActions?.(item)} />
+              ) : undefined
+            }
           />
         )}
       />

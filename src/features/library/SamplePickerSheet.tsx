@@ -24,7 +24,8 @@ export function SamplePickerSheet({ overline, onPick, onClose }: SamplePickerShe
   const [query, setQuery] = useState('');
   const [folderId, setFolderId] = useState<string>();
   const [selected, setSelected] = useState<Sample>();
-  const samples = useFilteredSamples({ query: useDeferredValue(query), folderId });
+  const deferredQuery = useDeferredValue(query);
+  const samples = useFilteredSamples({ query: deferredQuery, folderId });
   const { footer: importFooter, isImporting } = useImportFooter(folderId, setSelected);
   const isSearching = query.trim() !== '';
   const footer: SheetFooter =
@@ -55,6 +56,7 @@ export function SamplePickerSheet({ overline, onPick, onClose }: SamplePickerShe
       )}
       <SampleList
         samples={samples}
+        query={deferredQuery}
         selectedId={selected?.id}
         onSelect={setSelected}
         header={isSearching ? undefined : <FolderTiles folderId={folderId} onOpen={setFolderId} />}

@@ -1,5 +1,5 @@
 // One sample of a list. The selected row opens to show its waveform, its playhead and its actions.
-import type { ReactElement, ReactNode } from 'react';
+import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { updateSample } from '../../library/edits';
@@ -11,7 +11,7 @@ import { Icon } from '../controls/Icon';
 import { AxisRow } from '../controls/PropertyList';
 import { Text } from '../controls/Text';
 import { ToolButton, ToolRow } from '../controls/ToolButton';
-import { Touchable, type LongPressAction } from '../controls/Touchable';
+import { Touchable } from '../controls/Touchable';
 import { useLayout } from '../controls/useLayout';
 import { useMeasuredSize } from '../controls/useMeasuredSize';
 import { Waveform } from '../controls/Waveform';
@@ -60,75 +60,94 @@ function FavoriteButton({ sample: { id, name, favorite } }: Readonly<{ sample: S
   );
 }
 
-type SampleRowProps = PreviewProps &
+/** The width of what stands left of the axis. */
+function useLeadingWidth(): number {
+  const { axis, margin } = useLayout();
+  return axis - margin - SPACING.md;
+}
+
+/** It loads its own peaks, so that their arrival does not render the row again. */
+function Thumbnail({ sample }: Readonly<{ sample: Sample }>): ReactElement {
+  const styles = useStyles();
+  const width = useLeadingWidth();
+  const peaks = useSamplePeaks(sample, THUMBNAIL_BIN_COUNT);
+  // A new style would make Waveform build its path again.
+  const style = useMemo(() => [styles.thumbnail, { width }], [styles, width]);
+  return <Waveform peaks={peaks} style={style} />;
+}
+
+type SampleDetailsProps = PreviewProps &
   Readonly<{
-    isSelected: boolean;
-    onSelect: () => void;
-    longPress?: LongPressAction;
-    /** ToolButtons, shown while the row is selected. */
+    /** ToolButtons. */
     actions?: ReactNode;
   }>;
 
-export function SampleRow({
+export function SampleDetails({ sample, preview, actions }: SampleDetailsProps): ReactElement {
+  const styles = useStyles();
+  const width = useLeadingWidth();
+  const isPlaying = preview.playing !== undefined;
+  return (
+    <AxisRow
+      leading={
+        <ToolRow style={[styles.transport, { width }]}>
+          <ToolButton
+            label={isPlaying ? 'Stop preview' : 'Preview'}
+            icon={isPlaying ? 'stop' : 'play'}
+            isIconOnly
+            isLatched={isPlaying}
+            onPress={isPlaying ? preview.stopPreview : () => preview.playPreview({ path: sample.filePath })}
+            style={!isPlaying && styles.raised}
+          />
+        </ToolRow>
+      }
+    >
+      <PreviewWaveform sample={sample} preview={preview} />
+      {actions && <ToolRow style={styles.actions}>{actions}</ToolRow>}
+    </AxisRow>
+  );
+}
+
+type SampleRowProps = Readonly<{
+  sample: Sample;
+  onPress: (sample: Sample) => void;
+  onShowOptions?: (sample: Sample) => void;
+  /** SampleDetails, for the selected row only. */
+  details?: ReactElement;
+}>;
+
+export const SampleRow = memo(function SampleRow({
   sample,
-  preview,
-  isSelected,
-  onSelect,
-  longPress,
-  actions,
+  onPress,
+  onShowOptions,
+  details,
 }: SampleRowProps): ReactElement {
   const styles = useStyles();
-  const { axis, margin, hasLargeText } = useLayout();
-  const peaks = useSamplePeaks(sample, THUMBNAIL_BIN_COUNT);
-  const isPlaying = isSelected && preview.playing !== undefined;
-  const playSample = (): void => preview.playPreview({ path: sample.filePath });
-  const leadingStyle = { width: axis - margin - SPACING.md };
-
+  const lineCount = useLayout().hasLargeText ? 2 : 1;
+  const description = describeSample(sample);
   return (
-    <View style={isSelected && styles.selected}>
+    <View style={details && styles.selected}>
       <Touchable
         accessibilityLabel={sample.name}
-        accessibilityHint={describeSample(sample)}
-        longPress={longPress}
-        onPress={() => {
-          onSelect();
-          playSample();
-        }}
+        accessibilityHint={description}
+        longPress={onShowOptions && { label: 'Sample options', onPress: () => onShowOptions(sample) }}
+        onPress={() => onPress(sample)}
       >
-        <AxisRow leading={<Waveform peaks={peaks} style={[styles.thumbnail, leadingStyle]} />}>
+        <AxisRow leading={<Thumbnail sample={sample} />}>
           <View style={styles.textBlock}>
-            <Text variant="item" numberOfLines={hasLargeText ? 2 : 1}>
+            <Text variant="item" numberOfLines={lineCount}>
               {sample.name}
             </Text>
-            <Text variant="label" color="textSecondary" numberOfLines={hasLargeText ? 2 : 1}>
-              {describeSample(sample)}
+            <Text variant="label" color="textSecondary" numberOfLines={lineCount}>
+              {description}
             </Text>
           </View>
         </AxisRow>
       </Touchable>
       <FavoriteButton sample={sample} />
-      {isSelected && (
-        <AxisRow
-          leading={
-            <ToolRow style={[styles.transport, leadingStyle]}>
-              <ToolButton
-                label={isPlaying ? 'Stop preview' : 'Preview'}
-                icon={isPlaying ? 'stop' : 'play'}
-                isIconOnly
-                isLatched={isPlaying}
-                onPress={isPlaying ? preview.stopPreview : playSample}
-                style={!isPlaying && styles.raised}
-              />
-            </ToolRow>
-          }
-        >
-          <PreviewWaveform sample={sample} preview={preview} />
-          {actions && <ToolRow style={styles.actions}>{actions}</ToolRow>}
-        </AxisRow>
-      )}
+      {details}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   selected: { backgroundColor: colors.surface },

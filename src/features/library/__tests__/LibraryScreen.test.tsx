@@ -1,9 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { createSineWav, importTestFile } from '../../../../test/support/audioFixtures';
 import { createTestStudio } from '../../../../test/support/createTestRuntime';
 import { advanceTime, press, renderApp } from '../../../../test/support/renderApp';
 import { getTicksPerBar } from '../../../core/ticks';
-import { addFolder } from '../../../library/edits';
+import { addFolder, renameItem } from '../../../library/edits';
 
 async function openLibrary(runtime) {
   await renderApp(runtime);
@@ -73,6 +74,22 @@ describe('with 5,000 samples', () => {
     }));
     runtime.library.applyEdit((library) => void Object.assign(library, { samples }));
     await openLibrary(runtime);
+    return runtime;
+  }
+
+  async function listRenderedRows(action) {
+    // A row that renders again gives its host element a new props object.
+    const listRows = () => screen.getAllByLabelText(/^Hit \d+$/);
+    const propsBefore = new Set(listRows().map(({ props }) => props));
+    await action();
+    return listRows()
+      .filter(({ props }) => !propsBefore.has(props))
+      .map(({ props }) => props.accessibilityLabel);
+  }
+
+  async function typeQuery(query) {
+    fireEvent.changeText(screen.getByPlaceholderText('Search by name'), query);
+    await advanceTime();
   }
 
   test('scrolling far down mounts only a window of rows', async () => {
@@ -92,8 +109,33 @@ describe('with 5,000 samples', () => {
   test('search finds the last one', async () => {
     await openLargeLibrary();
     await press('Search');
-    fireEvent.changeText(screen.getByPlaceholderText('Search by name'), '4999');
-    await advanceTime();
+    await typeQuery('4999');
     expect(listMountedNames()).toEqual(['Hit 4999']);
+  });
+
+  test('a new query scrolls to its first match', async () => {
+    await openLargeLibrary();
+    await press('Search');
+    jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+    await typeQuery('1');
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith(expect.objectContaining({ y: 0 }));
+  });
+
+  test('a keystroke that keeps the same matches renders no row', async () => {
+    await openLargeLibrary();
+    await press('Search');
+    expect(await listRenderedRows(() => typeQuery('hit'))).toEqual([]);
+  });
+
+  test.each(['Hit 2', 'Favorite Hit 2'])('a tap on "%s" renders only that row', async (label) => {
+    await openLargeLibrary();
+    expect(await listRenderedRows(() => press(label))).toEqual(['Hit 2']);
+  });
+
+  test('a renamed sample moves to its new position', async () => {
+    const { library } = await openLargeLibrary();
+    act(() => void library.applyEdit((draft) => renameItem(draft, 'sample', 'id0', 'Hit 9999')));
+    await advanceTime();
+    expect(listMountedNames()).not.toContain('Hit 9999');
   });
 });
