@@ -1,4 +1,5 @@
-// Lists a file's attacks. `values` holds, for each: whole seconds, the frames past them, and the strength.
+// Lists a file's attacks. `values` holds, for each: whole seconds, the frames past them, the frames by which
+// the sound starts earlier, and the strength.
 #include "analysis/OnsetDetector.h"
 #include "jobs/Job.h"
 
@@ -20,8 +21,9 @@ class DetectOnsetsJob : public Job {
     // One float cannot hold every frame number of a long file.
     for (const Onset& onset : detector_->getOnsets()) {
       const int64_t wholeSeconds = onset.frame / info.sampleRate;
-      values.insert(values.end(), {static_cast<float>(wholeSeconds),
-                                   static_cast<float>(onset.frame % info.sampleRate), onset.strength});
+      values.insert(values.end(),
+                    {static_cast<float>(wholeSeconds), static_cast<float>(onset.frame % info.sampleRate),
+                     static_cast<float>(onset.frame - onset.startFrame), onset.strength});
     }
     setAudioInfoResult(info);
     return ErrorCode::none;

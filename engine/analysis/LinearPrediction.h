@@ -7,11 +7,11 @@
 
 namespace tactus {
 
-constexpr int kPredictionOrder = 8;
-
-// Element `lag` weighs the sample `lag` frames earlier. Element 0 is 1.
-using PredictionErrorFilter = std::array<float, kPredictionOrder + 1>;
-constexpr PredictionErrorFilter kIdentityFilter = {1};
+// Weight `lag` is for the sample `lag` frames earlier. The default changes nothing.
+template <int Order>
+struct PredictionErrorFilter {
+  std::array<float, Order + 1> weights = {1};
+};
 
 // `windowed` holds `frameCount` samples that fade in and out.
 inline double measureAutocorrelation(const float* windowed, int frameCount, int lag) {
@@ -22,31 +22,34 @@ inline double measureAutocorrelation(const float* windowed, int frameCount, int 
 }
 
 // The Levinson-Durbin recursion. For silence, the filter changes nothing.
-inline PredictionErrorFilter fitPredictionErrorFilter(const float* windowed, int frameCount) {
+template <int Order>
+PredictionErrorFilter<Order> fitPredictionErrorFilter(const float* windowed, int frameCount) {
   // White noise at -50 dB, which keeps the recursion stable for a pure tone.
   constexpr double kNoiseShare = 1e-5;
-  double correlations[kPredictionOrder + 1];
-  for (int lag = 0; lag <= kPredictionOrder; ++lag)
+  double correlations[Order + 1];
+  for (int lag = 0; lag <= Order; ++lag)
     correlations[lag] = measureAutocorrelation(windowed, frameCount, lag);
 
-  PredictionErrorFilter filter = kIdentityFilter;
+  PredictionErrorFilter<Order> filter;
   double errorEnergy = correlations[0] * (1 + kNoiseShare);
-  for (int order = 1; order <= kPredictionOrder && errorEnergy > 0; ++order) {
+  for (int order = 1; order <= Order && errorEnergy > 0; ++order) {
     double residualCorrelation = 0;
-    for (int lag = 0; lag < order; ++lag) residualCorrelation += filter[lag] * correlations[order - lag];
+    for (int lag = 0; lag < order; ++lag)
+      residualCorrelation += filter.weights[lag] * correlations[order - lag];
     const double reflection = -residualCorrelation / errorEnergy;
-    const PredictionErrorFilter previous = filter;
+    const auto previous = filter.weights;
     for (int lag = 1; lag <= order; ++lag)
-      filter[lag] += static_cast<float>(reflection * previous[order - lag]);
+      filter.weights[lag] += static_cast<float>(reflection * previous[order - lag]);
     errorEnergy *= 1 - reflection * reflection;
   }
   return filter;
 }
 
-// The errors at four consecutive frames. Reads the kPredictionOrder samples before `samples`.
-inline Float4 getPredictionErrors(const PredictionErrorFilter& filter, const float* samples) {
+// The errors at four consecutive frames. Reads the `Order` samples before `samples`.
+template <int Order>
+Float4 getPredictionErrors(const PredictionErrorFilter<Order>& filter, const float* samples) {
   Float4 errors = {};
-  for (int lag = 0; lag <= kPredictionOrder; ++lag) errors += filter[lag] * load4(samples - lag);
+  for (int lag = 0; lag <= Order; ++lag) errors += filter.weights[lag] * load4(samples - lag);
   return errors;
 }
 

@@ -34,6 +34,8 @@ constexpr double kAttackEnergyShare = 0.01;
 // A ratio of energies that the cycles of a low tone do not reach.
 constexpr double kClearRiseRatio = 10;
 constexpr double kAttackMarginSeconds = 0.0005;
+// An onset this much weaker than the next may be the start of the same sound.
+constexpr float kPrecursorStrengthRatio = 0.5f;
 
 }  // namespace
 
@@ -45,6 +47,7 @@ OnsetDetector::OnsetDetector(AudioFileReader& reader)
     : reader_(reader),
       info_(reader.getInfo()),
       fft_(chooseFftSize(kOnsetWindowSeconds, info_.sampleRate)),
+      startLocator_(info_.sampleRate),
       hopFrames_(fft_.getSize() / kOnsetHopsPerWindow),
       // Windows that reach past the end would hear the cut as an attack.
       hopCount_(std::max<int64_t>(2, (info_.frameCount - fft_.getSize() / 2) / hopFrames_) + kLeadInHops),
@@ -167,10 +170,12 @@ float OnsetDetector::getPeakStrength(int64_t hopIndex) const {
 ErrorCode OnsetDetector::pickOnsets() {
   const int64_t endHop = std::min(hopCount_, pickedHops_ + int64_t{16} * kOnsetHopsPerStep);
   for (; pickedHops_ < endHop; ++pickedHops_) {
-    Onset onset{0, getPeakStrength(pickedHops_)};
+    Onset onset{0, 0, getPeakStrength(pickedHops_)};
     if (onset.strength < kMinimumOnsetStrength) continue;
     TACTUS_RETURN_ON_ERROR(locateAttack((pickedHops_ - kLeadInHops) * hopFrames_, onset.frame));
-    if (onsets_.empty() || onset.frame > onsets_.back().frame) onsets_.push_back(onset);
+    if (!onsets_.empty() && onset.frame <= onsets_.back().frame) continue;
+    TACTUS_RETURN_ON_ERROR(locateStart(onset));
+    onsets_.push_back(onset);
   }
   return pickedHops_ < hopCount_ ? ErrorCode::pending : ErrorCode::none;
 }
@@ -178,7 +183,7 @@ ErrorCode OnsetDetector::pickOnsets() {
 // Finds where the filtered energy just after a frame most exceeds the energy just before it. The search
 // starts at `samples`, and the result counts from there.
 OnsetDetector::EnergyRise OnsetDetector::findEnergyRise(const float* samples,
-                                                        const PredictionErrorFilter& filter) const {
+                                                        const AttackFilter& filter) const {
   const int pastFrames = convertToFrames(kAttackPastSeconds);
   const int futureFrames = convertToFrames(kAttackFutureSeconds);
   const int searchFrames = convertToFrames(kAttackSearchBeforeSeconds + kAttackSearchAfterSeconds);
@@ -218,13 +223,28 @@ ErrorCode OnsetDetector::locateAttack(int64_t centreFrame, int64_t& attackFrame)
   TACTUS_RETURN_ON_ERROR(readMono(firstFrame - fft_.getSize(), fft_.getSize() + laterFrames));
   applyWindow(samples_[0].data());
   const float* samples = samples_[0].data() + fft_.getSize();
-  const EnergyRise unpredicted =
-      findEnergyRise(samples, fitPredictionErrorFilter(windowed_.data(), fft_.getSize()));
-  const EnergyRise whole = findEnergyRise(samples, kIdentityFilter);
+  const EnergyRise unpredicted = findEnergyRise(
+      samples, fitPredictionErrorFilter<kAttackPredictionOrder>(windowed_.data(), fft_.getSize()));
+  const EnergyRise whole = findEnergyRise(samples, AttackFilter{});
   const int frame =
       whole.ratio >= kClearRiseRatio ? std::min(whole.frame, unpredicted.frame) : unpredicted.frame;
   attackFrame = std::clamp<int64_t>(firstFrame + frame - convertToFrames(kAttackMarginSeconds), 0,
                                     info_.frameCount - 1);
+  return ErrorCode::none;
+}
+
+// In a roll, the decay of the previous hit would pass for a swell, so the search stops halfway to it.
+ErrorCode OnsetDetector::locateStart(Onset& onset) {
+  int64_t earliestFrame = 0;
+  if (!onsets_.empty()) {
+    const Onset& previous = onsets_.back();
+    const bool isPrecursor = previous.strength < kPrecursorStrengthRatio * onset.strength;
+    earliestFrame = 1 + (isPrecursor ? previous.startFrame : (previous.frame + onset.frame) / 2);
+  }
+  const int pastFrames = startLocator_.getPastFrames();
+  TACTUS_RETURN_ON_ERROR(readMono(onset.frame - pastFrames, pastFrames + startLocator_.getFutureFrames()));
+  onset.startFrame = onset.frame - startLocator_.measureLeadFrames(samples_[0].data() + pastFrames,
+                                                                   onset.frame - earliestFrame);
   return ErrorCode::none;
 }
 

@@ -2,14 +2,17 @@
 #pragma once
 
 #include "analysis/LinearPrediction.h"
+#include "analysis/SoundStartLocator.h"
 #include "dsp/Fft.h"
 #include "files/AudioFileReader.h"
 
 namespace tactus {
 
 struct Onset {
-  // Just before the attack.
+  // Just before the sharpest rise, which is where the sound is heard to fall in time.
   int64_t frame;
+  // Where the sound starts, so where a cut leaves it whole. Up to about 36 ms before `frame`.
+  int64_t startFrame;
   // Mean rise of the spectrum above that of the neighbouring frames, in octaves of magnitude.
   // About 0.1 for a ghost note and above 1 for a hit out of silence. It does not depend on the file's level.
   float strength;
@@ -28,6 +31,9 @@ class OnsetDetector {
   const std::vector<Onset>& getOnsets() const { return onsets_; }
 
  private:
+  static constexpr int kAttackPredictionOrder = 8;
+  using AttackFilter = PredictionErrorFilter<kAttackPredictionOrder>;
+
   struct EnergyRise {
     int frame;
     // Energy after the frame over energy before it.
@@ -42,13 +48,15 @@ class OnsetDetector {
   float measureRise(int firstIndex, int count) const;
   ErrorCode pickOnsets();
   float getPeakStrength(int64_t hopIndex) const;
-  EnergyRise findEnergyRise(const float* samples, const PredictionErrorFilter& filter) const;
+  EnergyRise findEnergyRise(const float* samples, const AttackFilter& filter) const;
   ErrorCode locateAttack(int64_t centreFrame, int64_t& attackFrame);
+  ErrorCode locateStart(Onset& onset);
   int convertToFrames(double seconds) const { return static_cast<int>(seconds * info_.sampleRate); }
 
   AudioFileReader& reader_;
   AudioFileInfo info_;
   Fft fft_;
+  SoundStartLocator startLocator_;
   int hopFrames_;
   int64_t hopCount_;
   std::vector<float> window_;

@@ -25,7 +25,7 @@ constexpr int kStretchHopsPerStep = 32;
 
 std::vector<int64_t> chooseAttackFrames(const std::vector<Onset>& onsets, int sampleRate) {
   std::vector<int64_t> frames;
-  Onset previous{0, 0};
+  Onset previous{};
   for (const Onset& onset : onsets) {
     if (onset.strength < kPreservedOnsetStrength) continue;
     const bool isCrowded = !frames.empty() && static_cast<double>(onset.frame - previous.frame) <

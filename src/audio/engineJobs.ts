@@ -58,7 +58,7 @@ export type EngineJobs = {
     request: { inputPath: string; outputPath: string; ratio: number; semitones: number };
     result: AudioFileInfo;
   };
-  /** `values` holds, for each attack: whole seconds, the frames past them, and the strength. */
+  /** `values` holds, for each attack: whole seconds, the frames past them, the lead of its sound, and the strength. */
   detectOnsets: { request: { path: string }; result: AudioFileInfo };
   /** Copies a file. The range is reversed, then multiplied by a linear ramp; `crops` leaves out the rest. */
   editAudio: {

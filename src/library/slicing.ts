@@ -2,7 +2,7 @@
 import { PAD_COUNT } from '../project/limits';
 import { selectOnsets, type Onset } from './onsets';
 
-/** An attack this near an end of the range belongs to that end. */
+/** A sound that starts this near an earlier one, or an end of the range, gets no slice of its own. */
 const SHORTEST_SLICE_SECONDS = 0.03;
 
 export type FrameRange = Readonly<{ startFrame: number; endFrame: number }>;
@@ -16,6 +16,20 @@ export function listEqualEdges({ startFrame, endFrame }: FrameRange, sliceCount:
   );
 }
 
+type Cut = Readonly<{ frame: number; strength: number }>;
+
+/** A cut at the start of each sound that `sensitivity` keeps, in time order. */
+export function listCuts(onsets: readonly Onset[], sampleRate: number, sensitivity?: number): Cut[] {
+  const cuts: Cut[] = [];
+  for (const { startFrame, strength } of selectOnsets(onsets, sensitivity)) {
+    const previous = cuts.at(-1);
+    if (previous && startFrame - previous.frame < SHORTEST_SLICE_SECONDS * sampleRate)
+      cuts[cuts.length - 1] = { frame: previous.frame, strength: Math.max(previous.strength, strength) };
+    else cuts.push({ frame: startFrame, strength });
+  }
+  return cuts;
+}
+
 /** Keeps the strongest attacks when there are more than a kit has pads. */
 export function listTransientEdges(
   { startFrame, endFrame }: FrameRange,
@@ -24,7 +38,7 @@ export function listTransientEdges(
   sampleRate: number,
 ): number[] {
   const marginFrames = SHORTEST_SLICE_SECONDS * sampleRate;
-  const frames = selectOnsets(onsets, sensitivity)
+  const frames = listCuts(onsets, sampleRate, sensitivity)
     .filter(({ frame }) => frame > startFrame + marginFrames && frame < endFrame - marginFrames)
     .sort((first, second) => second.strength - first.strength)
     .slice(0, PAD_COUNT - 1)

@@ -1,5 +1,6 @@
-// detect-onsets: prints the attacks that auto-chop would find, and the tempo that warp would offer.
+// detect-onsets: prints where auto-chop would cut, and the tempo that warp would offer.
 import { detectOnsets, selectOnsets } from '../../../src/library/onsets';
+import { listCuts } from '../../../src/library/slicing';
 import { estimateTempo } from '../../../src/library/tempoEstimation';
 import { parseArguments, parseNumber, type Command } from '../Command';
 
@@ -10,10 +11,9 @@ export const detectOnsetsCommand: Command = {
     const sensitivity = parseNumber(values, 'sensitivity', 0, 100);
     const { filePath, frameCount, sampleRate } = await workspace.importAudio(paths.input);
     const candidates = await detectOnsets(workspace.runtime.ports.audioEngine, filePath);
+    const cuts = listCuts(candidates, sampleRate, sensitivity === undefined ? undefined : sensitivity / 100);
     return {
-      onsetsSeconds: selectOnsets(candidates, sensitivity === undefined ? undefined : sensitivity / 100).map(
-        (onset) => onset.seconds,
-      ),
+      onsetsSeconds: cuts.map(({ frame }) => frame / sampleRate),
       tempoBpm: estimateTempo(selectOnsets(candidates), frameCount / sampleRate),
     };
   },

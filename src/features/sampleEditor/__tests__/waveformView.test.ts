@@ -23,6 +23,7 @@ test('of more attacks than pads, the strongest are kept in time order', () => {
   const onsets = Array.from({ length: 20 }, (_, index) => ({
     frame: 48000 * (index + 1),
     seconds: index + 1,
+    startFrame: 48000 * (index + 1),
     strength: index + 1,
   }));
   const edges = listTransientEdges({ startFrame: 0, endFrame: 48000 * 21 }, onsets, 1, 48000);
