@@ -9,6 +9,7 @@ module.exports = {
   })),
   // The default leaves one core idle, which is half of a small CI machine.
   maxWorkers: '100%',
+  testSequencer: '<rootDir>/test/jest.sequencer.js',
   // With a cold cache, the first render waits for Babel to transform React Native.
   testTimeout: 120_000,
 };

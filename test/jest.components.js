@@ -1,7 +1,10 @@
 // Jest settings for tests that render components, shared by the default and the extended configs.
+const { rootDir, sandboxInjectedGlobals } = require('./jest.logic');
+
 module.exports = {
   displayName: 'components',
-  rootDir: require('./jest.logic').rootDir,
+  rootDir,
+  sandboxInjectedGlobals,
   preset: '@react-native/jest-preset',
   testEnvironment: '@shopify/react-native-skia/jestEnv.js',
   testMatch: ['**/*.test.tsx'],

@@ -5,6 +5,7 @@ module.exports = {
   testMatch: ['<rootDir>/test/e2e/**/*.test.ts'],
   globalSetup: '<rootDir>/test/e2e/startServer.ts',
   globalTeardown: '<rootDir>/test/e2e/stopServer.ts',
-  maxWorkers: 1,
+  // One test keeps less than one core busy, since it waits for animations and for audio in real time.
+  maxWorkers: 2,
   testTimeout: 180_000,
 };

@@ -13,4 +13,19 @@ module.exports = {
   testMatch: ['**/*.test.ts'],
   transform: { '\\.(ts|mjs)$': ['babel-jest', babelOptions] },
   globals: { __DEV__: true },
+  // Jest's sandbox intercepts each read of a global. These become local variables of every module instead.
+  sandboxInjectedGlobals: [
+    'Array',
+    'Error',
+    'Float32Array',
+    'JSON',
+    'Map',
+    'Math',
+    'Number',
+    'Object',
+    'Set',
+    'String',
+    'Symbol',
+    'Uint8Array',
+  ],
 };

@@ -44,9 +44,25 @@ export async function createTestRuntime(options: TestRuntimeOptions = {}) {
 
 export type TestRuntime = Awaited<ReturnType<typeof createTestRuntime>>;
 
+let kitFiles: MemoryFileStore | undefined;
+
+/** The audio of a new project's kit. It takes 0.1 s to synthesize, so the tests of one file share it. */
+async function getKitFiles() {
+  if (!kitFiles) {
+    const { factorySounds, fileStore, dispose } = await createTestRuntime();
+    await factorySounds.loadKit();
+    dispose();
+    kitFiles = fileStore;
+  }
+  return kitFiles;
+}
+
 /** A test runtime with a new project open. */
 export async function createTestStudio(options: TestRuntimeOptions = {}) {
-  const runtime = await createTestRuntime(options);
+  const isDefault = options.engine !== 'silent' && !options.fileStore;
+  const runtime = await createTestRuntime(
+    isDefault ? { ...options, fileStore: copyFileStore(await getKitFiles()) } : options,
+  );
   await runtime.projects.createProject({ name: 'Night Ferry' });
   return runtime;
 }

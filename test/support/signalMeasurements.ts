@@ -1,7 +1,6 @@
 // Level, spectrum and pitch measurements of effects and instruments.
 import { measurePeak } from './signals';
 
-// Reading a global inside Jest's sandbox is slow enough to matter in a loop over samples.
 const { sin, PI } = Math;
 
 export const SAMPLE_RATE = 48000;

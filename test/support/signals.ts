@@ -1,6 +1,5 @@
 // Test signals, float WAV files, and measurements of rendered audio.
 
-// Reading a global inside Jest's sandbox is slow enough to matter in a loop over samples.
 const { abs, max, sin, PI } = Math;
 
 export function createSine(frequencyHz: number, seconds: number, amplitude = 0.5, sampleRate = 48000) {
@@ -62,7 +61,9 @@ export function decodeEngineWav(bytes: Uint8Array) {
 }
 
 export function measurePeak(samples: Float32Array) {
-  return samples.reduce((peak, sample) => max(peak, abs(sample)), 0);
+  let peak = 0;
+  for (let frame = 0; frame < samples.length; frame += 1) peak = max(peak, abs(samples[frame]!));
+  return peak;
 }
 
 export function measureRmsDb(samples: Float32Array) {
