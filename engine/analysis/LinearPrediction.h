@@ -13,22 +13,15 @@ struct PredictionErrorFilter {
   std::array<float, Order + 1> weights = {1};
 };
 
-// `windowed` holds `frameCount` samples that fade in and out.
-inline double measureAutocorrelation(const float* windowed, int frameCount, int lag) {
-  Float4 sums = {};
-  for (int frame = lag; frame + kLaneCount <= frameCount; frame += kLaneCount)
-    sums += load4(windowed + frame) * load4(windowed + frame - lag);
-  return sumLanes(sums);
-}
-
-// The Levinson-Durbin recursion. For silence, the filter changes nothing.
+// The Levinson-Durbin recursion. `windowed` holds `frameCount` samples that fade in and out. For silence, the
+// filter changes nothing.
 template <int Order>
 PredictionErrorFilter<Order> fitPredictionErrorFilter(const float* windowed, int frameCount) {
   // White noise at -50 dB, which keeps the recursion stable for a pure tone.
   constexpr double kNoiseShare = 1e-5;
   double correlations[Order + 1];
   for (int lag = 0; lag <= Order; ++lag)
-    correlations[lag] = measureAutocorrelation(windowed, frameCount, lag);
+    correlations[lag] = getDotProduct(windowed + lag, windowed, frameCount - lag);
 
   PredictionErrorFilter<Order> filter;
   double errorEnergy = correlations[0] * (1 + kNoiseShare);

@@ -47,14 +47,6 @@ constexpr double kMaskedPeakRatio = 12;
 constexpr int kMaskedStartBlocks = 4;
 constexpr int kMaskedLeadBlocks = 24;
 
-float getDotProduct(const float* first, const float* second, int count) {
-  Float4 sums = {};
-  int index = 0;
-  for (; index + kLaneCount <= count; index += kLaneCount)
-    sums += load4(first + index) * load4(second + index);
-  return std::inner_product(first + index, first + count, second + index, sumLanes(sums));
-}
-
 // Output n ends at the last frame of group n, and the filter reaches back before `input`.
 void decimateSamples(const float* input, int decimation, const std::vector<float>& taps, float* output,
                      int outputCount) {

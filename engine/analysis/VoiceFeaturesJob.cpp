@@ -93,12 +93,8 @@ class VoiceFeaturesJob : public Job {
     for (int frame = 0; frame < frameCount && info_.channelCount == 2; ++frame)
       input_[0][frame] = 0.5f * (input_[0][frame] + input_[1][frame]);
     decimated_.resize(count);
-    for (int index = 0; index < count; ++index) {
-      Float4 sum = {};
-      for (int tap = 0; tap < tapCount; tap += kLaneCount)
-        sum += load4(&input_[0][index * decimation_ + tap]) * load4(&taps_[tap]);
-      decimated_[index] = sumLanes(sum);
-    }
+    for (int index = 0; index < count; ++index)
+      decimated_[index] = getDotProduct(&input_[0][index * decimation_], taps_.data(), tapCount);
     return ErrorCode::none;
   }
 

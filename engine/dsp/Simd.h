@@ -38,6 +38,16 @@ inline float getMaximumLane(Float4 vector) {
   return pairs[0] > pairs[1] ? pairs[0] : pairs[1];
 }
 
+inline float getDotProduct(const float* first, const float* second, int count) {
+  Float4 sums = {};
+  int index = 0;
+  for (; index + kLaneCount <= count; index += kLaneCount)
+    sums += load4(first + index) * load4(second + index);
+  float sum = sumLanes(sums);
+  for (; index < count; ++index) sum += first[index] * second[index];
+  return sum;
+}
+
 // Returns {sumLanes(a), sumLanes(b), sumLanes(c), sumLanes(d)} with three additions.
 inline Float4 sumLanesOfEach(Float4 a, Float4 b, Float4 c, Float4 d) {
   const Float4 ab = __builtin_shufflevector(a, b, 0, 4, 1, 5) + __builtin_shufflevector(a, b, 2, 6, 3, 7);
