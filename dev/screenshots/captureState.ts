@@ -13,6 +13,7 @@ type Display = Readonly<{ width: number; height: number; fontScale?: number }>;
 
 export const DISPLAYS: Readonly<Record<string, Display>> = {
   ...VIEWPORTS,
+  'small-landscape': { width: VIEWPORTS.small.height, height: VIEWPORTS.small.width },
   'large-text': { ...VIEWPORTS.portrait, fontScale: 2 },
   'small-large-text': { ...VIEWPORTS.small, fontScale: 2 },
 };

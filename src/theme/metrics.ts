@@ -10,3 +10,5 @@ export const CELL_GAP = 2;
 export const TAB_BAR_HEIGHT = 52;
 export const TRANSPORT_BAR_HEIGHT = 56;
 export const FOOTER_HEIGHT = 72;
+/** A row with a fixed EdgeFade ends in this much padding, so that its last item can scroll clear. */
+export const EDGE_FADE_WIDTH = SPACING.xl;

@@ -3,12 +3,14 @@ import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { findById } from '../../core/arrays';
 import { isPatternEmpty } from '../../project/lookups';
-import { Text } from '../controls/Text';
+import { INSTRUMENT_TEXT_SCALE, Text } from '../controls/Text';
+import { useLayout } from '../controls/useLayout';
 import { useOpenProject } from '../studio/useOpenProject';
 import { usePlayback } from '../studio/usePlayback';
 import { useSelectedPattern } from '../studio/useSelectedPattern';
 
 export function PatternStatus(): ReactElement {
+  const { isCompactWidth } = useLayout();
   const queuedPatternId = usePlayback((state) => state.queuedPatternId);
   const playingPatternId = usePlayback((state) => state.playingPatternId);
   const isSongMode = usePlayback((state) => state.mode === 'song');
@@ -28,7 +30,12 @@ export function PatternStatus(): ReactElement {
   }, [queuedText]);
 
   return (
-    <Text variant="label" color="textSecondary" numberOfLines={1}>
+    <Text
+      variant="label"
+      color="textSecondary"
+      numberOfLines={1}
+      maxFontSizeMultiplier={isCompactWidth ? 1 : INSTRUMENT_TEXT_SCALE}
+    >
       {queuedText ?? (isSongMode ? 'Play starts the song' : patternText)}
     </Text>
   );

@@ -6,7 +6,6 @@ import { clampNumber } from '../../core/numbers';
 import { formatPitch } from '../../core/pitches';
 import type { Step } from '../../project/schema';
 import { ROOT_PITCH } from '../../sequencer/trackEvents';
-import type { ColorName } from '../../theme/colors';
 import { SPACING } from '../../theme/metrics';
 import { TIMINGS } from '../../theme/motion';
 import { createThemedStyles } from '../../theme/useColors';
@@ -41,22 +40,33 @@ export function formatStepNote({ pitch }: Step): string {
   return formatPitch(ROOT_PITCH + pitch);
 }
 
-function TimingMark({ step, color }: Readonly<{ step: Step; color: ColorName }>): ReactElement | null {
+type CornerMarkProps = Readonly<{ step: Step; showsPitch: boolean }>;
+
+function CornerMark({
+  step: { pitch, nudge, probability },
+  showsPitch,
+}: CornerMarkProps): ReactElement | null {
   const styles = useStyles();
-  if (step.nudge !== 0)
+  if (showsPitch && pitch !== 0)
     return (
-      <View style={step.nudge < 0 && styles.mirrored}>
-        <Icon name="nudge" size={14} color={color} />
+      <Text variant="scale" allowFontScaling={false}>
+        {formatNumber(pitch, 0, true)}
+      </Text>
+    );
+  if (nudge !== 0)
+    return (
+      <View style={nudge < 0 && styles.mirrored}>
+        <Icon name="nudge" size={14} />
       </View>
     );
-  return step.probability < 1 ? <Icon name="generate" size={13} color={color} /> : null;
+  return probability < 1 ? <Icon name="generate" size={13} /> : null;
 }
 
 type StepFaceProps = Readonly<{
   step: Step;
   height: number;
   isBeatStart?: boolean;
-  /** Shows the pitch as a note's name, not as semitones. */
+  /** A step that is on then shows its note's name in place of its number. */
   hasNoteName?: boolean;
   playingStep: ReadableValue<number>;
 }>;
@@ -69,8 +79,7 @@ export function StepFace({
   playingStep,
 }: StepFaceProps): ReactElement {
   const styles = useStyles();
-  const { index, on, velocity, repeat, pitch } = step;
-  const hasPitchText = hasNoteName || pitch !== 0;
+  const { index, on, velocity, repeat } = step;
   const fillHeight = getStepFillHeight(velocity, height);
   const isPlaying = useDerivedValue(() => playingStep.get() === index);
   const liveStyle = useAnimatedStyle(() => ({
@@ -85,14 +94,9 @@ export function StepFace({
           color={on || isBeatStart ? 'text' : 'textSecondary'}
           allowFontScaling={false}
         >
-          {index + 1}
+          {on && hasNoteName ? formatStepNote(step) : index + 1}
         </Text>
-        {on && hasPitchText && (
-          <Text variant="scale" allowFontScaling={false}>
-            {hasNoteName ? formatStepNote(step) : formatNumber(pitch, 0, true)}
-          </Text>
-        )}
-        {on && !hasPitchText && <TimingMark step={step} color="text" />}
+        {on && <CornerMark step={step} showsPitch={!hasNoteName} />}
       </View>
       {on && (
         <View style={[styles.fill, { height: fillHeight }]}>
@@ -113,11 +117,6 @@ export function StepFace({
           >
             {velocity}
           </Text>
-          {hasPitchText && (
-            <View style={styles.lowerMark}>
-              <TimingMark step={step} color="background" />
-            </View>
-          )}
         </View>
       )}
     </View>
@@ -141,6 +140,5 @@ const useStyles = createThemedStyles((colors) => ({
   live: { position: 'absolute', inset: 0, backgroundColor: colors.accent },
   notches: { flexDirection: 'row', justifyContent: 'space-evenly' },
   notch: { width: 2, backgroundColor: colors.border },
-  lowerMark: { position: 'absolute', right: SPACING.xxs, bottom: SPACING.xxs },
   velocity: { position: 'absolute', left: 5, bottom: SPACING.xxs },
 }));

@@ -97,7 +97,7 @@ type StepGridProps = Readonly<{ trackId: string; bar: Bar; onEditStep: (index: n
 
 export function StepGrid({ trackId, bar, onEditStep }: StepGridProps): ReactElement {
   const styles = useStyles();
-  const { isLandscape, isCompactHeight, isTall } = useLayout();
+  const { isLandscape, isSmallLandscape, isCompactHeight, isTall } = useLayout();
   const [{ width }, handleLayout] = useMeasuredSize();
   const playingStep = usePlayingStep();
   const columnCount = isLandscape
@@ -105,7 +105,8 @@ export function StepGrid({ trackId, bar, onEditStep }: StepGridProps): ReactElem
     : getPortraitColumnCount(bar);
   const rowCount = Math.ceil(bar.stepsPerBar / columnCount);
   const regularHeight = isTall ? TALL_CELL_HEIGHT : CELL_HEIGHT;
-  const fullHeight = isCompactHeight && !isLandscape ? COMPACT_CELL_HEIGHT : regularHeight;
+  const isCompact = isLandscape ? isSmallLandscape : isCompactHeight;
+  const fullHeight = isCompact ? COMPACT_CELL_HEIGHT : regularHeight;
   // More rows than usual share the height of the usual ones.
   const cellHeight = Math.max(
     TOUCH_TARGET,

@@ -38,7 +38,7 @@ type OpenSheet = Readonly<
 
 export function StepsView({ selector, menuItems }: BeatViewProps): ReactElement {
   const navigation = useAppNavigation();
-  const { isLandscape, margin } = useLayout();
+  const { isLandscape, isSmallLandscape, margin } = useLayout();
   const slot = usePatternSlot();
   const trackId = useSelection((selection) => selection.trackId);
   const selectedKitId = useSelection((selection) => selection.kitId);
@@ -100,7 +100,7 @@ export function StepsView({ selector, menuItems }: BeatViewProps): ReactElement 
             <PatternStatus />
           </View>
         </View>
-        <View style={styles.columns}>
+        <View style={[styles.columns, isSmallLandscape && styles.closeColumns]}>
           <View style={styles.fill}>{trackBar}</View>
           <View style={styles.landscapeFields}>
             <PatternFields />
@@ -169,6 +169,7 @@ const styles = StyleSheet.create({
   panels: { flex: 1, gap: SPACING.xs, paddingTop: SPACING.xs, paddingBottom: SPACING.xxs },
   landscapePanels: { paddingTop: 0, paddingRight: SPACING.xs },
   columns: { flexDirection: 'row', gap: SPACING.xl },
+  closeColumns: { gap: SPACING.xs },
   overviewRow: { flex: 1, flexDirection: 'row', gap: SPACING.md },
   patternColumn: { width: PATTERN_GRID_WIDTH, paddingTop: SPACING.xxs, gap: SPACING.xs },
   landscapeFields: { flex: 1.3 },

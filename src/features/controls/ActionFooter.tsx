@@ -6,7 +6,7 @@ import { FOOTER_HEIGHT, FORM_ROW_HEIGHT, RULE_WIDTH, SPACING } from '../../theme
 import { createThemedStyles } from '../../theme/useColors';
 import { BusyBars } from './BusyBars';
 import { Icon } from './Icon';
-import { INSTRUMENT_TEXT_SCALE, Text, TextScaleContext } from './Text';
+import { DENSE_TEXT_SCALE, INSTRUMENT_TEXT_SCALE, Text, TextScaleContext } from './Text';
 import { Touchable } from './Touchable';
 import { COMPACT_AXIS, useLayout } from './useLayout';
 
@@ -49,7 +49,13 @@ function SecondaryButton({ label, icon, onPress, isDisabled, isBusy }: Secondary
       style={styles.secondary}
     >
       {isBusy ? <BusyBars /> : icon && <Icon name={icon} color={color} />}
-      <Text variant="label" weight="medium" color={color} style={styles.secondaryLabel}>
+      <Text
+        variant="label"
+        weight="medium"
+        color={color}
+        maxFontSizeMultiplier={DENSE_TEXT_SCALE}
+        style={styles.secondaryLabel}
+      >
         {label}
       </Text>
     </Touchable>
@@ -165,7 +171,7 @@ const useStyles = createThemedStyles((colors) => ({
   primary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   indented: { paddingLeft: SPACING.lg },
   note: { paddingLeft: SPACING.lg, paddingVertical: SPACING.md },
-  textBlock: { flex: 1, gap: SPACING.xxs },
+  textBlock: { flex: 1, gap: SPACING.xxs, paddingVertical: SPACING.xs },
   square: {
     width: FORM_ROW_HEIGHT,
     height: FORM_ROW_HEIGHT,

@@ -2,11 +2,8 @@
 import { useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
-import { SPACING } from '../../theme/metrics';
+import { EDGE_FADE_WIDTH } from '../../theme/metrics';
 import { useColors } from '../../theme/useColors';
-
-/** End the row's content with this much padding, so that its last item can scroll clear. */
-export const EDGE_FADE_WIDTH = SPACING.xl;
 
 export function EdgeFade({ side = 'right' }: Readonly<{ side?: 'left' | 'right' }>): ReactElement {
   const { background } = useColors();

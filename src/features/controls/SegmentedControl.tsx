@@ -2,10 +2,10 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View, type LayoutRectangle, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useReducedMotion, withTiming } from 'react-native-reanimated';
-import { SPACING, TOUCH_TARGET, UNDERLINE_WIDTH } from '../../theme/metrics';
+import { EDGE_FADE_WIDTH, SPACING, TOUCH_TARGET, UNDERLINE_WIDTH } from '../../theme/metrics';
 import { TIMINGS } from '../../theme/motion';
 import { createThemedStyles } from '../../theme/useColors';
-import { EDGE_FADE_WIDTH, EdgeFade } from './EdgeFade';
+import { EdgeFade } from './EdgeFade';
 import { Text } from './Text';
 import { Touchable, type LongPressAction } from './Touchable';
 import { useMeasuredSize } from './useMeasuredSize';

@@ -4,6 +4,7 @@ import { SPACING } from '../../theme/metrics';
 import { useTextScale } from './Text';
 
 const REGULAR_WIDTH = 390;
+const REGULAR_LANDSCAPE_WIDTH = 720;
 const REGULAR_HEIGHT = 740;
 const TALL_HEIGHT = 900;
 const LARGE_FONT_SCALE = 1.3;
@@ -15,6 +16,8 @@ const LARGE_TEXT_AXIS = 68;
 export type Layout = Readonly<{
   isLandscape: boolean;
   isCompactWidth: boolean;
+  /** A small phone on its side. */
+  isSmallLandscape: boolean;
   /** Also true in landscape. */
   isCompactHeight: boolean;
   /** Steps and keys are then taller. */
@@ -36,6 +39,7 @@ export function useLayout(): Layout {
   return {
     isLandscape,
     isCompactWidth,
+    isSmallLandscape: isLandscape && width < REGULAR_LANDSCAPE_WIDTH,
     isCompactHeight: height < REGULAR_HEIGHT,
     isTall: height >= TALL_HEIGHT,
     hasLargeText,

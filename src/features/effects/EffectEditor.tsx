@@ -5,7 +5,7 @@ import { readEqBands } from '../../mixer/effects/filterResponse';
 import { getEffectParameters } from '../../mixer/parameterTargets';
 import type { Effect } from '../../project/schema';
 import { SPACING } from '../../theme/metrics';
-import { Text } from '../controls/Text';
+import { Text, useTextScale } from '../controls/Text';
 import { useLayout } from '../controls/useLayout';
 import { ParameterKnob } from '../mixer/ParameterKnob';
 import { EFFECT_DRAWINGS } from './effectDrawings';
@@ -23,6 +23,7 @@ const CHOICE_LABEL_WIDTH = 76;
 function ParameterControls({ effect }: Readonly<{ effect: Effect }>): ReactElement {
   const parameters = getEffectParameters(effect);
   const knobs = parameters.filter(({ choices }) => !choices);
+  const labelWidth = CHOICE_LABEL_WIDTH * useTextScale();
   const knobStyle = knobs.length % 3 === 0 ? styles.thirdKnob : styles.quarterKnob;
   return (
     <>
@@ -31,7 +32,7 @@ function ParameterControls({ effect }: Readonly<{ effect: Effect }>): ReactEleme
           .filter(({ choices }) => choices)
           .map(({ id, label }) => (
             <View key={id} style={styles.choiceRow}>
-              <Text variant="label" color="textSecondary" style={styles.choiceLabel}>
+              <Text variant="label" color="textSecondary" style={{ width: labelWidth }}>
                 {label}
               </Text>
               <View style={styles.fill}>
@@ -91,7 +92,6 @@ const styles = StyleSheet.create({
   sidePanel: { width: SIDE_PANEL_WIDTH },
   content: { gap: SPACING.sm, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
   choiceRow: { flexDirection: 'row', alignItems: 'center' },
-  choiceLabel: { width: CHOICE_LABEL_WIDTH },
   knobs: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', rowGap: SPACING.sm },
   thirdKnob: { width: '33%' },
   quarterKnob: { width: '25%' },

@@ -107,6 +107,7 @@ export function EffectGraph({ effect, drawing, renderOverlay }: EffectGraphProps
             key={label}
             variant="scale"
             color="textSecondary"
+            maxFontSizeMultiplier={1}
             style={[styles.yLabel, { bottom: ratio * size.height - LABEL_HEIGHT / 2 }]}
           >
             {label}
@@ -119,6 +120,7 @@ export function EffectGraph({ effect, drawing, renderOverlay }: EffectGraphProps
             key={label}
             variant="scale"
             color="textSecondary"
+            maxFontSizeMultiplier={1}
             style={[styles.xLabel, { left: ratio * size.width - LABEL_WIDTH / 2 }]}
           >
             {label}

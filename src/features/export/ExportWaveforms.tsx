@@ -8,6 +8,7 @@ import { createThemedStyles } from '../../theme/useColors';
 import { AxisRow } from '../controls/PropertyList';
 import type { ReadableValue } from '../controls/ReadableValue';
 import { Text } from '../controls/Text';
+import { useLayout } from '../controls/useLayout';
 import { useMeasuredSize } from '../controls/useMeasuredSize';
 import { Waveform, type Peaks } from '../controls/Waveform';
 
@@ -44,6 +45,8 @@ const WaveformRows = memo(function WaveformRows({
 
 export function ExportWaveforms({ files, peaks, progress, cursorRatio }: ExportWaveformsProps): ReactElement {
   const styles = useStyles();
+  // The button variant has less tracking, for the narrow column that large text leaves.
+  const { hasLargeText } = useLayout();
   const [{ width }, handleLayout] = useMeasuredSize();
   const cursorStyle = useAnimatedStyle(() => {
     const ratio = cursorRatio.get();
@@ -52,7 +55,7 @@ export function ExportWaveforms({ files, peaks, progress, cursorRatio }: ExportW
   const labels = files.map(({ stripId, label }, index) => (
     <View key={stripId} style={[styles.label, { height: getRowHeight(index, files.length) }]}>
       <Text
-        variant="label"
+        variant={hasLargeText ? 'button' : 'label'}
         weight={index === 0 ? 'medium' : undefined}
         color={index === 0 ? 'text' : 'textSecondary'}
         numberOfLines={1}
@@ -76,7 +79,7 @@ export function ExportWaveforms({ files, peaks, progress, cursorRatio }: ExportW
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  label: { maxWidth: '100%', paddingLeft: SPACING.sm, justifyContent: 'center' },
+  label: { maxWidth: '100%', paddingLeft: SPACING.xs, justifyContent: 'center' },
   row: { paddingVertical: 3 },
   waveform: { flex: 1 },
   unrendered: {

@@ -1,7 +1,9 @@
 // A sound's main knobs: rows of four, or one scrolling row on a short screen.
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { SPACING } from '../../theme/metrics';
+import { EDGE_FADE_WIDTH, SPACING } from '../../theme/metrics';
+import { EdgeFade } from '../controls/EdgeFade';
+import { DENSE_TEXT_SCALE, useTextScale } from '../controls/Text';
 import { useLayout } from '../controls/useLayout';
 import { ParameterKnob } from '../mixer/ParameterKnob';
 
@@ -13,26 +15,29 @@ type KnobGridProps = Readonly<{ targetId: string; parameterIds: readonly string[
 
 export function KnobGrid({ targetId, parameterIds }: KnobGridProps): ReactElement {
   const isScrolling = useLayout().isCompactHeight && parameterIds.length > COLUMN_COUNT;
+  const scrollingKnobWidth = SCROLLING_KNOB_WIDTH * Math.min(useTextScale(), DENSE_TEXT_SCALE);
   const knobs = parameterIds.map((param) => (
     <ParameterKnob
       key={param}
       targetId={targetId}
       param={param}
-      style={isScrolling ? styles.scrollingKnob : styles.knob}
+      style={isScrolling ? { width: scrollingKnobWidth } : styles.knob}
     />
   ));
   return isScrolling ? (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.row}>
-      {knobs}
-    </ScrollView>
+    <View>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.row}>
+        {knobs}
+      </ScrollView>
+      <EdgeFade />
+    </View>
   ) : (
     <View style={styles.grid}>{knobs}</View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 0, flexShrink: 0 },
+  row: { paddingRight: EDGE_FADE_WIDTH },
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
   knob: { width: `${100 / COLUMN_COUNT}%` },
-  scrollingKnob: { width: SCROLLING_KNOB_WIDTH },
 });

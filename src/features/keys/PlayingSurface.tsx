@@ -95,7 +95,7 @@ export function PlayingSurface({
   }
 
   const tools = (
-    <ToolRow style={isLandscape && styles.fill}>
+    <ToolRow style={isLandscape && styles.landscapeTools}>
       <OctaveShift pitch={lowestPitch} onChange={setChosenPitch} />
       {instrument && (
         <ToolButton
@@ -119,7 +119,7 @@ export function PlayingSurface({
   );
   const isHybrid = instrument?.engine === 'hybrid';
   const hasRoomAbovePanel = isTall || (!isCompactHeight && panel === 'expression' && !isHybrid);
-  const hasGraphs = !panel || isLandscape || hasRoomAbovePanel;
+  const hasGraphs = !isLandscape && (!panel || hasRoomAbovePanel);
   const hasEngineRow = !panel || !isCompactHeight;
   const hasMorphSlider = isHybrid && !hasGraphs && !isCompactHeight;
   const keyboardHeight = isTall ? TALL_KEYBOARD_HEIGHT : KEYBOARD_HEIGHT;
@@ -132,12 +132,13 @@ export function PlayingSurface({
         {isLandscape && tools}
       </View>
       <View style={[styles.panels, isLandscape && styles.row, { paddingHorizontal: margin }]}>
-        {hasGraphs && (
-          <View style={[styles.graphs, isTall && styles.tallGraphs]}>
-            {isLandscape && engineRow}
-            {graphs}
-          </View>
+        {isLandscape && (
+          <ScrollView style={styles.fill} contentContainerStyle={styles.soundColumn}>
+            {engineRow}
+            <View style={[styles.lowGraphs, isHybrid && styles.lowMorphGraph]}>{graphs}</View>
+          </ScrollView>
         )}
+        {hasGraphs && <View style={[styles.graphs, isTall && styles.tallGraphs]}>{graphs}</View>}
         {hasMorphSlider && <MorphSlider instrumentId={sourceId} />}
         {panel ? (
           <View style={[panelStyle, !isLandscape && { marginHorizontal: -margin }]}>
@@ -171,6 +172,10 @@ const styles = StyleSheet.create({
   panels: { flex: 1, gap: SPACING.sm, paddingBottom: SPACING.xs },
   graphs: { flex: 1, minHeight: 72 },
   tallGraphs: { minHeight: 108 },
+  soundColumn: { flexGrow: 1 },
+  lowGraphs: { flex: 1, minHeight: 56 },
+  lowMorphGraph: { minHeight: 2 * TOUCH_TARGET },
+  landscapeTools: { flex: 1, minWidth: 330 },
   panelContent: { flexGrow: 1, justifyContent: 'center' },
   tallPanel: { flexShrink: 1 },
   landscapeKnobs: { flex: 1, justifyContent: 'center' },

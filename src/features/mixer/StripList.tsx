@@ -24,6 +24,7 @@ import {
   BRACKET_HEIGHT,
   FADER_TOP,
   getLevelY,
+  getRevealingOffset,
   getStripHeights,
   MASTER_GAP,
   SCALE_LEVELS_DB,
@@ -86,8 +87,7 @@ export function StripList(handlers: StripListProps): ReactElement {
   const handleScroll = useAnimatedScrollHandler((event) => scrollX.set(event.contentOffset.x));
 
   const revealStrip = useEffectEvent((index: number) => {
-    const left = index * STRIP_WIDTH;
-    const offset = Math.min(left, Math.max(scrollX.get(), left + STRIP_WIDTH - listWidth));
+    const offset = getRevealingOffset(index, columns.length, scrollX.get(), listWidth);
     if (index >= 0 && listWidth > 0) list.current?.scrollToOffset({ offset, animated: !isMotionReduced });
   });
   useEffect(() => revealStrip(selectedIndex), [selectedIndex, listWidth]);

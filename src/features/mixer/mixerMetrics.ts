@@ -1,7 +1,7 @@
 // The sizes, in points, by which the strips, the dB scale and the meter canvas line up.
 import { convertDbToFaderPosition } from '../../core/decibels';
 import { clampNumber } from '../../core/numbers';
-import { CELL_GAP, TOUCH_TARGET } from '../../theme/metrics';
+import { CELL_GAP, EDGE_FADE_WIDTH, TOUCH_TARGET } from '../../theme/metrics';
 
 export const STRIP_WIDTH = 55;
 export const SCALE_WIDTH = 34;
@@ -35,6 +35,19 @@ export function getStripHeights(height: number): StripHeights {
     TOUCH_TARGET,
   );
   return { faderHeight: Math.max(2 * CAP_HEIGHT, sharedHeight - 2 * buttonHeight), buttonHeight };
+}
+
+/** The scroll offset nearest to `scrollX` at which the strip at `index` is clear of the list's edge fades. */
+export function getRevealingOffset(
+  index: number,
+  stripCount: number,
+  scrollX: number,
+  listWidth: number,
+): number {
+  const left = index * STRIP_WIDTH - EDGE_FADE_WIDTH;
+  const right = (index + 1) * STRIP_WIDTH + EDGE_FADE_WIDTH;
+  const offset = clampNumber(scrollX, right - listWidth, left);
+  return Math.max(0, Math.min(offset, stripCount * STRIP_WIDTH - listWidth));
 }
 
 export function getCapHeight(faderHeight: number): number {

@@ -54,6 +54,7 @@ function RecordPanel({ pad }: PanelProps): ReactElement {
   return (
     <SheetPanel
       {...heading}
+      hasAxis={false}
       status={isRecording ? 'Recording' : sourceName}
       footer={isRecording || inputStatus === 'open' ? recordFooter : armFooter}
     >

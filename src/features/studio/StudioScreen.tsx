@@ -86,9 +86,14 @@ type LandscapeTitleProps = Readonly<{ overline: string; title: string; onPress: 
 
 /** It has about 100 points beside a selector, so a longer title is set smaller and takes the overline's line too. */
 function LandscapeTitle({ overline, title, onPress }: LandscapeTitleProps): ReactElement {
-  const isLong = title.length > LONGEST_LANDSCAPE_TITLE;
+  const { isSmallLandscape } = useLayout();
+  const isLong = isSmallLandscape || title.length > LONGEST_LANDSCAPE_TITLE;
   return (
-    <Touchable accessibilityLabel={title} onPress={onPress} style={styles.landscapeTitle}>
+    <Touchable
+      accessibilityLabel={title}
+      onPress={onPress}
+      style={[styles.landscapeTitle, isSmallLandscape && styles.narrowTitleButton]}
+    >
       <TextScaleContext value={1}>
         {!isLong && (
           <Text variant="button" weight="medium" color="textSecondary" numberOfLines={1}>
@@ -99,7 +104,7 @@ function LandscapeTitle({ overline, title, onPress }: LandscapeTitleProps): Reac
           accessibilityRole="header"
           variant={isLong ? 'smallName' : 'name'}
           numberOfLines={2}
-          style={isLong && styles.longTitle}
+          style={[isLong && styles.longTitle, isSmallLandscape && styles.narrowTitle]}
         >
           {title}
         </Text>
@@ -119,7 +124,7 @@ export function StudioScreen({
   hintId,
   children,
 }: StudioScreenProps): ReactElement {
-  const { isLandscape, isCompactHeight, margin } = useLayout();
+  const { isLandscape, isSmallLandscape, isCompactHeight, margin } = useLayout();
   const projectName = useOpenProject((project) => project.name);
   const [openSheet, setOpenSheet] = useState<'menu' | 'settings' | 'record'>();
   const openSettings = (): void => setOpenSheet('settings');
@@ -140,7 +145,7 @@ export function StudioScreen({
   const transportBar = <TransportBar record={record} onTempoPress={openSettings} />;
 
   const landscapeHeader = (
-    <View style={[styles.landscapeHeader, { paddingLeft: margin }]}>
+    <View style={[styles.landscapeHeader, { paddingLeft: isSmallLandscape ? SPACING.sm : margin }]}>
       <LandscapeTitle
         overline={armedStatus ?? projectName}
         title={title}
@@ -209,6 +214,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginRight: SPACING.md + SPACING.xxs,
   },
+  narrowTitleButton: { marginRight: SPACING.sm },
+  narrowTitle: { fontSize: 13, lineHeight: 16 },
   longTitle: { lineHeight: 19 },
   landscapeSelector: { minWidth: LANDSCAPE_SELECTOR_WIDTH },
 });

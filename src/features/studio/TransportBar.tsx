@@ -156,7 +156,7 @@ type TransportBarProps = Readonly<{ record?: RecordAction; onTempoPress: () => v
 
 export function TransportBar({ record, onTempoPress }: TransportBarProps): ReactElement {
   const styles = useStyles();
-  const { margin, isCompactWidth, isLandscape } = useLayout();
+  const { margin, isCompactWidth, isLandscape, isSmallLandscape } = useLayout();
   const { right } = useSafeAreaInsets();
   // In landscape the bar's fill runs under the notch, to the edge of the screen.
   const padding = isLandscape
@@ -169,7 +169,8 @@ export function TransportBar({ record, onTempoPress }: TransportBarProps): React
         {record && <RecordButton {...record} />}
       </View>
       <TransportPosition />
-      <TempoControl onTap={onTempoPress} />
+      {/* The title needs this room, and Project settings has the tempo too. */}
+      {!isSmallLandscape && <TempoControl onTap={onTempoPress} />}
       <MetronomeButton />
       <ModeButton hasLabel={!isCompactWidth && !isLandscape} />
       <UndoButton />

@@ -75,7 +75,7 @@ function buildChorusPaths(values: ParameterValues, frame: DrawingFrame): Drawing
 export const REVERB_DRAWING: EffectDrawing = {
   buildPaths: buildReverbPaths,
   caption: 'The tail in dB, over time',
-  xMarks: [0.1, 0.5, 1, 2, 4, 7].map((seconds) => ({
+  xMarks: [0.1, 0.5, 2, 4, 7].map((seconds) => ({
     ratio: Math.sqrt(seconds / REVERB_SECONDS),
     label: `${seconds} s`,
   })),
