@@ -1,7 +1,7 @@
 // A recycling list of samples, in which a tap selects and previews one.
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import type { Sample } from '../../project/schema';
 import { RULE_WIDTH, SPACING } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/useColors';
@@ -52,7 +52,7 @@ export function SampleList({
     [onSelect, playPreview],
   );
 
-  useLayoutEffect(() => listRef.current?.scrollToTop(), [listRef, query]);
+  useLayoutEffect(() => listRef.current?.scrollToTop({ animated: false }), [listRef, query]);
 
   return (
     <View style={styles.list}>
@@ -63,7 +63,8 @@ export function SampleList({
         data={samples}
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        // Only a finger hides the keyboard: the scroll that follows a keystroke must not.
+        onScrollBeginDrag={Keyboard.dismiss}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         ListHeaderComponent={<View style={styles.header}>{header}</View>}
         ListEmptyComponent={

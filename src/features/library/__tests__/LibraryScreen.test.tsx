@@ -8,8 +8,7 @@ import { addFolder, renameItem } from '../../../library/edits';
 
 async function openLibrary(runtime) {
   await renderApp(runtime);
-  await press('Beat');
-  await press('Pads');
+  await press('More');
   await press('Library');
 }
 
@@ -118,7 +117,7 @@ describe('with 5,000 samples', () => {
     await press('Search');
     jest.mocked(ScrollView.prototype.scrollTo).mockClear();
     await typeQuery('1');
-    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith(expect.objectContaining({ y: 0 }));
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ x: 0, y: 0, animated: false });
   });
 
   test('a keystroke that keeps the same matches renders no row', async () => {
