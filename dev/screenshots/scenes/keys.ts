@@ -4,7 +4,16 @@ import type { Scene } from '../Scene';
 
 export const SCENES: Scene[] = [
   {
-    names: ['keys-empty', 'keys', 'keys-section', 'keys-presets', 'keys-modelled', 'keys-hybrid', 'keys-pad'],
+    names: [
+      'keys-empty',
+      'keys',
+      'keys-section',
+      'keys-presets',
+      'keys-modelled',
+      'keys-morph',
+      'keys-hybrid',
+      'keys-pad',
+    ],
     async run(phone, capture) {
       await createProject(phone, 'Night Ferry');
       await phone.tap('Keys', 'tab');
@@ -24,6 +33,8 @@ export const SCENES: Scene[] = [
       await phone.tap(/^Lock to/, 'switch');
       await capture('keys-modelled');
       await phone.tap('Hybrid', 'radio');
+      await phone.tap('Expression', 'switch');
+      await capture('keys-morph');
       await phone.tap('Arpeggiator settings', 'switch');
       await phone.tap('Up/down', 'radio');
       await capture('keys-hybrid');

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { EDGE_FADE_WIDTH, SPACING } from '../../theme/metrics';
 import { EdgeFade } from '../controls/EdgeFade';
-import { DENSE_TEXT_SCALE, useTextScale } from '../controls/Text';
+import { DENSE_TEXT_SCALE, TextScaleContext, useTextScale } from '../controls/Text';
 import { useLayout } from '../controls/useLayout';
 import { ParameterKnob } from '../mixer/ParameterKnob';
 
@@ -13,9 +13,9 @@ const SCROLLING_KNOB_WIDTH = 72;
 
 type KnobGridProps = Readonly<{ targetId: string; parameterIds: readonly string[] }>;
 
-export function KnobGrid({ targetId, parameterIds }: KnobGridProps): ReactElement {
+function Knobs({ targetId, parameterIds }: KnobGridProps): ReactElement {
   const isScrolling = useLayout().isCompactHeight && parameterIds.length > COLUMN_COUNT;
-  const scrollingKnobWidth = SCROLLING_KNOB_WIDTH * Math.min(useTextScale(), DENSE_TEXT_SCALE);
+  const scrollingKnobWidth = SCROLLING_KNOB_WIDTH * useTextScale();
   const knobs = parameterIds.map((param) => (
     <ParameterKnob
       key={param}
@@ -33,6 +33,14 @@ export function KnobGrid({ targetId, parameterIds }: KnobGridProps): ReactElemen
     </View>
   ) : (
     <View style={styles.grid}>{knobs}</View>
+  );
+}
+
+export function KnobGrid(props: KnobGridProps): ReactElement {
+  return (
+    <TextScaleContext value={DENSE_TEXT_SCALE}>
+      <Knobs {...props} />
+    </TextScaleContext>
   );
 }
 

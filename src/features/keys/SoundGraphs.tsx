@@ -11,7 +11,7 @@ import { CELL_GAP, SPACING, TOUCH_TARGET } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/useColors';
 import { Icon } from '../controls/Icon';
 import { Slider } from '../controls/Slider';
-import { Text } from '../controls/Text';
+import { INSTRUMENT_TEXT_SCALE, Text, TextScaleContext } from '../controls/Text';
 import { Touchable } from '../controls/Touchable';
 import { useLayout } from '../controls/useLayout';
 import type { Size } from '../controls/useMeasuredSize';
@@ -83,13 +83,14 @@ function SideButton({
   onOpenSide,
 }: MorphGraphProps & Readonly<{ side: HybridSide }>): ReactElement {
   const styles = useStyles();
+  const { isCompactHeight } = useLayout();
   const { engine } = getSynthPart(instrument, side);
   const name = findById(usePresets(engine), instrument.sides?.[side].presetId)?.name ?? 'Custom';
   return (
     <Touchable
       accessibilityLabel={`Side ${side.toUpperCase()}, ${name}`}
       onPress={() => onOpenSide(side)}
-      style={[styles.side, side === 'b' && styles.sideB]}
+      style={[styles.side, side === 'b' && styles.sideB, isCompactHeight && styles.centeredSide]}
     >
       <Text variant="label" color="textSecondary" numberOfLines={1} style={styles.sideText}>
         {`${side} · ${ENGINE_DEFINITIONS[engine].shortLabel}`}
@@ -113,7 +114,7 @@ export function MorphSlider({ instrumentId }: Readonly<{ instrumentId: string }>
   );
 }
 
-/** A short graph has its drawing between the two sides, and a tall one behind them. */
+/** A short graph has its drawing between the two sides, and a tall one behind them. Its text has no room to grow. */
 export function MorphGraph(props: MorphGraphProps): ReactElement {
   const styles = useStyles();
   const { isCompactHeight } = useLayout();
@@ -122,9 +123,11 @@ export function MorphGraph(props: MorphGraphProps): ReactElement {
     <View style={styles.fill}>
       <View style={styles.surface}>
         {!isCompactHeight && drawing}
-        <SideButton {...props} side="a" />
-        <View style={styles.gap}>{isCompactHeight && drawing}</View>
-        <SideButton {...props} side="b" />
+        <TextScaleContext value={isCompactHeight ? 1 : INSTRUMENT_TEXT_SCALE}>
+          <SideButton {...props} side="a" />
+          <View style={styles.gap}>{isCompactHeight && drawing}</View>
+          <SideButton {...props} side="b" />
+        </TextScaleContext>
       </View>
       <MorphSlider instrumentId={props.instrument.id} />
     </View>
@@ -153,6 +156,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: SPACING.xs,
   },
   sideB: { alignSelf: 'flex-end', alignItems: 'flex-end' },
+  centeredSide: { alignSelf: 'center' },
   // The drawing may pass behind the text.
   sideText: { backgroundColor: colors.surface },
   morph: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
