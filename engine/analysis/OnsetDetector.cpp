@@ -4,6 +4,7 @@
 #include <cmath>
 
 #include "dsp/FastMath.h"
+#include "files/SampleBuffer.h"
 
 namespace tactus {
 namespace {
@@ -22,6 +23,8 @@ constexpr float kBandFluxWeight = 0.3f;
 constexpr int kFluxPeakHops = 5;
 constexpr int kFluxMeanHops = 14;
 constexpr float kMinimumOnsetStrength = 0.02f;
+// Not 1, so that a hit with opposite polarity in the two channels does not cancel.
+constexpr float kRightChannelWeight = 0.5f;
 // Hops before the file's start, so that a hit on the first frame rises out of silence.
 constexpr int kLeadInHops = 2;
 
@@ -34,6 +37,8 @@ constexpr double kAttackEnergyShare = 0.01;
 // A ratio of energies that the cycles of a low tone do not reach.
 constexpr double kClearRiseRatio = 10;
 constexpr double kAttackMarginSeconds = 0.0005;
+// Added to the margin above, it ends the fade-in of a slice before the sound starts.
+constexpr double kStartMarginSeconds = kCutFadeSeconds - kAttackMarginSeconds;
 // An onset this much weaker than the next may be the start of the same sound.
 constexpr float kPrecursorStrengthRatio = 0.5f;
 
@@ -77,7 +82,7 @@ ErrorCode OnsetDetector::readMono(int64_t startFrame, int frameCount) {
   for (std::vector<float>& samples : samples_) samples.resize(frameCount);
   TACTUS_RETURN_ON_ERROR(reader_.readFrames(startFrame, frameCount, samples_[0].data(), samples_[1].data()));
   for (int frame = 0; frame < frameCount && info_.channelCount == 2; ++frame)
-    samples_[0][frame] += samples_[1][frame];
+    samples_[0][frame] += kRightChannelWeight * samples_[1][frame];
   return ErrorCode::none;
 }
 
@@ -243,8 +248,9 @@ ErrorCode OnsetDetector::locateStart(Onset& onset) {
   }
   const int pastFrames = startLocator_.getPastFrames();
   TACTUS_RETURN_ON_ERROR(readMono(onset.frame - pastFrames, pastFrames + startLocator_.getFutureFrames()));
-  onset.startFrame = onset.frame - startLocator_.measureLeadFrames(samples_[0].data() + pastFrames,
-                                                                   onset.frame - earliestFrame);
+  const int leadFrames =
+      startLocator_.measureLeadFrames(samples_[0].data() + pastFrames, onset.frame - earliestFrame);
+  onset.startFrame = std::max(earliestFrame, onset.frame - leadFrames - convertToFrames(kStartMarginSeconds));
   return ErrorCode::none;
 }
 

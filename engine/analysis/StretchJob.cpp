@@ -4,6 +4,7 @@
 
 #include "analysis/PhaseVocoder.h"
 #include "dsp/Interpolator.h"
+#include "files/SampleBuffer.h"
 #include "files/WavOutput.h"
 #include "jobs/Job.h"
 
@@ -16,6 +17,7 @@ constexpr double kLargestStretchSemitones = 24;
 constexpr float kPreservedOnsetStrength = 0.2f;
 // A weaker attack this near a stronger one is left to the stronger one's lock.
 constexpr double kSmallestAttackGapSeconds = 0.06;
+constexpr double kLongestSliceLeadSeconds = 0.04;
 // Drums get a short window, which fits between their hits; other sounds a long one, which separates low
 // partials.
 constexpr double kPercussiveAttacksPerSecond = 1.5;
@@ -48,6 +50,13 @@ class StretchJob : public Job {
       return ErrorCode::invalidRequest;
     pitchRatio_ = std::exp2(semitones / 12);
     TACTUS_RETURN_ON_ERROR(reader_.openFile(files, request["inputPath"].getString()));
+    const Json& range = request["range"];
+    isSlice_ = !range.isNull();
+    if (isSlice_) {
+      const auto startFrame = static_cast<int64_t>(range["startFrame"].getNumber());
+      reader_.limitRange(startFrame, static_cast<int64_t>(range["endFrame"].getNumber()));
+      if (startFrame > 0) fadeInFrames_ = static_cast<int>(kCutFadeSeconds * reader_.getInfo().sampleRate);
+    }
     info_ = reader_.getInfo();
     info_.frameCount = std::max<int64_t>(1, std::llround(static_cast<double>(info_.frameCount) * ratio_));
     if (info_.frameCount * info_.channelCount * 4 > UINT32_MAX) return ErrorCode::tooLong;
@@ -79,12 +88,16 @@ class StretchJob : public Job {
     progress = kDetectionShare * detector_->getProgress();
     TACTUS_RETURN_ON_ERROR(detector_->runStep());
     const AudioFileInfo input = reader_.getInfo();
-    const std::vector<int64_t> attackFrames = chooseAttackFrames(detector_->getOnsets(), input.sampleRate);
+    std::vector<int64_t> attackFrames = chooseAttackFrames(detector_->getOnsets(), input.sampleRate);
     const double attacksPerSecond =
         static_cast<double>(attackFrames.size()) * input.sampleRate / static_cast<double>(input.frameCount);
     const int fftSize = chooseFftSize(
         attacksPerSecond > kPercussiveAttacksPerSecond ? kPercussiveWindowSeconds : kTonalWindowSeconds,
         input.sampleRate);
+    // A slice starts with its sound, so all that leads up to the attack stays at the original speed.
+    if (isSlice_ && !attackFrames.empty() &&
+        static_cast<double>(attackFrames[0]) < kLongestSliceLeadSeconds * input.sampleRate)
+      attackFrames[0] = 0;
     timeMap_ = std::make_unique<TimeMap>(attackFrames, input.frameCount, ratio_ * pitchRatio_, fftSize / 2);
     // Raising the pitch would fold the top of the spectrum back, so that part is removed first.
     vocoder_ = std::make_unique<PhaseVocoder>(reader_, fftSize, 1 / pitchRatio_);
@@ -111,6 +124,9 @@ class StretchJob : public Job {
                         static_cast<FixedFrames>(position * kFixedFrameScale),
                         static_cast<FixedFrames>(pitchRatio_ * kFixedFrameScale), frameCount,
                         resampled[channel].data());
+      for (int frame = 0; frame < frameCount && writtenFrames + frame < fadeInFrames_; ++frame)
+        resampled[channel][frame] *=
+            static_cast<float>(writtenFrames + frame + 1) / static_cast<float>(fadeInFrames_);
       stretched_[channel].erase(stretched_[channel].begin(), stretched_[channel].begin() + consumedFrames);
     }
     firstStretchedFrame_ += consumedFrames;
@@ -122,6 +138,8 @@ class StretchJob : public Job {
   AudioFileInfo info_;
   double ratio_ = 1;
   double pitchRatio_ = 1;
+  bool isSlice_ = false;
+  int fadeInFrames_ = 0;
   std::unique_ptr<OnsetDetector> detector_;
   std::unique_ptr<TimeMap> timeMap_;
   std::unique_ptr<PhaseVocoder> vocoder_;

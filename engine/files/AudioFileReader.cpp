@@ -23,12 +23,18 @@ ErrorCode AudioFileReader::openFile(FileSystem& files, const std::string& path) 
   TACTUS_RETURN_ON_ERROR(files.openFile(path, file));
   TACTUS_RETURN_ON_ERROR(readAudioFormat(*file, format_));
   file_ = std::move(file);
+  limitRange(0, format_.frameCount);
   computeDownmixGains();
   return ErrorCode::none;
 }
 
+void AudioFileReader::limitRange(int64_t startFrame, int64_t endFrame) {
+  rangeStartFrame_ = std::clamp<int64_t>(startFrame, 0, format_.frameCount);
+  rangeEndFrame_ = std::clamp(endFrame, rangeStartFrame_, format_.frameCount);
+}
+
 AudioFileInfo AudioFileReader::getInfo() const {
-  return {format_.frameCount, std::min(format_.channelCount, 2), format_.sampleRate};
+  return {rangeEndFrame_ - rangeStartFrame_, std::min(format_.channelCount, 2), format_.sampleRate};
 }
 
 int AudioFileReader::getLosslessBitDepth() const {
@@ -57,12 +63,13 @@ void AudioFileReader::computeDownmixGains() {
 
 ErrorCode AudioFileReader::readFrames(int64_t startFrame, int64_t frameCount, float* left, float* right) {
   const bool isStereo = format_.channelCount > 1;
-  const int64_t endFrame = std::min(startFrame + frameCount, format_.frameCount);
-  if (startFrame < 0 || endFrame < startFrame + frameCount) {
+  startFrame += rangeStartFrame_;
+  const int64_t endFrame = std::min(startFrame + frameCount, rangeEndFrame_);
+  if (startFrame < rangeStartFrame_ || endFrame < startFrame + frameCount) {
     std::fill_n(left, frameCount, 0.0f);
     if (isStereo) std::fill_n(right, frameCount, 0.0f);
   }
-  for (int64_t frame = std::max<int64_t>(startFrame, 0); frame < endFrame;) {
+  for (int64_t frame = std::max(startFrame, rangeStartFrame_); frame < endFrame;) {
     const int count = static_cast<int>(std::min<int64_t>(kFramesPerRead, endFrame - frame));
     const int skippedFrames = static_cast<int>(frame % format_.framesPerPacket);
     const int packetCount = (skippedFrames + count - 1) / format_.framesPerPacket + 1;

@@ -18,6 +18,8 @@ class AudioFileReader {
  public:
   ErrorCode openFile(FileSystem& files, const std::string& path);
   bool isOpen() const { return file_ != nullptr; }
+  // From now on the file reads as if it held only these frames of it.
+  void limitRange(int64_t startFrame, int64_t endFrame);
   AudioFileInfo getInfo() const;
   // 16, 24 or 32 (float): the smallest WAV depth that loses nothing.
   int getLosslessBitDepth() const;
@@ -33,6 +35,8 @@ class AudioFileReader {
 
   std::unique_ptr<File> file_;
   AudioFormat format_;
+  int64_t rangeStartFrame_ = 0;
+  int64_t rangeEndFrame_ = 0;
   std::vector<uint8_t> bytes_;
   std::vector<float> samples_;
   float downmixGains_[kMaximumFileChannels][2] = {};

@@ -6,6 +6,9 @@
 
 namespace tactus {
 
+// The shortest fade that keeps a cut in the middle of a wave from clicking.
+constexpr float kCutFadeSeconds = 0.001f;
+
 struct SampleRange {
   // Fractions of the file's length.
   double start = 0;

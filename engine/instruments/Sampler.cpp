@@ -10,8 +10,6 @@ enum SamplerParameter { kSamplerGainDb, kSamplerPan, kSamplerPitch, kSamplerAtta
 constexpr const char* kSamplerParameterNames[] = {"gainDb", "pan", "pitch", "attackMs", "releaseMs"};
 
 constexpr float kSamplerRootPitch = 60;
-// The shortest fades that keep a cut in the middle of a wave from clicking.
-constexpr float kSamplerEdgeFadeSeconds = 0.001f;
 constexpr float kSamplerChokeSeconds = 0.005f;
 
 }  // namespace
@@ -28,7 +26,7 @@ void Sampler::resetState() { voiceCount_ = 0; }
 void Sampler::setParameters(const float* values) {
   pitchSemitones_ = values[kSamplerPitch];
   attackFrames_ = values[kSamplerAttackMs] * 0.001f * sampleRate_;
-  releaseFrames_ = std::max(values[kSamplerReleaseMs] * 0.001f, kSamplerEdgeFadeSeconds) * sampleRate_;
+  releaseFrames_ = std::max(values[kSamplerReleaseMs] * 0.001f, kCutFadeSeconds) * sampleRate_;
   gain_.setTarget(convertLevelToGain(values[kSamplerGainDb]), values[kSamplerPan]);
   if (voiceCount_ == 0) gain_.jumpToTarget();
 }
@@ -136,7 +134,7 @@ int Sampler::readFrames(Voice& voice, int frameCount, AudioBlock& frames) const 
 // click.
 void Sampler::mixVoice(const Voice& voice, const AudioBlock& frames, int frameCount, float framesToEnd,
                        int frameOffset, AudioBlock& output) const {
-  const float edgeFrames = kSamplerEdgeFadeSeconds * sampleRate_;
+  const float edgeFrames = kCutFadeSeconds * sampleRate_;
   const float attackFrames =
       buffer_->startsAtFileStart() ? attackFrames_ : std::max(attackFrames_, edgeFrames);
   const float endFadeFrames = playMode_ == SamplerPlayMode::oneShot ? releaseFrames_ : edgeFrames;

@@ -1,4 +1,5 @@
 // Everything that the engine needs to play a project, as plain data. buildRenderGraph makes one.
+import type { FrameRange } from '../core/frameRange';
 import type { ParameterValues } from '../core/parameters';
 import type { Arp, EffectType, PadSlot, SynthEngine } from '../project/schema';
 
@@ -146,7 +147,14 @@ export type GraphLane = Readonly<{
 }>;
 
 /** A stretched or transposed copy of an audio file, which must exist before the graph can play it. */
-export type DerivedAudio = Readonly<{ path: string; sourcePath: string; ratio: number; semitones: number }>;
+export type DerivedAudio = Readonly<{
+  path: string;
+  sourcePath: string;
+  ratio: number;
+  semitones: number;
+  /** The whole source by default. */
+  range?: FrameRange;
+}>;
 
 export type RenderGraph = Readonly<{
   timing: GraphTiming;

@@ -1,5 +1,6 @@
 // The long tasks that the engine runs off the JavaScript and audio threads. Paths are relative to the storage
 // root. A job that writes a file writes all of it or, after a failure or a cancel, leaves nothing.
+import type { FrameRange } from '../core/frameRange';
 
 export type AudioFileInfo = Readonly<{ frameCount: number; channelCount: number; sampleRate: number }>;
 
@@ -53,9 +54,12 @@ export type EngineJobs = {
     request: { path: string; startFrame: number; endFrame: number; binCount: number; cachePath?: string };
     result: AudioFileInfo;
   };
-  /** `ratio` is output length divided by input length. The output has exactly that many frames, rounded. */
+  /**
+   * `ratio` is output length divided by input length. The output has exactly that many frames, rounded.
+   * With `range`, only those frames are the input.
+   */
   stretchAudio: {
-    request: { inputPath: string; outputPath: string; ratio: number; semitones: number };
+    request: { inputPath: string; outputPath: string; ratio: number; semitones: number; range?: FrameRange };
     result: AudioFileInfo;
   };
   /** `values` holds, for each attack: whole seconds, the frames past them, the lead of its sound, and the strength. */

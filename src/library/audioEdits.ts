@@ -2,6 +2,7 @@
 import type { AudioEngine } from '../audio/AudioEngine';
 import type { AudioFileInfo, EngineJobs } from '../audio/engineJobs';
 import { UserError } from '../core/errors';
+import type { FrameRange } from '../core/frameRange';
 import { createId } from '../core/ids';
 import { getHighestPeak } from '../core/numbers';
 import type { Sample } from '../project/schema';
@@ -9,7 +10,6 @@ import type { StorageContext } from '../storage/documentStore';
 import { assertFreeSpace } from '../storage/freeSpace';
 import { getAudioPath } from '../storage/layout';
 import { createSample } from './sampleRecords';
-import type { FrameRange } from './slicing';
 
 /** -0.1 dBFS. */
 const NORMALIZED_PEAK = 0.9886;

@@ -1,11 +1,10 @@
 // Where auto-chop cuts a range of frames. Edges ascend from the range's start to its end, so slices have no gaps.
+import type { FrameRange } from '../core/frameRange';
 import { PAD_COUNT } from '../project/limits';
 import { selectOnsets, type Onset } from './onsets';
 
 /** A sound that starts this near an earlier one, or an end of the range, gets no slice of its own. */
 const SHORTEST_SLICE_SECONDS = 0.03;
-
-export type FrameRange = Readonly<{ startFrame: number; endFrame: number }>;
 
 /** A range of fewer frames than `sliceCount` gives one slice a frame. */
 export function listEqualEdges({ startFrame, endFrame }: FrameRange, sliceCount: number): number[] {

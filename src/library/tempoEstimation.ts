@@ -24,8 +24,9 @@ const BEAT_LAG_WEIGHTS = [
   [4, 1],
   [8, 0.6],
 ] as const;
-/** A file this near a whole number of bars is taken to be a loop of exactly that length. */
+/** A file this near a whole number of bars is a loop of exactly that length, if its attacks fit that tempo too. */
 const LOOP_TOLERANCE = 0.015;
+const SMALLEST_LOOP_SCORE_SHARE = 0.95;
 
 /** For each lag, how strongly pairs of accents are that far apart. */
 function correlateAccents(accents: readonly TimedAccent[]): Float32Array {
@@ -70,5 +71,8 @@ export function estimateTempo(accents: readonly TimedAccent[], loopSeconds?: num
   if (loopSeconds === undefined) return best.tempoBpm;
   const barCount = 2 ** Math.round(Math.log2((loopSeconds * best.tempoBpm) / 240));
   const loopTempoBpm = (barCount * 240) / loopSeconds;
-  return Math.abs(loopTempoBpm / best.tempoBpm - 1) < LOOP_TOLERANCE ? loopTempoBpm : best.tempoBpm;
+  const isLoop =
+    Math.abs(loopTempoBpm / best.tempoBpm - 1) < LOOP_TOLERANCE &&
+    scoreTempo(correlation, loopTempoBpm) >= SMALLEST_LOOP_SCORE_SHARE * best.score;
+  return isLoop ? loopTempoBpm : best.tempoBpm;
 }

@@ -1,3 +1,4 @@
+import { listFilePaths } from '../../../dev/storage/wholeFiles';
 import { createEngineRig, getTestPad, type EngineRig } from '../../../test/support/createEngineRig';
 import { enableSteps } from '../../../test/support/projectFixtures';
 import {
@@ -120,6 +121,39 @@ test.each([40, 300])('a warped 4-bar loop lasts 4 bars at %i BPM with unchanged 
   const { left } = await rig.exportMaster({ tailMode: 'ring' });
   expect(Math.abs(left.length - (16 * 60 * 48000) / tempo)).toBeLessThanOrEqual(64);
   expect(measureCents(measureFrequencyHz(left.subarray(9600, -9600)), 440)).toBeLessThan(1);
+});
+
+describe('a warped slice', () => {
+  /** Plays the middle third of three seconds of `samples`, at 0.75 of its length. */
+  async function exportWarpedSlice(samples: Float32Array) {
+    const rig = createEngineRig({ tempo: 120 });
+    rig.setPadAudio(0, [samples]);
+    rig.editProject((project) => {
+      Object.assign(getTestPad(project, 0), { warp: true, sourceTempoBpm: 90, start: 1 / 3, end: 2 / 3 });
+      enableSteps(project, 0, [0]);
+    });
+    return { rig, left: (await rig.exportMaster()).left };
+  }
+
+  test('stretches only its own range of the file', async () => {
+    const { rig } = await exportWarpedSlice(createSine(440, 3));
+    const path = listFilePaths(rig.fileStore).find((filePath) => filePath.includes('/derived/'))!;
+    expect((await rig.engine.runJob('readAudioInfo', { path })).frameCount).toBe(36000);
+  });
+
+  test('keeps a burst that comes before its main attack', async () => {
+    const samples = new Float32Array(3 * 48000);
+    samples.set(createSine(3000, 0.002, 0.2), 48000 + 48);
+    samples.set(createSine(1000, 0.1, 0.8), 48000 + 1100);
+    const { left } = await exportWarpedSlice(samples);
+    const burstShare = measurePeak(left.subarray(0, 200)) / measurePeak(left);
+    expect(burstShare).toBeCloseTo(0.25, 1);
+  });
+
+  test('makes no click where it cuts into a wave', async () => {
+    const { left } = await exportWarpedSlice(createSine(100, 3.01).subarray(120, 120 + 3 * 48000));
+    expect(measureClickRatio(joinSamples(new Float32Array(1), left))).toBeLessThan(2);
+  });
 });
 
 test('a held pad repeats on the grid of the transport until it is released', () => {

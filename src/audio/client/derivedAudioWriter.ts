@@ -31,7 +31,7 @@ export function createDerivedAudioWriter(
   let hasSpace: SpaceCheck = async () => true;
 
   function ensureFile(
-    { path, sourcePath, ratio, semitones }: DerivedAudio,
+    { path, sourcePath, ratio, semitones, range }: DerivedAudio,
     controls?: JobControls,
   ): Promise<void> {
     return enqueue(async () => {
@@ -43,12 +43,13 @@ export function createDerivedAudioWriter(
           { path: sourcePath },
           { signal: controls?.signal },
         );
-        const byteCount = Math.ceil(frameCount * ratio) * channelCount * BYTES_PER_SAMPLE;
+        const sourceFrameCount = range ? range.endFrame - range.startFrame : frameCount;
+        const byteCount = Math.ceil(sourceFrameCount * ratio) * channelCount * BYTES_PER_SAMPLE;
         if (!(await hasSpace(byteCount)))
           throw new EngineError('storageFull', `No space for the ${byteCount} bytes of ${path}`);
         await startJob(
           'stretchAudio',
-          { inputPath: sourcePath, outputPath: path, ratio, semitones },
+          { inputPath: sourcePath, outputPath: path, ratio, semitones, range },
           controls,
         );
       }

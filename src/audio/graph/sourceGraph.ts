@@ -1,4 +1,5 @@
 // Pads, instruments and effects as the engine takes them.
+import { getFrameRange } from '../../core/frameRange';
 import { memoizeByKey } from '../../core/memoize';
 import { resolveValues } from '../../core/parameters';
 import { TICKS_BY_NOTE_RATE } from '../../core/ticks';
@@ -35,9 +36,11 @@ const buildPadPart = memoizeByKey(
   (pad: PadSlot, sample: Sample, kitId: string, warpTempoBpm: number | undefined): SourcePart => {
     const { id, start, end, reversed, playMode, gainDb, pan, attackMs, releaseMs } = pad;
     const sourceTempoBpm = pad.sourceTempoBpm ?? sample.sourceTempoBpm ?? warpTempoBpm;
+    // Stretching only the pad's range keeps its start exact, and costs little for a slice of a long file.
+    const range = start > 0 || end < 1 ? getFrameRange({ sample, start, end }) : undefined;
     const derivedAudio =
       warpTempoBpm && sourceTempoBpm
-        ? describeDerivedAudio(sample.filePath, sourceTempoBpm / warpTempoBpm, pad.pitch)
+        ? describeDerivedAudio(sample.filePath, sourceTempoBpm / warpTempoBpm, pad.pitch, range)
         : undefined;
     return {
       source: {
@@ -45,9 +48,9 @@ const buildPadPart = memoizeByKey(
         documentId: id,
         config: {
           type: 'sampler',
-          path: derivedAudio?.path ?? sample.filePath,
-          start,
-          end,
+          ...(derivedAudio
+            ? { path: derivedAudio.path, start: 0, end: 1 }
+            : { path: sample.filePath, start, end }),
           reversed,
           playMode,
         },

@@ -2,11 +2,11 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { getFrameRange, type FrameRange } from '../../core/frameRange';
 import { defineExponential, defineLinear } from '../../core/parameterBuilders';
 import type { ParameterDefinition } from '../../core/parameters';
 import type { RangeEdit } from '../../library/audioEdits';
-import type { FrameRange } from '../../library/slicing';
-import { getFrameRange, type SampleEditor } from '../../runtime/library/createSampleEditor';
+import type { SampleEditor } from '../../runtime/library/createSampleEditor';
 import { SPACING } from '../../theme/metrics';
 import { formatNumber } from '../controls/parameterText';
 import { INSTRUMENT_TEXT_SCALE, TextScaleContext } from '../controls/Text';

@@ -2,8 +2,8 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import type { FrameRange } from '../../library/slicing';
-import { getFrameRange, type SampleEditor } from '../../runtime/library/createSampleEditor';
+import { getFrameRange, type FrameRange } from '../../core/frameRange';
+import type { SampleEditor } from '../../runtime/library/createSampleEditor';
 import { SPACING } from '../../theme/metrics';
 import { ActionFooter } from '../controls/ActionFooter';
 import { formatNumber } from '../controls/parameterText';
@@ -17,6 +17,7 @@ import { PitchRow } from './PitchRow';
 import { RangeControls } from './RangeControls';
 import { useChop } from './useChop';
 import { usePadPreview } from './usePadPreview';
+import { useSilentLeadIn } from './useSilentLeadIn';
 import { useSlices } from './useSlices';
 import { useSourceTempo } from './useSourceTempo';
 import { TempoRow, WarpRow } from './WarpRows';
@@ -48,9 +49,12 @@ export function SampleEditorView({
   const isBusy = runningEdit !== undefined;
   const [view, setView] = useView(sample.frameCount);
   const slices = useSlices(sample, range);
-  const isChopBusy = isBusy || (slices.settings.mode === 'transient' && !slices.onsets);
-  const chop = useChop(sound, slices.edges);
+  const hasSilentLeadIn = useSilentLeadIn(sound, slices);
+  const isChopBusy =
+    isBusy || (slices.settings.mode === 'transient' && !slices.onsets) || hasSilentLeadIn === undefined;
+  const chop = useChop(sound, slices.edges, hasSilentLeadIn);
   const tempo = useSourceTempo(sound, slices.onsets);
+  const isTempoBusy = isBusy || tempo.origin === 'detecting';
   const preview = useAudioPreview();
   const padPreview = usePadPreview(editor.target.id, sound);
 
@@ -137,11 +141,11 @@ export function SampleEditorView({
         <PropertyList>
           {isCompactHeight && rangeControls}
           <PitchRow editor={editor} sound={sound} isBusy={isBusy} />
-          <WarpRow editor={editor} sound={sound} isBusy={isBusy} tempo={tempo} />
+          <WarpRow editor={editor} sound={sound} isBusy={isTempoBusy} tempo={tempo} />
           <PropertyBreak height={SPACING.sm} />
           <ChopRows slices={slices} isBusy={isChopBusy} onChopIntoNewKit={chop.chopIntoNewKit} />
           <PropertyBreak />
-          <TempoRow editor={editor} sound={sound} isBusy={isBusy} tempo={tempo} />
+          <TempoRow editor={editor} sound={sound} isBusy={isTempoBusy} tempo={tempo} />
         </PropertyList>
         <ActionFooter
           {...chop.footer}

@@ -20,6 +20,7 @@ import { copyWithTempo, type SourceTempo } from './useSourceTempo';
 
 const BAR_COUNT = defineExponential('barCount', 'Bars', 'none', [0.25, 999], 4);
 const LISTED_BAR_COUNTS = [0.5, 1, 2, 3, 4, 6, 8, 12, 16, 32];
+const TEMPO_LABELS = { stored: 'Source', detecting: 'Detecting', detected: 'Detected', project: 'Source' };
 
 type RowProps = Readonly<{ editor: SampleEditor; sound: PadSound; isBusy: boolean; tempo: SourceTempo }>;
 
@@ -45,7 +46,7 @@ export function TempoRow({ editor, sound: { sample }, isBusy, tempo }: RowProps)
   const showUndoToast = useUndoToast();
   const projectTempoBpm = useProject((project) => project.tempo);
   const ticksPerBar = useProject((project) => getTicksPerBar(project.timeSig)) ?? getTicksPerBar([4, 4]);
-  const { tempoBpm, isDetected, selectionSeconds } = tempo;
+  const { tempoBpm, origin, selectionSeconds } = tempo;
   const barCount = selectionSeconds / convertTicksToSeconds(ticksPerBar, tempoBpm);
   const setSourceTempo = (bpm: number): void => editor.changeSound({ sample: copyWithTempo(sample, bpm) });
 
@@ -65,7 +66,7 @@ export function TempoRow({ editor, sound: { sample }, isBusy, tempo }: RowProps)
       <View style={styles.fields}>
         <ValueField
           definition={SOURCE_TEMPO}
-          label={isDetected ? 'Detected' : 'Source'}
+          label={TEMPO_LABELS[origin]}
           value={tempoBpm}
           isDisabled={isBusy}
           onCommit={setSourceTempo}
@@ -85,7 +86,7 @@ export function TempoRow({ editor, sound: { sample }, isBusy, tempo }: RowProps)
         <ToolButton label="Double" isDisabled={isBusy} onPress={() => setSourceTempo(tempoBpm * 2)} />
       </ToolRow>
       {projectTempoBpm !== undefined && (
-        <TextButton label="Set project tempo from this" onPress={setProjectTempo} />
+        <TextButton label="Set project tempo from this" isDisabled={isBusy} onPress={setProjectTempo} />
       )}
       {projectTempoBpm !== undefined && editor.target.kind !== 'pad' && (
         <TextButton

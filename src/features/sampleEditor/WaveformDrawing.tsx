@@ -2,8 +2,8 @@
 import { Group, Path, Rect, Text, type SkFont } from '@shopify/react-native-skia';
 import { useMemo, type ReactElement } from 'react';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
+import type { FrameRange } from '../../core/frameRange';
 import { clampNumber } from '../../core/numbers';
-import type { FrameRange } from '../../library/slicing';
 import type { Colors } from '../../theme/colors';
 import type { ReadableValue } from '../controls/ReadableValue';
 import { buildWaveformPath, type Peaks } from '../controls/Waveform';

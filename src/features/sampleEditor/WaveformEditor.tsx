@@ -9,9 +9,9 @@ import {
 } from 'react-native-gesture-handler';
 import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import type { FrameRange } from '../../core/frameRange';
 import { formatCount } from '../../core/text';
 import { findZeroCrossing } from '../../library/audioEdits';
-import type { FrameRange } from '../../library/slicing';
 import type { Sample } from '../../project/schema';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { useColors } from '../../theme/useColors';

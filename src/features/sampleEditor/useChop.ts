@@ -8,8 +8,10 @@ import { useProject, useRuntime, useSelection } from '../../runtime/RuntimeConte
 import type { ActionFooterProps } from '../controls/ActionFooter';
 import { useUndoToast } from '../studio/useUndoToast';
 
+const NO_PAD_LABEL = '–';
+
 type Chop = Readonly<{
-  /** Each slice's destination pad, or a dash for one that does not fit. */
+  /** Each slice's destination pad, or a dash for one that is skipped or does not fit. */
   sliceLabels: readonly string[];
   footer: ActionFooterProps;
   /** Undefined while no project is open. */
@@ -23,12 +25,14 @@ function describePads(padNumbers: readonly number[]): string {
   return `pads ${isContiguous ? `${first}–${padNumbers.at(-1)}` : padNumbers.join(', ')}`;
 }
 
-export function useChop(sound: PadSound, edges: readonly number[]): Chop {
+export function useChop(sound: PadSound, allEdges: readonly number[], skipsFirstSlice = false): Chop {
   const { session } = useRuntime();
   const showPads = useShowPads();
   const showUndoToast = useUndoToast();
   const selectedKitId = useSelection((selection) => selection.kitId);
   const kit = useProject((project) => findById(project.kits, selectedKitId));
+  const edges = skipsFirstSlice ? allEdges.slice(1) : allEdges;
+  const skippedLabels = skipsFirstSlice ? [NO_PAD_LABEL] : [];
   const sliceCount = edges.length - 1;
   const sliceNumbers = edges.slice(1).map((_, index) => `${index + 1}`);
   const padNumbers = (kit ? listEmptyPads(kit) : []).slice(0, sliceCount).map(({ index }) => index + 1);
@@ -51,13 +55,16 @@ export function useChop(sound: PadSound, edges: readonly number[]): Chop {
   if (padNumbers.length === 0 || !kit) {
     const note = kit ? 'No empty pads' : 'Open a project first';
     return {
-      sliceLabels: sliceNumbers,
+      sliceLabels: [...skippedLabels, ...sliceNumbers],
       chopIntoNewKit: kit && chopIntoNewKit,
       footer: { label: 'Chop to new kit', note, isDisabled: !kit, onPress: chopIntoNewKit },
     };
   }
   return {
-    sliceLabels: sliceNumbers.map((_, index) => `${padNumbers[index] ?? '–'}`),
+    sliceLabels: [
+      ...skippedLabels,
+      ...sliceNumbers.map((_, index) => `${padNumbers[index] ?? NO_PAD_LABEL}`),
+    ],
     chopIntoNewKit,
     footer: {
       label: `Chop into ${formatCount(padNumbers.length, 'pad')}`,

@@ -1,7 +1,8 @@
 // The slices that auto-chop would make of the selection, with any markers that the user has moved.
 import { useEffect, useMemo, useState } from 'react';
+import type { FrameRange } from '../../core/frameRange';
 import { DEFAULT_SENSITIVITY, detectOnsets, type Onset } from '../../library/onsets';
-import { listEqualEdges, listTransientEdges, type FrameRange } from '../../library/slicing';
+import { listEqualEdges, listTransientEdges } from '../../library/slicing';
 import type { Sample } from '../../project/schema';
 import { useRuntime } from '../../runtime/RuntimeContext';
 

@@ -1,6 +1,6 @@
 // The geometry of the waveform editor. A view is the range of frames that fills its width.
+import type { FrameRange } from '../../core/frameRange';
 import { clampNumber } from '../../core/numbers';
-import type { FrameRange } from '../../library/slicing';
 import { formatMinutes } from '../projects/projectText';
 
 export const OVERVIEW_HEIGHT = 30;

@@ -58,6 +58,13 @@ describe('a kick with no click has its onset within 2 ms of its start', () => {
   });
 });
 
+test('hits with opposite polarity in the two channels are found', async () => {
+  const rig = createEngineRig();
+  const left = createHits(1);
+  const { filePath } = rig.addAudio([left, left.map((sample) => -sample)]);
+  expect(selectOnsets(await detectOnsets(rig.engine, filePath))).toHaveLength(HIT_FRAMES.length);
+});
+
 test('silence has no onset', async () => {
   expect(await findOnsetFrames(new Float32Array(48000))).toEqual([]);
 });
@@ -78,6 +85,10 @@ test.each([84, 110, 140])('accented eighth notes at %i BPM give that tempo', (te
 
 test('a loop of whole bars gets its exact tempo', () => {
   expect(estimateTempo(createEighths(92.37), (16 * 60) / 92.37)).toBeCloseTo(92.37, 6);
+});
+
+test('a short tail after a loop does not change its tempo', () => {
+  expect(estimateTempo(createEighths(93), (16 * 60) / 93 + 0.1)).toBeCloseTo(93, 0);
 });
 
 test('three hits give no tempo', () => {

@@ -2,9 +2,9 @@
 // A pad is changed in its project. A Library sample or a take keeps its audio, and edits of that go to a Library copy.
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { findById, removeWhere } from '../../core/arrays';
+import { getFrameRange } from '../../core/frameRange';
 import { createId } from '../../core/ids';
 import { editSampleRange, stretchSample, type RangeEdit } from '../../library/audioEdits';
-import type { FrameRange } from '../../library/slicing';
 import { setPadSound, type PadSound } from '../../project/edits/pads';
 import { createHistory, recordEdit, redoEdit, undoEdit, type History } from '../../project/history';
 import { findPad } from '../../project/lookups';
@@ -33,10 +33,6 @@ export type SampleEditor = Readonly<{
   /** The audio of every undo and redo step, to keep from clean-up. */
   listAudioPaths(): string[];
 }>;
-
-export function getFrameRange({ sample, start, end }: PadSound): FrameRange {
-  return { startFrame: Math.round(start * sample.frameCount), endFrame: Math.round(end * sample.frameCount) };
-}
 
 function findSound({ session, library }: Runtime, { kind, id }: EditorTarget): PadSound | undefined {
   const { project } = session.store.getState();

@@ -28,6 +28,37 @@ async function openTakeInEditor() {
   return runtime;
 }
 
+/** Eight beeps at 100 BPM from 0.3 s on, after a tone of `leadInLevel`. */
+async function openBeepsInEditor(leadInLevel) {
+  const runtime = await createTestStudio();
+  const samples = new Float32Array(5.1 * 48000);
+  samples.set(createSine(100, 0.3, leadInLevel));
+  const beep = createSine(440, 0.5, 0.5).map((sample, frame) => sample * Math.exp(-frame / 2000));
+  for (let index = 0; index < 8; index += 1) samples.set(beep, 14400 + 28800 * index);
+  await importTestFile(runtime, 'Beeps.wav', encodeWav([samples], 48000));
+  await renderApp(runtime);
+  for (const label of ['Beat', 'Pads', 'Library', 'Beeps']) await press(label);
+  fireEvent.press(screen.getByLabelText('Edit sample'));
+  return runtime;
+}
+
+test('warp waits until the tempo is detected', async () => {
+  await openBeepsInEditor(0);
+  expect(screen.getByLabelText('Follow the project tempo')).toBeDisabled();
+  await advanceTime();
+  expect(screen.getByLabelText('Follow the project tempo')).toBeEnabled();
+});
+
+test.each([
+  ['silence before the first hit gets no pad', 0.002, 0.3],
+  ['a quiet sound before the first hit gets a pad', 0.05, 0],
+])('%s', async (_, leadInLevel, expectedStartSeconds) => {
+  const runtime = await openBeepsInEditor(leadInLevel);
+  await advanceTime();
+  await press('Chop into a new kit');
+  expect(5.1 * runtime.session.getProject().kits.at(-1).pads[0].start).toBeCloseTo(expectedStartSeconds, 2);
+});
+
 test('an edit of a take goes to a Library copy and leaves the project unchanged', async () => {
   const runtime = await openTakeInEditor();
   const projectBefore = runtime.session.getProject();
