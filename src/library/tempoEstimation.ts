@@ -24,9 +24,11 @@ const BEAT_LAG_WEIGHTS = [
   [4, 1],
   [8, 0.6],
 ] as const;
-/** A file this near a whole number of bars is a loop of exactly that length, if its attacks fit that tempo too. */
+/** A file this near a whole number of bars may be a loop of exactly that length. */
 const LOOP_TOLERANCE = 0.015;
-const SMALLEST_LOOP_SCORE_SHARE = 0.95;
+/** It is one if its attacks fit that tempo nearly as well, or if that tempo is a whole number. */
+const SMALLEST_LOOP_SCORE_SHARE = 0.85;
+const WHOLE_TEMPO_TOLERANCE_BPM = 0.01;
 
 /** For each lag, how strongly pairs of accents are that far apart. */
 function correlateAccents(accents: readonly TimedAccent[]): Float32Array {
@@ -71,8 +73,8 @@ export function estimateTempo(accents: readonly TimedAccent[], loopSeconds?: num
   if (loopSeconds === undefined) return best.tempoBpm;
   const barCount = 2 ** Math.round(Math.log2((loopSeconds * best.tempoBpm) / 240));
   const loopTempoBpm = (barCount * 240) / loopSeconds;
-  const isLoop =
-    Math.abs(loopTempoBpm / best.tempoBpm - 1) < LOOP_TOLERANCE &&
-    scoreTempo(correlation, loopTempoBpm) >= SMALLEST_LOOP_SCORE_SHARE * best.score;
-  return isLoop ? loopTempoBpm : best.tempoBpm;
+  if (Math.abs(loopTempoBpm / best.tempoBpm - 1) >= LOOP_TOLERANCE) return best.tempoBpm;
+  const fitsAttacks = scoreTempo(correlation, loopTempoBpm) >= SMALLEST_LOOP_SCORE_SHARE * best.score;
+  const isWholeNumber = Math.abs(loopTempoBpm - Math.round(loopTempoBpm)) < WHOLE_TEMPO_TOLERANCE_BPM;
+  return fitsAttacks || isWholeNumber ? loopTempoBpm : best.tempoBpm;
 }

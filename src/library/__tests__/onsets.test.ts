@@ -91,6 +91,10 @@ test('a short tail after a loop does not change its tempo', () => {
   expect(estimateTempo(createEighths(93), (16 * 60) / 93 + 0.1)).toBeCloseTo(93, 0);
 });
 
+test('a loop that is played a little fast keeps the whole tempo of its length', () => {
+  expect(estimateTempo(createEighths(98), (16 * 60) / 97)).toBeCloseTo(97, 6);
+});
+
 test('three hits give no tempo', () => {
   expect(estimateTempo(createEighths(120).slice(0, 3))).toBeUndefined();
 });
