@@ -6,15 +6,13 @@ import { convertGainToDb, SILENCE_DB } from '../../core/decibels';
 import { MASTER_STRIP_ID } from '../../project/schema';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { SharedText } from '../controls/SharedText';
-import { INSTRUMENT_TEXT_SCALE, Text, TextScaleContext } from '../controls/Text';
+import { Text } from '../controls/Text';
 import { Touchable } from '../controls/Touchable';
 import { useEngineStatus } from '../studio/useEngineStatus';
 import { formatBareDecibels } from './levelText';
+import { BUTTONS_HEIGHT } from './mixerMetrics';
 
-/** Four lines of larger text need this height. */
-const SCALABLE_HEIGHT = 80;
-
-export function MasterReadout({ height }: Readonly<{ height: number }>): ReactElement {
+export function MasterReadout(): ReactElement {
   const { audioEngine } = useRuntime().ports;
   const [hasClipped, setHasClipped] = useState(false);
   const peakText = useSharedValue(formatBareDecibels(SILENCE_DB));
@@ -34,32 +32,30 @@ export function MasterReadout({ height }: Readonly<{ height: number }>): ReactEl
     <Touchable
       accessibilityLabel={hasClipped ? 'Master over 0 dB. Clear clip indicators' : 'Clear clip indicators'}
       onPress={audioEngine.resetClipIndicators}
-      style={[styles.readout, { height }]}
+      style={styles.readout}
     >
-      <TextScaleContext value={height < SCALABLE_HEIGHT ? 1 : INSTRUMENT_TEXT_SCALE}>
-        <View style={styles.figure}>
-          <Text variant="label" color="textSecondary">
-            Peak
-          </Text>
-          <SharedText
-            text={peakText}
-            variant="smallValue"
-            color={hasClipped ? 'accent' : 'text'}
-            align="center"
-          />
-        </View>
-        <View style={styles.figure}>
-          <Text variant="label" color="textSecondary">
-            RMS
-          </Text>
-          <SharedText testID="master-rms" text={rmsText} variant="smallValue" align="center" />
-        </View>
-      </TextScaleContext>
+      <View style={styles.figure}>
+        <Text variant="label" color="textSecondary">
+          Peak
+        </Text>
+        <SharedText
+          text={peakText}
+          variant="smallValue"
+          color={hasClipped ? 'accent' : 'text'}
+          align="center"
+        />
+      </View>
+      <View style={styles.figure}>
+        <Text variant="label" color="textSecondary">
+          RMS
+        </Text>
+        <SharedText testID="master-rms" text={rmsText} variant="smallValue" align="center" />
+      </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  readout: { justifyContent: 'space-around' },
+  readout: { height: BUTTONS_HEIGHT, justifyContent: 'space-around' },
   figure: { alignItems: 'center' },
 });

@@ -6,25 +6,25 @@ import type { BracketPart, StripColumn } from '../../mixer/stripLayout';
 import { setStripFlag, type StripFlag } from '../../project/edits/mixer';
 import { getStripName } from '../../project/lookups';
 import { useRuntime, useSelection } from '../../runtime/RuntimeContext';
-import { CELL_GAP, RULE_WIDTH } from '../../theme/metrics';
+import { CELL_GAP, RULE_WIDTH, TOUCH_TARGET } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/useColors';
 import { ToolButton } from '../controls/ToolButton';
 import { useOpenProject } from '../studio/useOpenProject';
 import { useParameter } from '../studio/useParameter';
 import { Fader } from './Fader';
 import { MasterReadout } from './MasterReadout';
-import { BOTTOM_GAP, BRACKET_HEIGHT, STRIP_WIDTH, type StripHeights } from './mixerMetrics';
+import { BOTTOM_GAP, BRACKET_HEIGHT, STRIP_WIDTH } from './mixerMetrics';
 import { StripName } from './StripName';
 
 const BRACKET_PITCH = 3;
 const SHOWN_BRACKET_COUNT = 3;
 
-type StripProps = StripHeights &
-  Readonly<{
-    column: StripColumn;
-    onNamePress: () => void;
-    onShowRoute: (stripId: string) => void;
-  }>;
+type StripProps = Readonly<{
+  column: StripColumn;
+  faderHeight: number;
+  onNamePress: () => void;
+  onShowRoute: (stripId: string) => void;
+}>;
 
 function Brackets({ parts }: Readonly<{ parts: readonly BracketPart[] }>): ReactElement {
   const styles = useStyles();
@@ -48,7 +48,6 @@ function Brackets({ parts }: Readonly<{ parts: readonly BracketPart[] }>): React
 export const Strip = memo(function Strip({
   column,
   faderHeight,
-  buttonHeight,
   onNamePress,
   onShowRoute,
 }: StripProps): ReactElement | null {
@@ -61,7 +60,6 @@ export const Strip = memo(function Strip({
   const volume = useParameter({ targetId: stripId, param: 'volumeDb' });
   if (!strip) return null;
 
-  const buttonsHeight = 2 * buttonHeight + CELL_GAP;
   const renderFlagButton = (flag: StripFlag, label: string): ReactElement => (
     <ToolButton
       label={`${label} ${name}`}
@@ -90,9 +88,9 @@ export const Strip = memo(function Strip({
           isDimmed={strip.mute && !strip.solo}
         />
         {strip.type === 'master' ? (
-          <MasterReadout height={buttonsHeight} />
+          <MasterReadout />
         ) : (
-          <View style={[styles.buttons, { height: buttonsHeight }]}>
+          <View style={styles.buttons}>
             {renderFlagButton('mute', 'Mute')}
             {renderFlagButton('solo', 'Solo')}
           </View>
@@ -118,6 +116,6 @@ const useStyles = createThemedStyles((colors) => ({
   body: { paddingBottom: BOTTOM_GAP },
   selectedBody: { backgroundColor: colors.surface },
   buttons: { gap: CELL_GAP, marginHorizontal: 1 },
-  button: { flexBasis: 0, minHeight: 0 },
+  button: { flexGrow: 0, height: TOUCH_TARGET },
   selectedButton: { backgroundColor: colors.surfaceRaised },
 }));

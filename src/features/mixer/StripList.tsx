@@ -23,9 +23,9 @@ import {
   BOTTOM_GAP,
   BRACKET_HEIGHT,
   FADER_TOP,
+  getFaderHeight,
   getLevelY,
   getRevealingOffset,
-  getStripHeights,
   MASTER_GAP,
   SCALE_LEVELS_DB,
   SCALE_WIDTH,
@@ -72,7 +72,7 @@ export function StripList(handlers: StripListProps): ReactElement {
   const stripIds = useMemo(() => columns.map((column) => column.stripId), [columns]);
   const selectedIndex = useSelection(({ stripId = '' }) => stripIds.indexOf(stripId));
   const [{ width: listWidth, height }, handleLayout] = useMeasuredSize();
-  const heights = getStripHeights(height);
+  const faderHeight = getFaderHeight(height);
   const frame = useRef<View>(null);
   const [{ width: frameWidth }, handleFrameLayout] = useMeasuredSize();
   const overlap = useGestureOverlap(frame, frameWidth);
@@ -101,7 +101,7 @@ export function StripList(handlers: StripListProps): ReactElement {
       style={styles.fill}
     >
       <View testID="strips" style={[styles.strips, margins]}>
-        <LevelScale height={heights.faderHeight} />
+        <LevelScale height={faderHeight} />
         <View testID="strip-list" onLayout={handleLayout} style={styles.fill}>
           <Animated.FlatList
             ref={list}
@@ -109,7 +109,7 @@ export function StripList(handlers: StripListProps): ReactElement {
             data={columns}
             keyExtractor={(column) => column.stripId}
             getItemLayout={(_, index) => ({ index, length: STRIP_WIDTH, offset: index * STRIP_WIDTH })}
-            renderItem={({ item }) => <Strip column={item} {...heights} {...handlers} />}
+            renderItem={({ item }) => <Strip column={item} faderHeight={faderHeight} {...handlers} />}
             windowSize={5}
             onScroll={handleScroll}
             showsHorizontalScrollIndicator={false}
@@ -117,13 +117,8 @@ export function StripList(handlers: StripListProps): ReactElement {
           />
         </View>
         <View style={styles.rule} />
-        <Strip column={MASTER_COLUMN} {...heights} {...handlers} />
-        <LevelMeters
-          stripIds={stripIds}
-          scrollX={scrollX}
-          listWidth={listWidth}
-          height={heights.faderHeight}
-        />
+        <Strip column={MASTER_COLUMN} faderHeight={faderHeight} {...handlers} />
+        <LevelMeters stripIds={stripIds} scrollX={scrollX} listWidth={listWidth} height={faderHeight} />
         <ScrollFades
           scrollX={scrollX}
           maximumScrollX={columns.length * STRIP_WIDTH - listWidth}

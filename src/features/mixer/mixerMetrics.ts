@@ -10,11 +10,11 @@ export const MASTER_GAP = 5;
 export const BRACKET_HEIGHT = 9;
 export const NAME_HEIGHT = TOUCH_TARGET;
 export const LEVEL_TEXT_HEIGHT = 20;
+export const BUTTONS_HEIGHT = 2 * TOUCH_TARGET + CELL_GAP;
 export const BOTTOM_GAP = 6;
 export const FADER_TOP = BRACKET_HEIGHT + NAME_HEIGHT;
-/** A fader that would be shorter gets a lower cap, and takes height from mute and solo. */
+/** A fader that would be shorter gets a lower cap. */
 const REGULAR_FADER_HEIGHT = 200;
-const DENSE_BUTTON_HEIGHT = 30;
 
 export const CAP_WIDTH = 26;
 const CAP_HEIGHT = 34;
@@ -24,17 +24,8 @@ export const RAIL_X = 18;
 export const METER_X = 39.5;
 export const SCALE_LEVELS_DB = [6, 0, -6, -12, -24, -48, -96];
 
-export type StripHeights = Readonly<{ faderHeight: number; buttonHeight: number }>;
-
-/** Divides a strip that is `height` high between its fader and its mute and solo buttons. */
-export function getStripHeights(height: number): StripHeights {
-  const sharedHeight = height - FADER_TOP - LEVEL_TEXT_HEIGHT - CELL_GAP - BOTTOM_GAP;
-  const buttonHeight = clampNumber(
-    Math.floor((sharedHeight - REGULAR_FADER_HEIGHT) / 2),
-    DENSE_BUTTON_HEIGHT,
-    TOUCH_TARGET,
-  );
-  return { faderHeight: Math.max(2 * CAP_HEIGHT, sharedHeight - 2 * buttonHeight), buttonHeight };
+export function getFaderHeight(stripHeight: number): number {
+  return Math.max(2 * CAP_HEIGHT, stripHeight - FADER_TOP - LEVEL_TEXT_HEIGHT - BUTTONS_HEIGHT - BOTTOM_GAP);
 }
 
 /** The scroll offset nearest to `scrollX` at which the strip at `index` is clear of the list's edge fades. */
