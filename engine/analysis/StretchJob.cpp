@@ -4,7 +4,6 @@
 
 #include "analysis/PhaseVocoder.h"
 #include "dsp/Interpolator.h"
-#include "files/SampleBuffer.h"
 #include "files/WavOutput.h"
 #include "jobs/Job.h"
 
@@ -17,27 +16,28 @@ constexpr double kLargestStretchSemitones = 24;
 constexpr float kPreservedOnsetStrength = 0.2f;
 // A weaker attack this near a stronger one is left to the stronger one's lock.
 constexpr double kSmallestAttackGapSeconds = 0.06;
-constexpr double kLongestSliceLeadSeconds = 0.04;
 // Drums get a short window, which fits between their hits; other sounds a long one, which separates low
 // partials.
 constexpr double kPercussiveAttacksPerSecond = 1.5;
 constexpr double kPercussiveWindowSeconds = 0.046;
 constexpr double kTonalWindowSeconds = 0.09;
+// Audio on each side of a range, so that it sounds as it would in a stretch of the whole file.
+constexpr double kRangeContextSeconds = 3;
+// A sound that starts this soon after an edge of the range is taken to start there.
+constexpr double kCutToleranceSeconds = 0.003;
 constexpr int kStretchHopsPerStep = 32;
 
-std::vector<int64_t> chooseAttackFrames(const std::vector<Onset>& onsets, int sampleRate) {
-  std::vector<int64_t> frames;
-  Onset previous{};
+std::vector<Onset> choosePreservedOnsets(const std::vector<Onset>& onsets, int sampleRate) {
+  std::vector<Onset> preserved;
   for (const Onset& onset : onsets) {
     if (onset.strength < kPreservedOnsetStrength) continue;
-    const bool isCrowded = !frames.empty() && static_cast<double>(onset.frame - previous.frame) <
-                                                  kSmallestAttackGapSeconds * sampleRate;
-    if (isCrowded && onset.strength <= previous.strength) continue;
-    if (isCrowded) frames.pop_back();
-    frames.push_back(onset.frame);
-    previous = onset;
+    const bool isCrowded = !preserved.empty() && static_cast<double>(onset.frame - preserved.back().frame) <
+                                                     kSmallestAttackGapSeconds * sampleRate;
+    if (isCrowded && onset.strength <= preserved.back().strength) continue;
+    if (isCrowded) preserved.pop_back();
+    preserved.push_back(onset);
   }
-  return frames;
+  return preserved;
 }
 
 class StretchJob : public Job {
@@ -50,14 +50,8 @@ class StretchJob : public Job {
       return ErrorCode::invalidRequest;
     pitchRatio_ = std::exp2(semitones / 12);
     TACTUS_RETURN_ON_ERROR(reader_.openFile(files, request["inputPath"].getString()));
-    const Json& range = request["range"];
-    isSlice_ = !range.isNull();
-    if (isSlice_) {
-      const auto startFrame = static_cast<int64_t>(range["startFrame"].getNumber());
-      reader_.limitRange(startFrame, static_cast<int64_t>(range["endFrame"].getNumber()));
-      if (startFrame > 0) fadeInFrames_ = static_cast<int>(kCutFadeSeconds * reader_.getInfo().sampleRate);
-    }
     info_ = reader_.getInfo();
+    if (!request["range"].isNull()) selectRange(request["range"]);
     info_.frameCount = std::max<int64_t>(1, std::llround(static_cast<double>(info_.frameCount) * ratio_));
     if (info_.frameCount * info_.channelCount * 4 > UINT32_MAX) return ErrorCode::tooLong;
     detector_ = std::make_unique<OnsetDetector>(reader_);
@@ -70,7 +64,8 @@ class StretchJob : public Job {
   ErrorCode runStep() override {
     if (!vocoder_) return findAttacks();
     for (int hop = 0; hop < kStretchHopsPerStep; ++hop, centreFrame_ += vocoder_->getHopFrames()) {
-      TACTUS_RETURN_ON_ERROR(vocoder_->appendHop(timeMap_->mapFrame(centreFrame_), stretched_));
+      TACTUS_RETURN_ON_ERROR(
+          vocoder_->appendHop(timeMap_->mapFrame(originFrame_ + centreFrame_), stretched_));
     }
     TACTUS_RETURN_ON_ERROR(writeResampledFrames());
     const int64_t writtenFrames = output_.getWriter().getFrameCount();
@@ -84,21 +79,40 @@ class StretchJob : public Job {
  private:
   static constexpr double kDetectionShare = 0.2;
 
+  void selectRange(const Json& range) {
+    const auto startFrame = static_cast<int64_t>(range["startFrame"].getNumber());
+    const auto endFrame = static_cast<int64_t>(range["endFrame"].getNumber());
+    const auto contextFrames = static_cast<int64_t>(kRangeContextSeconds * info_.sampleRate);
+    const int64_t firstReadFrame = std::max<int64_t>(0, startFrame - contextFrames);
+    reader_.limitRange(firstReadFrame, endFrame + contextFrames);
+    cutFrames_ = {startFrame - firstReadFrame, endFrame - firstReadFrame};
+    originFrame_ = std::llround(static_cast<double>(cutFrames_[0]) * ratio_ * pitchRatio_);
+    info_.frameCount = endFrame - startFrame;
+  }
+
+  // Anchored at its attack, a sound that starts at a cut would move its first milliseconds across the cut.
+  StretchAttack anchorAttack(const Onset& onset) const {
+    const auto toleranceFrames = static_cast<int64_t>(kCutToleranceSeconds * info_.sampleRate);
+    for (const int64_t cutFrame : cutFrames_) {
+      if (cutFrame >= onset.startFrame - toleranceFrames && cutFrame <= onset.frame)
+        return {onset.frame, cutFrame};
+    }
+    return {onset.frame, onset.frame};
+  }
+
   ErrorCode findAttacks() {
     progress = kDetectionShare * detector_->getProgress();
     TACTUS_RETURN_ON_ERROR(detector_->runStep());
     const AudioFileInfo input = reader_.getInfo();
-    std::vector<int64_t> attackFrames = chooseAttackFrames(detector_->getOnsets(), input.sampleRate);
+    std::vector<StretchAttack> attacks;
+    for (const Onset& onset : choosePreservedOnsets(detector_->getOnsets(), input.sampleRate))
+      attacks.push_back(anchorAttack(onset));
     const double attacksPerSecond =
-        static_cast<double>(attackFrames.size()) * input.sampleRate / static_cast<double>(input.frameCount);
+        static_cast<double>(attacks.size()) * input.sampleRate / static_cast<double>(input.frameCount);
     const int fftSize = chooseFftSize(
         attacksPerSecond > kPercussiveAttacksPerSecond ? kPercussiveWindowSeconds : kTonalWindowSeconds,
         input.sampleRate);
-    // A slice starts with its sound, so all that leads up to the attack stays at the original speed.
-    if (isSlice_ && !attackFrames.empty() &&
-        static_cast<double>(attackFrames[0]) < kLongestSliceLeadSeconds * input.sampleRate)
-      attackFrames[0] = 0;
-    timeMap_ = std::make_unique<TimeMap>(attackFrames, input.frameCount, ratio_ * pitchRatio_, fftSize / 2);
+    timeMap_ = std::make_unique<TimeMap>(attacks, input.frameCount, ratio_ * pitchRatio_, fftSize / 2);
     // Raising the pitch would fold the top of the spectrum back, so that part is removed first.
     vocoder_ = std::make_unique<PhaseVocoder>(reader_, fftSize, 1 / pitchRatio_);
     centreFrame_ = -fftSize / 2;
@@ -124,9 +138,6 @@ class StretchJob : public Job {
                         static_cast<FixedFrames>(position * kFixedFrameScale),
                         static_cast<FixedFrames>(pitchRatio_ * kFixedFrameScale), frameCount,
                         resampled[channel].data());
-      for (int frame = 0; frame < frameCount && writtenFrames + frame < fadeInFrames_; ++frame)
-        resampled[channel][frame] *=
-            static_cast<float>(writtenFrames + frame + 1) / static_cast<float>(fadeInFrames_);
       stretched_[channel].erase(stretched_[channel].begin(), stretched_[channel].begin() + consumedFrames);
     }
     firstStretchedFrame_ += consumedFrames;
@@ -138,8 +149,10 @@ class StretchJob : public Job {
   AudioFileInfo info_;
   double ratio_ = 1;
   double pitchRatio_ = 1;
-  bool isSlice_ = false;
-  int fadeInFrames_ = 0;
+  // The start and end of a requested range among the reader's frames. Empty for the whole file.
+  std::vector<int64_t> cutFrames_;
+  // Where the output starts in a stretch of all the reader's frames.
+  int64_t originFrame_ = 0;
   std::unique_ptr<OnsetDetector> detector_;
   std::unique_ptr<TimeMap> timeMap_;
   std::unique_ptr<PhaseVocoder> vocoder_;

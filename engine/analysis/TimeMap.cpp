@@ -5,22 +5,27 @@
 
 namespace tactus {
 
-TimeMap::TimeMap(const std::vector<int64_t>& attackFrames, int64_t inputFrameCount, double ratio,
+TimeMap::TimeMap(const std::vector<StretchAttack>& attacks, int64_t inputFrameCount, double ratio,
                  double lockFrames) {
   // Two locked sides leave at least a tenth of the gap between their anchors to stretch.
   constexpr double kLargestGapShare = 0.45;
-  const auto addAnchor = [&](int64_t frame) {
+  const auto addAnchor = [&](int64_t frame, int64_t attackFrame) {
+    Anchor& previous = anchors_.back();
     const auto inputFrame = static_cast<double>(frame);
-    const double lock = std::min(
-        lockFrames, kLargestGapShare * (inputFrame - anchors_.back().inputFrame) * std::min(ratio, 1.0));
-    anchors_.back().lockAfter = lock;
-    anchors_.push_back({inputFrame, inputFrame * ratio, lock, INFINITY});
+    const double longestLock = kLargestGapShare * (inputFrame - previous.inputFrame) * std::min(ratio, 1.0);
+    const double leadFrames = static_cast<double>(previous.attackFrame) - previous.inputFrame;
+    previous.lockAfter = std::min(leadFrames + lockFrames, longestLock);
+    anchors_.push_back(
+        {inputFrame, inputFrame * ratio, std::min(lockFrames, longestLock), INFINITY, attackFrame});
   };
-  anchors_.push_back({0, 0, INFINITY, INFINITY});
-  for (const int64_t frame : attackFrames) {
-    if (frame > 0 && frame < inputFrameCount) addAnchor(frame);
+  anchors_.push_back({0, 0, INFINITY, INFINITY, 0});
+  for (const auto [frame, anchorFrame] : attacks) {
+    if (anchorFrame == 0)
+      anchors_.front().attackFrame = frame;
+    else if (static_cast<double>(anchorFrame) > anchors_.back().inputFrame && anchorFrame < inputFrameCount)
+      addAnchor(anchorFrame, frame);
   }
-  addAnchor(inputFrameCount);
+  addAnchor(inputFrameCount, -1);
 }
 
 MappedPosition TimeMap::mapFrame(int64_t outputFrame) const {
@@ -30,7 +35,7 @@ MappedPosition TimeMap::mapFrame(int64_t outputFrame) const {
   });
   if (frame >= next->outputFrame - next->lockBefore) {
     const int64_t inputFrame = outputFrame + std::llround(next->inputFrame - next->outputFrame);
-    return {inputFrame, next + 1 == anchors_.end() ? -1 : static_cast<int64_t>(next->inputFrame)};
+    return {inputFrame, next->attackFrame};
   }
   const Anchor& previous = *(next - 1);
   const double outputStart = previous.outputFrame + previous.lockAfter;

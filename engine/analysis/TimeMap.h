@@ -15,11 +15,19 @@ struct MappedPosition {
   int64_t attackFrame;
 };
 
+struct StretchAttack {
+  int64_t frame;
+  // The frame that lands exactly on its stretched position: `frame`, or a cut just before it. The audio
+  // between the two keeps its original speed.
+  int64_t anchorFrame;
+};
+
 class TimeMap {
  public:
   // `lockFrames` is how far on each side of an attack the original speed holds, where its neighbours leave
   // room.
-  TimeMap(const std::vector<int64_t>& attackFrames, int64_t inputFrameCount, double ratio, double lockFrames);
+  TimeMap(const std::vector<StretchAttack>& attacks, int64_t inputFrameCount, double ratio,
+          double lockFrames);
 
   MappedPosition mapFrame(int64_t outputFrame) const;
 
@@ -29,6 +37,8 @@ class TimeMap {
     double outputFrame;
     double lockBefore;
     double lockAfter;
+    // -1 for the end of the file.
+    int64_t attackFrame;
   };
 
   // The file's start and end are anchors too.

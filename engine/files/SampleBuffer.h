@@ -15,6 +15,8 @@ struct SampleRange {
   double end = 1;
   bool isReversed = false;
   bool isLooped = false;
+  // The file itself was cut from the middle of another.
+  bool isExcerpt = false;
 };
 
 class SampleBuffer : public StreamTask {
@@ -27,8 +29,8 @@ class SampleBuffer : public StreamTask {
   const AudioFileInfo& getInfo() const { return info_; }
   // In playing order, with readable margins on both sides for the interpolator.
   const float* getChannel(int channel) const { return channels_[channel].data() + kMarginFrames; }
-  // True when playback starts on the file's first frame, whose attack needs no fade.
-  bool startsAtFileStart() const { return startFrame_ == 0 && !range_.isReversed; }
+  // True when playback starts on a recording's first frame, whose attack needs no fade.
+  bool startsAtFileStart() const { return startFrame_ == 0 && !range_.isReversed && !range_.isExcerpt; }
 
  protected:
   ErrorCode serviceFile(FileSystem& files, uint32_t blockIndex) override;

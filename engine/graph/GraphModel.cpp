@@ -137,7 +137,7 @@ std::shared_ptr<Source> GraphModel::createSource(const Json& config) {
   if (type == "sampler") {
     const std::string& mode = config["playMode"].getString();
     const SampleRange range{config["start"].getNumber(), config["end"].getNumber(1),
-                            config["reversed"].getBool(), mode == "loop"};
+                            config["reversed"].getBool(), mode == "loop", config["isExcerpt"].getBool()};
     const Json key = Json::createArray()
                          .addItem(config["path"])
                          .addItem(range.start)

@@ -23,6 +23,8 @@ export type SourceConfig = Readonly<
       /** Fractions of the file's length. */
       start: number;
       end: number;
+      /** The file was cut from the middle of another, so its first frame needs a fade. */
+      isExcerpt?: boolean;
       reversed: boolean;
       playMode: PadSlot['playMode'];
     }

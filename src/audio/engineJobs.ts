@@ -56,7 +56,7 @@ export type EngineJobs = {
   };
   /**
    * `ratio` is output length divided by input length. The output has exactly that many frames, rounded.
-   * With `range`, only those frames are the input.
+   * With `range`, the output is of those frames only.
    */
   stretchAudio: {
     request: { inputPath: string; outputPath: string; ratio: number; semitones: number; range?: FrameRange };

@@ -29,6 +29,22 @@ export function listCuts(onsets: readonly Onset[], sampleRate: number, sensitivi
   return cuts;
 }
 
+/** From the start of `range` to its first cut. Undefined when it has no cut, or starts with one. */
+export function findLeadIn(
+  { startFrame, endFrame }: FrameRange,
+  onsets: readonly Onset[],
+  sensitivity: number,
+  sampleRate: number,
+): FrameRange | undefined {
+  const marginFrames = SHORTEST_SLICE_SECONDS * sampleRate;
+  const firstCut = listCuts(onsets, sampleRate, sensitivity).find(
+    ({ frame }) => frame >= startFrame - marginFrames,
+  );
+  const isInside =
+    firstCut && firstCut.frame > startFrame + marginFrames && firstCut.frame < endFrame - marginFrames;
+  return isInside ? { startFrame, endFrame: firstCut.frame } : undefined;
+}
+
 /** Keeps the strongest attacks when there are more than a kit has pads. */
 export function listTransientEdges(
   { startFrame, endFrame }: FrameRange,

@@ -27,7 +27,7 @@ const BEAT_LAG_WEIGHTS = [
 /** A file this near a whole number of bars may be a loop of exactly that length. */
 const LOOP_TOLERANCE = 0.015;
 /** It is one if its attacks fit that tempo nearly as well, or if that tempo is a whole number. */
-const SMALLEST_LOOP_SCORE_SHARE = 0.85;
+const SMALLEST_LOOP_SCORE_SHARE = 0.7;
 const WHOLE_TEMPO_TOLERANCE_BPM = 0.01;
 
 /** For each lag, how strongly pairs of accents are that far apart. */

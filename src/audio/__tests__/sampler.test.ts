@@ -1,6 +1,7 @@
 import { listFilePaths } from '../../../dev/storage/wholeFiles';
 import { createEngineRig, getTestPad, type EngineRig } from '../../../test/support/createEngineRig';
 import { enableSteps } from '../../../test/support/projectFixtures';
+import { measureMagnitude } from '../../../test/support/signalMeasurements';
 import {
   createSine,
   findOnsets,
@@ -125,11 +126,17 @@ test.each([40, 300])('a warped 4-bar loop lasts 4 bars at %i BPM with unchanged 
 
 describe('a warped slice', () => {
   /** Plays the middle third of three seconds of `samples`, at 0.75 of its length. */
-  async function exportWarpedSlice(samples: Float32Array) {
+  async function exportWarpedSlice(samples: Float32Array, pad: Partial<PadSlot> = {}) {
     const rig = createEngineRig({ tempo: 120 });
     rig.setPadAudio(0, [samples]);
     rig.editProject((project) => {
-      Object.assign(getTestPad(project, 0), { warp: true, sourceTempoBpm: 90, start: 1 / 3, end: 2 / 3 });
+      Object.assign(getTestPad(project, 0), {
+        warp: true,
+        sourceTempoBpm: 90,
+        start: 1 / 3,
+        end: 2 / 3,
+        ...pad,
+      });
       enableSteps(project, 0, [0]);
     });
     return { rig, left: (await rig.exportMaster()).left };
@@ -148,6 +155,28 @@ describe('a warped slice', () => {
     const { left } = await exportWarpedSlice(samples);
     const burstShare = measurePeak(left.subarray(0, 200)) / measurePeak(left);
     expect(burstShare).toBeCloseTo(0.25, 1);
+  });
+
+  test('stretches the silence before a hit that starts after the cut', async () => {
+    const samples = new Float32Array(3 * 48000);
+    samples.set(createSine(1000, 0.005, 0.8), 48000 + 1600);
+    const { left } = await exportWarpedSlice(samples);
+    expect(Math.abs(left.findIndex((sample) => Math.abs(sample) > 0.05) - 1200)).toBeLessThan(48);
+  });
+
+  test('keeps the notes of a short chord apart', async () => {
+    const third = createSine(277, 3, 0.3);
+    const chord = createSine(220, 3, 0.3).map((sample, frame) => sample + third[frame]!);
+    const slice = await exportWarpedSlice(chord, { end: 0.5 });
+    const whole = await exportWarpedSlice(chord, { start: 0, end: 1 });
+    const measureThird = ({ left }: typeof slice) => measureMagnitude(left.subarray(4000, 14000), 277);
+    expect(measureThird(slice) / measureThird(whole)).toBeCloseTo(1, 2);
+  });
+
+  test('makes no click where it loops', async () => {
+    const samples = createSine(100, 3.01).subarray(120, 120 + 3 * 48000);
+    const { left } = await exportWarpedSlice(samples, { end: 0.35, playMode: 'loop' });
+    expect(measureClickRatio(left.subarray(1000, 4000))).toBeLessThan(4);
   });
 
   test('makes no click where it cuts into a wave', async () => {

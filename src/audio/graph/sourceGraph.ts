@@ -1,5 +1,5 @@
 // Pads, instruments and effects as the engine takes them.
-import { getFrameRange } from '../../core/frameRange';
+import { getFrameRange, type FrameRange } from '../../core/frameRange';
 import { memoizeByKey } from '../../core/memoize';
 import { resolveValues } from '../../core/parameters';
 import { TICKS_BY_NOTE_RATE } from '../../core/ticks';
@@ -9,6 +9,8 @@ import type { Effect, Instrument, PadSlot, Project, Sample } from '../../project
 import type { DerivedAudio, GraphEffect, GraphSource, SourceConfig } from '../RenderGraph';
 import { indexSamples } from './clipGraph';
 import { describeDerivedAudio } from './derivedAudio';
+
+const LONG_RANGE_MS = 10_000;
 
 export type SourcePart = Readonly<{
   source: GraphSource;
@@ -32,15 +34,28 @@ export const buildEffects = memoizeByKey((effects: readonly Effect[]): readonly 
   effects.map((effect) => buildEffect(effect)),
 );
 
+/**
+ * Stretching only a pad's range keeps its start exact, and costs little for a slice of a long file. For most of a
+ * long file this returns undefined: one stretch of the whole then serves every trim.
+ */
+function chooseWarpRange({ start, end }: PadSlot, sample: Sample): FrameRange | undefined {
+  const share = end - start;
+  const isWholeFile = share === 1 || (share > 0.5 && share * sample.durationMs > LONG_RANGE_MS);
+  return isWholeFile ? undefined : getFrameRange({ sample, start, end });
+}
+
 const buildPadPart = memoizeByKey(
   (pad: PadSlot, sample: Sample, kitId: string, warpTempoBpm: number | undefined): SourcePart => {
     const { id, start, end, reversed, playMode, gainDb, pan, attackMs, releaseMs } = pad;
     const sourceTempoBpm = pad.sourceTempoBpm ?? sample.sourceTempoBpm ?? warpTempoBpm;
-    // Stretching only the pad's range keeps its start exact, and costs little for a slice of a long file.
-    const range = start > 0 || end < 1 ? getFrameRange({ sample, start, end }) : undefined;
     const derivedAudio =
       warpTempoBpm && sourceTempoBpm
-        ? describeDerivedAudio(sample.filePath, sourceTempoBpm / warpTempoBpm, pad.pitch, range)
+        ? describeDerivedAudio(
+            sample.filePath,
+            sourceTempoBpm / warpTempoBpm,
+            pad.pitch,
+            chooseWarpRange(pad, sample),
+          )
         : undefined;
     return {
       source: {
@@ -48,9 +63,8 @@ const buildPadPart = memoizeByKey(
         documentId: id,
         config: {
           type: 'sampler',
-          ...(derivedAudio
-            ? { path: derivedAudio.path, start: 0, end: 1 }
-            : { path: sample.filePath, start, end }),
+          path: derivedAudio?.path ?? sample.filePath,
+          ...(derivedAudio?.range ? { start: 0, end: 1, isExcerpt: start > 0 } : { start, end }),
           reversed,
           playMode,
         },

@@ -17,9 +17,8 @@ import { PitchRow } from './PitchRow';
 import { RangeControls } from './RangeControls';
 import { useChop } from './useChop';
 import { usePadPreview } from './usePadPreview';
-import { useSilentLeadIn } from './useSilentLeadIn';
 import { useSlices } from './useSlices';
-import { useSourceTempo } from './useSourceTempo';
+import { copyWithTempo, useSourceTempo } from './useSourceTempo';
 import { TempoRow, WarpRow } from './WarpRows';
 import { WaveformEditor } from './WaveformEditor';
 
@@ -48,13 +47,14 @@ export function SampleEditorView({
   const range = getFrameRange(sound);
   const isBusy = runningEdit !== undefined;
   const [view, setView] = useView(sample.frameCount);
-  const slices = useSlices(sample, range);
-  const hasSilentLeadIn = useSilentLeadIn(sound, slices);
-  const isChopBusy =
-    isBusy || (slices.settings.mode === 'transient' && !slices.onsets) || hasSilentLeadIn === undefined;
-  const chop = useChop(sound, slices.edges, hasSilentLeadIn);
+  const slices = useSlices(sound);
   const tempo = useSourceTempo(sound, slices.onsets);
   const isTempoBusy = isBusy || tempo.origin === 'detecting';
+  const isChopBusy = isBusy || !slices.isReady || (sound.warp && isTempoBusy);
+  const chop = useChop(
+    sound.warp ? { ...sound, sample: copyWithTempo(sample, tempo.tempoBpm) } : sound,
+    slices,
+  );
   const preview = useAudioPreview();
   const padPreview = usePadPreview(editor.target.id, sound);
 

@@ -28,14 +28,17 @@ type RowProps = Readonly<{ editor: SampleEditor; sound: PadSound; isBusy: boolea
 export function WarpRow({ editor, sound, isBusy, tempo }: RowProps): ReactElement | null {
   const hasProject = useSession(({ project }) => project !== undefined);
   if (!hasProject) return null;
+  const isPad = editor.target.kind === 'pad';
+  // A pad needs its source tempo now. Anything else gets it in the chop, and stores no guess.
+  const sample = isPad ? copyWithTempo(sound.sample, tempo.tempoBpm) : sound.sample;
   return (
     <PropertyRow label="Warp">
       <Switch
         label="Follow the project tempo"
-        note={sound.warp && editor.target.kind !== 'pad' ? 'Heard on the pads, once you chop.' : undefined}
+        note={sound.warp && !isPad ? 'Heard on the pads, once you chop.' : undefined}
         value={sound.warp}
         isDisabled={isBusy}
-        onChange={(warp) => editor.changeSound({ warp, sample: copyWithTempo(sound.sample, tempo.tempoBpm) })}
+        onChange={(warp) => editor.changeSound({ warp, sample })}
       />
     </PropertyRow>
   );

@@ -7,6 +7,7 @@ import { chopToPads, listEmptyPads, type PadSound } from '../../project/edits/pa
 import { useProject, useRuntime, useSelection } from '../../runtime/RuntimeContext';
 import type { ActionFooterProps } from '../controls/ActionFooter';
 import { useUndoToast } from '../studio/useUndoToast';
+import type { Slices } from './useSlices';
 
 const NO_PAD_LABEL = '–';
 
@@ -25,7 +26,7 @@ function describePads(padNumbers: readonly number[]): string {
   return `pads ${isContiguous ? `${first}–${padNumbers.at(-1)}` : padNumbers.join(', ')}`;
 }
 
-export function useChop(sound: PadSound, allEdges: readonly number[], skipsFirstSlice = false): Chop {
+export function useChop(sound: PadSound, { edges: allEdges, skipsFirstSlice }: Slices): Chop {
   const { session } = useRuntime();
   const showPads = useShowPads();
   const showUndoToast = useUndoToast();

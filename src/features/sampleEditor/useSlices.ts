@@ -1,10 +1,11 @@
 // The slices that auto-chop would make of the selection, with any markers that the user has moved.
 import { useEffect, useMemo, useState } from 'react';
-import type { FrameRange } from '../../core/frameRange';
+import { getFrameRange } from '../../core/frameRange';
 import { DEFAULT_SENSITIVITY, detectOnsets, type Onset } from '../../library/onsets';
-import { listEqualEdges, listTransientEdges } from '../../library/slicing';
-import type { Sample } from '../../project/schema';
+import { findLeadIn, listEqualEdges, listTransientEdges } from '../../library/slicing';
+import type { PadSound } from '../../project/edits/pads';
 import { useRuntime } from '../../runtime/RuntimeContext';
+import { useSilentLeadIn } from './useSilentLeadIn';
 
 const DEFAULT_SLICE_COUNT = 8;
 
@@ -15,6 +16,9 @@ export type Slices = Readonly<{
   /** Undefined while they are being detected. */
   onsets: readonly Onset[] | undefined;
   edges: readonly number[];
+  /** It is silent, so it gets no pad. */
+  skipsFirstSlice: boolean;
+  isReady: boolean;
   changeSettings(changes: Partial<ChopSettings>): void;
   /** Lasts until the settings, the selection or the audio change. */
   moveMarkers(edges: readonly number[]): void;
@@ -36,7 +40,9 @@ function useOnsets(path: string): readonly Onset[] | undefined {
   return detected?.path === path ? detected.onsets : undefined;
 }
 
-export function useSlices({ filePath, sampleRate }: Sample, { startFrame, endFrame }: FrameRange): Slices {
+export function useSlices(sound: PadSound): Slices {
+  const { filePath, sampleRate } = sound.sample;
+  const { startFrame, endFrame } = getFrameRange(sound);
   const onsets = useOnsets(filePath);
   const [settings, setSettings] = useState<ChopSettings>({
     mode: 'transient',
@@ -44,17 +50,28 @@ export function useSlices({ filePath, sampleRate }: Sample, { startFrame, endFra
     sliceCount: DEFAULT_SLICE_COUNT,
   });
   const [moved, setMoved] = useState<Readonly<{ from: readonly number[]; edges: readonly number[] }>>();
-  const automaticEdges = useMemo(
+  const { mode, sensitivity, sliceCount } = settings;
+  const leadIn = useMemo(
     () =>
-      settings.mode === 'equal'
-        ? listEqualEdges({ startFrame, endFrame }, settings.sliceCount)
-        : listTransientEdges({ startFrame, endFrame }, onsets ?? [], settings.sensitivity, sampleRate),
-    [settings, startFrame, endFrame, onsets, sampleRate],
+      mode === 'transient' && onsets
+        ? findLeadIn({ startFrame, endFrame }, onsets, sensitivity, sampleRate)
+        : undefined,
+    [mode, startFrame, endFrame, onsets, sensitivity, sampleRate],
   );
+  const isLeadInSilent = useSilentLeadIn(sound, leadIn);
+  const skippedEndFrame = isLeadInSilent ? leadIn?.endFrame : undefined;
+  const automaticEdges = useMemo(() => {
+    if (mode === 'equal') return listEqualEdges({ startFrame, endFrame }, sliceCount);
+    const choppedRange = { startFrame: skippedEndFrame ?? startFrame, endFrame };
+    const edges = listTransientEdges(choppedRange, onsets ?? [], sensitivity, sampleRate);
+    return skippedEndFrame === undefined ? edges : [startFrame, ...edges];
+  }, [mode, sliceCount, startFrame, endFrame, skippedEndFrame, onsets, sensitivity, sampleRate]);
   return {
     settings,
     onsets,
     edges: moved?.from === automaticEdges ? moved.edges : automaticEdges,
+    skipsFirstSlice: skippedEndFrame !== undefined,
+    isReady: mode === 'equal' || (onsets !== undefined && isLeadInSilent !== undefined),
     changeSettings: (changes) => setSettings({ ...settings, ...changes }),
     moveMarkers: (edges) => setMoved({ from: automaticEdges, edges }),
   };

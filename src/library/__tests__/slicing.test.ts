@@ -1,7 +1,7 @@
 import { findCutFrames, measureCutDelays } from '../../../test/support/drumSequence';
 import { createRandomSource } from '../../core/random';
 import { FACTORY_KITS } from '../../instruments/kits/factoryKits';
-import { listCuts } from '../slicing';
+import { findLeadIn, listCuts } from '../slicing';
 
 /** One second of white noise whose amplitude follows `getGain`, which takes the time in seconds. */
 function createShapedNoise(getGain: (seconds: number) => number, sampleRate = 48000) {
@@ -74,4 +74,17 @@ test('two sounds that start within 30 ms share the earlier cut', () => {
     { frame: 2500, seconds: 2500 / 48000, startFrame: 1100, strength: 1 },
   ];
   expect(listCuts(onsets, 48000)).toEqual([{ frame: 1000, strength: 1 }]);
+});
+
+test.each([
+  ['a range that starts with a hit has no lead-in', 100, undefined],
+  ['the lead-in ends at the first hit', 9000, { startFrame: 0, endFrame: 9000 }],
+])('%s', (_, firstFrame, expectedLeadIn) => {
+  const onsets = [firstFrame, 20000].map((frame) => ({
+    frame,
+    seconds: frame / 48000,
+    startFrame: frame,
+    strength: 1,
+  }));
+  expect(findLeadIn({ startFrame: 0, endFrame: 48000 }, onsets, 0.7, 48000)).toEqual(expectedLeadIn);
 });

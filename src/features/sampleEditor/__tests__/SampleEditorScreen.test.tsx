@@ -28,13 +28,13 @@ async function openTakeInEditor() {
   return runtime;
 }
 
-/** Eight beeps at 100 BPM from 0.3 s on, after a tone of `leadInLevel`. */
+/** Sixteen beeps, as eighth notes at 100 BPM, from 0.3 s on, after a tone of `leadInLevel`. */
 async function openBeepsInEditor(leadInLevel) {
   const runtime = await createTestStudio();
-  const samples = new Float32Array(5.1 * 48000);
+  const samples = new Float32Array(17 * 14400);
   samples.set(createSine(100, 0.3, leadInLevel));
-  const beep = createSine(440, 0.5, 0.5).map((sample, frame) => sample * Math.exp(-frame / 2000));
-  for (let index = 0; index < 8; index += 1) samples.set(beep, 14400 + 28800 * index);
+  const beep = createSine(440, 0.3, 0.5).map((sample, frame) => sample * Math.exp(-frame / 1500));
+  for (let index = 0; index < 16; index += 1) samples.set(beep, 14400 * (index + 1));
   await importTestFile(runtime, 'Beeps.wav', encodeWav([samples], 48000));
   await renderApp(runtime);
   for (const label of ['Beat', 'Pads', 'Library', 'Beeps']) await press(label);
@@ -51,12 +51,29 @@ test('warp waits until the tempo is detected', async () => {
 
 test.each([
   ['silence before the first hit gets no pad', 0.002, 0.3],
-  ['a quiet sound before the first hit gets a pad', 0.05, 0],
+  ['a quiet sound before the first hit gets a pad', 0.008, 0],
 ])('%s', async (_, leadInLevel, expectedStartSeconds) => {
   const runtime = await openBeepsInEditor(leadInLevel);
   await advanceTime();
   await press('Chop into a new kit');
   expect(5.1 * runtime.session.getProject().kits.at(-1).pads[0].start).toBeCloseTo(expectedStartSeconds, 2);
+});
+
+test('sixteen hits after silence fill sixteen pads', async () => {
+  const runtime = await openBeepsInEditor(0);
+  await advanceTime();
+  await press('Chop into a new kit');
+  const { pads } = runtime.session.getProject().kits.at(-1);
+  expect(pads.filter((pad) => pad.sampleId !== undefined)).toHaveLength(16);
+});
+
+test('warp gives the detected tempo to the pads and not to the Library sample', async () => {
+  const runtime = await openBeepsInEditor(0);
+  await advanceTime();
+  await press('Follow the project tempo');
+  await press('Chop into a new kit');
+  expect(runtime.session.getProject().kits.at(-1).pads[0].sourceTempoBpm).toBeCloseTo(100, 0);
+  expect(runtime.library.getLibrary().samples[0].sourceTempoBpm).toBeUndefined();
 });
 
 test('an edit of a take goes to a Library copy and leaves the project unchanged', async () => {
