@@ -7,7 +7,7 @@ import { addTestClip, addTestInstrument, enableSteps } from '../support/projectF
 import { advanceTime, playAudio, press, renderApp } from '../support/renderApp';
 
 const LAYOUT = { x: 0, y: 0, width: 360, height: 400 };
-/** Long enough for the first edit to be saved, which Projects shows. */
+/** Long enough to save an edit made on the way to the screen, which Projects shows. */
 const AUTOSAVE_MS = 5000;
 const DRAG_FRAME_COUNT = 12;
 const NOTES = [{ startTick: 0, lengthTicks: 960, pitch: 60, velocity: 100 }];
@@ -39,6 +39,8 @@ async function openScreen(labels) {
     addTestInstrument(project, 'Lead', NOTES);
     addTestClip(project, { lengthBars: 4 });
   });
+  // The autosave of this edit is on a real timer, and Projects would commit whenever that fired.
+  await runtime.projects.autosave.flush();
   const view = await renderApp(runtime);
   for (const label of labels) await press(label);
   const measured = screen.UNSAFE_root.findAll(
