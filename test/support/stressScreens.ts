@@ -32,6 +32,17 @@ async function createFilledStudio(random: () => number) {
   return runtime;
 }
 
+/**
+ * A phone runs worklets in the order in which they were scheduled. In Jest each is a timer of 0 ms, which fake timers
+ * delay by 1 ms only when it is set inside another timer. Delaying all of them restores the order.
+ */
+function orderZeroDelayTimers() {
+  const setFakeTimeout = globalThis.setTimeout;
+  return jest
+    .spyOn(globalThis, 'setTimeout')
+    .mockImplementation((callback, delayMs, ...values) => setFakeTimeout(callback, delayMs || 1, ...values));
+}
+
 function expectHealthyApp(runtime: TestRuntime, loggedProblems: unknown[]) {
   act(() => expect(measurePeak(runtime.host.renderFrames(FRAMES_PER_ACTION)[0])).toBeLessThan(Infinity));
   expect(loggedProblems).toEqual([]);
@@ -55,6 +66,7 @@ export async function runScreenStress(seed: number, actionCount: number) {
   );
   try {
     await renderApp(runtime);
+    spies.push(orderZeroDelayTimers());
     for (let index = 0; index < actionCount; index += 1) {
       if (random() < PLAY_PROBABILITY && runtime.playback.store.getState().phase === 'stopped')
         act(() => runtime.playback.play());
